@@ -1,0 +1,2 @@
+/** Whole-display size in pixels. */
+export type ScreenSize = { width: number; height: number };
