@@ -1,0 +1,27 @@
+import { defineKeys } from './defineKeys';
+
+export const MEDIA_KEYS = defineKeys('Media', [
+  [79, 'HEADSETHOOK', 'Headset button', 'Headset', 'headphones earbuds wired'],
+  [231, 'VOICE_ASSIST', 'Voice assistant', 'Voice', 'headset headphones earbuds'],
+  [85, 'MEDIA_PLAY_PAUSE', 'Play/Pause', 'Play/Pause', 'headset headphones earbuds'],
+  [87, 'MEDIA_NEXT', 'Next track', 'Next', 'headset skip song'],
+  [88, 'MEDIA_PREVIOUS', 'Previous track', 'Prev', 'headset song'],
+  [126, 'MEDIA_PLAY', 'Play'],
+  [127, 'MEDIA_PAUSE', 'Pause'],
+  [86, 'MEDIA_STOP', 'Stop'],
+  [89, 'MEDIA_REWIND', 'Rewind'],
+  [90, 'MEDIA_FAST_FORWARD', 'Fast forward', 'Fast fwd'],
+  [164, 'VOLUME_MUTE', 'Mute', 'Mute', 'sound speaker'],
+  [91, 'MUTE', 'Mute microphone', 'Mic mute'],
+  [272, 'MEDIA_SKIP_FORWARD', 'Skip forward', 'Skip +'],
+  [273, 'MEDIA_SKIP_BACKWARD', 'Skip backward', 'Skip -'],
+  [274, 'MEDIA_STEP_FORWARD', 'Step forward', 'Step +', 'frame'],
+  [275, 'MEDIA_STEP_BACKWARD', 'Step backward', 'Step -', 'frame'],
+  [130, 'MEDIA_RECORD', 'Media record', 'Rec'],
+  [128, 'MEDIA_CLOSE', 'Close tray', 'Tray'],
+  [129, 'MEDIA_EJECT', 'Eject'],
+  [222, 'MEDIA_AUDIO_TRACK', 'Audio track', 'Audio'],
+  [226, 'MEDIA_TOP_MENU', 'Top menu'],
+  [286, 'THUMBS_UP', 'Thumbs up', 'Like'],
+  [287, 'THUMBS_DOWN', 'Thumbs down', 'Dislike'],
+]);

@@ -1,0 +1,23 @@
+export const KEY_GROUPS = [
+  'Phone',
+  'Gamepad',
+  'Media',
+  'Keyboard',
+  'Mouse and stylus',
+  'TV remote',
+  'Other',
+] as const;
+
+export type KeyGroup = (typeof KEY_GROUPS)[number];
+
+export type KeyDefinition = {
+  keyCode: number;
+  /** Identifies the key where `keyCode` is 0. */
+  scanCode?: number;
+  /** Android's constant without `KEYCODE_`. Absent if Android defines none. */
+  androidName?: string;
+  name: string;
+  capText: string;
+  group: KeyGroup;
+  searchWords: string;
+};
