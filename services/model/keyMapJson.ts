@@ -1,0 +1,27 @@
+import type { KeyMap } from './keyMap';
+
+type KeyMapJson = { json: string; sizeBytes: number };
+
+const textEncoder = new TextEncoder();
+
+// Key maps are immutable, so a change to one of 1,000 serializes only that one.
+const jsonByKeyMap = new WeakMap<KeyMap, KeyMapJson>();
+
+function getKeyMapJson(keyMap: KeyMap): KeyMapJson {
+  const cached = jsonByKeyMap.get(keyMap);
+  if (cached) return cached;
+  const json = JSON.stringify(keyMap);
+  const keyMapJson = { json, sizeBytes: textEncoder.encode(json).length };
+  jsonByKeyMap.set(keyMap, keyMapJson);
+  return keyMapJson;
+}
+
+/** Equals `JSON.stringify(keyMaps)`. */
+export function serializeKeyMaps(keyMaps: readonly KeyMap[]): string {
+  return `[${keyMaps.map((keyMap) => getKeyMapJson(keyMap).json).join(',')}]`;
+}
+
+/** Returns the total UTF-8 size of the key maps' JSON. */
+export function getKeyMapsSizeBytes(keyMaps: readonly KeyMap[]): number {
+  return keyMaps.reduce((sizeBytes, keyMap) => sizeBytes + getKeyMapJson(keyMap).sizeBytes, 0);
+}

@@ -1,0 +1,65 @@
+import { appDataSchema, EMPTY_APP_DATA, type AppData } from '../model/appData';
+import type { Services } from '../Services';
+import { getLastGoodFileName, getRecoverableFileName, WRITE_AHEAD_FILE_NAME } from './fileNames';
+import {
+  parseSection,
+  parseStoredValue,
+  SECTIONS,
+  STORAGE_KEYS,
+  type Section,
+} from './storedFormat';
+
+export type StorageServices = Pick<Services, 'storage' | 'files'>;
+
+export type LoadedData = {
+  /** An unreadable section has its empty value. */
+  data: AppData;
+  unreadableSections: Section[];
+  /** The sections that came from the write-ahead file, and are not yet under their storage keys. */
+  unwrittenSections: Section[];
+  /** The last good copies of sections that were unreadable, in this launch or an earlier one. */
+  recoverableData: Partial<AppData>;
+};
+
+type LoadedSection = { isReadable: boolean; data?: Partial<AppData>; copy?: Partial<AppData> };
+
+/** A file that cannot be read counts as absent, so that it never stops the app from starting. */
+function readOptionalFile({ files }: StorageServices, fileName: string): Promise<string | null> {
+  return files.readText(fileName).catch(() => null);
+}
+
+async function loadSection(services: StorageServices, section: Section): Promise<LoadedSection> {
+  const [result] = await Promise.allSettled([services.storage.getItem(STORAGE_KEYS[section])]);
+  const data = result.status === 'fulfilled' ? parseSection(result.value, section) : undefined;
+  if (data) return { isReadable: true, data };
+
+  const lastGoodText = await readOptionalFile(services, getLastGoodFileName(section));
+  // Android deletes a corrupt database, so an absent key that has a last good copy was lost.
+  const wasNeverWritten =
+    result.status === 'fulfilled' && result.value === null && lastGoodText === null;
+  return { isReadable: wasNeverWritten, copy: parseSection(lastGoodText, section) };
+}
+
+/** Never rejects, and writes nothing. */
+export async function loadStoredData(services: StorageServices): Promise<LoadedData> {
+  const writeAheadText = await readOptionalFile(services, WRITE_AHEAD_FILE_NAME);
+  const unwrittenData = parseStoredValue(writeAheadText, appDataSchema.partial()) ?? {};
+  const loaded: LoadedData = {
+    data: { ...EMPTY_APP_DATA, ...unwrittenData },
+    unreadableSections: [],
+    unwrittenSections: SECTIONS.filter((section) => section in unwrittenData),
+    recoverableData: {},
+  };
+
+  for (const section of SECTIONS) {
+    const recoverableText = await readOptionalFile(services, getRecoverableFileName(section));
+    Object.assign(loaded.recoverableData, parseSection(recoverableText, section));
+    if (section in unwrittenData) continue;
+
+    const { isReadable, data, copy } = await loadSection(services, section);
+    Object.assign(loaded.data, data);
+    Object.assign(loaded.recoverableData, copy);
+    if (!isReadable) loaded.unreadableSections.push(section);
+  }
+  return loaded;
+}
