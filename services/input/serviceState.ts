@@ -1,5 +1,6 @@
 import type { Access } from '../common/access';
 import type { ScreenSize } from '../common/screen';
+import type { KeyImitation } from '../keys/types';
 
 export type InputDevice = {
   /** Android's device descriptor, which survives reconnects and reboots. */
@@ -27,7 +28,7 @@ export type ServiceState = {
   inputDevices: InputDevice[];
   supportsFingerprintGestures: boolean;
   /** Which keys this phone can imitate, in order to give a press back or to send a key. */
-  keyImitation: { keyCodes: number[]; otherKeys: 'EVERYWHERE' | 'TEXT_FIELDS' | 'NOWHERE' };
+  keyImitation: KeyImitation;
   /** The state of Knurl's optional keyboard. */
   keyboard: 'DISABLED' | 'ENABLED' | 'SELECTED';
   /** ENABLED: the assistant activity is enabled. SELECTED: it is also the default assistant. */

@@ -21,3 +21,9 @@ export type KeyDefinition = {
   group: KeyGroup;
   searchWords: string;
 };
+
+/** The keys that a phone can imitate everywhere, and where it can imitate the others. */
+export type KeyImitation = {
+  keyCodes: number[];
+  otherKeys: 'EVERYWHERE' | 'TEXT_FIELDS' | 'NOWHERE';
+};

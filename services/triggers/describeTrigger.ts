@@ -2,7 +2,7 @@ import { formatList } from '../common/format';
 import { getKeyName } from '../keys/catalogue';
 import type { ButtonIndex } from '../model/missingButtons';
 import type { KeyIdentity, Trigger, TriggerKey } from '../model/trigger';
-import { getParallelPressKeys } from '../model/triggerDefect';
+import { isLongParallelTrigger, isParallelTrigger } from './triggerShape';
 
 /** Returns "Volume down", "Floating button Up", "Fingerprint swipe left" or "Missing button". */
 export function getTriggerKeyName(key: KeyIdentity, buttons: ButtonIndex): string {
@@ -25,11 +25,11 @@ function describeStep(key: TriggerKey, buttons: ButtonIndex): string {
 }
 
 /** Describes a trigger for screen readers and for search, as in "Volume down long press". */
-export function describeTrigger({ keys, mode, pressCount }: Trigger, buttons: ButtonIndex): string {
-  if (mode === 'PARALLEL' && keys.length > 1) {
+export function describeTrigger(trigger: Trigger, buttons: ButtonIndex): string {
+  const { keys, pressCount } = trigger;
+  if (isParallelTrigger(trigger)) {
     const names = formatList(keys.map((key) => getTriggerKeyName(key, buttons)));
-    const isLong = getParallelPressKeys(keys).some((key) => key.clickType === 'LONG');
-    return `${names} ${isLong ? 'held together' : 'together'}`;
+    return `${names} ${isLongParallelTrigger(trigger) ? 'held together' : 'together'}`;
   }
   const steps = keys.map((key) => describeStep(key, buttons)).join(', then ');
   return pressCount > 1 ? `${steps} ${pressCount} times` : steps;

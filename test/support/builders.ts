@@ -1,4 +1,4 @@
-import { getKeyCodeByName } from '../../services/keys/keyCatalog';
+import { getKeyCodeByName } from '../../services/keys/catalogue';
 import { actionSchema, type Action } from '../../services/model/action';
 import type { AppData } from '../../services/model/appData';
 import { createAction, createKeyMap, createTriggerKey } from '../../services/model/factories';

@@ -59,6 +59,7 @@ export const KEYBOARD_KEYS = defineKeys('Keyboard', [
   [161, 'NUMPAD_EQUALS', 'Numpad equals', 'Num =', 'keypad'],
   [162, 'NUMPAD_LEFT_PAREN', 'Numpad left parenthesis', 'Num (', 'keypad'],
   [163, 'NUMPAD_RIGHT_PAREN', 'Numpad right parenthesis', 'Num )', 'keypad'],
+  [28, 'CLEAR', 'Clear'],
   [277, 'CUT', 'Cut'],
   [278, 'COPY', 'Copy'],
   [279, 'PASTE', 'Paste'],

@@ -1,0 +1,34 @@
+import { compileConstraint } from '../constraints/compileConstraint';
+import type { Condition, Fact } from '../constraints/types';
+import type { KeyMap } from '../model/keyMap';
+
+type Constrained = Pick<KeyMap, 'constraints' | 'constraintMode'>;
+
+const SINGLE_VALUED_FACTS: readonly Fact[] = ['FOREGROUND_APP', 'ORIENTATION', 'RINGER_MODE'];
+
+function getRequiredConditions({ constraints, constraintMode }: Constrained): Condition[] {
+  const areAllRequired = constraintMode === 'AND' || constraints.length === 1;
+  return areAllRequired ? constraints.map(compileConstraint) : [];
+}
+
+function areContradictory(first: Condition, second: Condition): boolean {
+  if (first.fact !== second.fact || first.timeRange) return false;
+  if (first.value === second.value) return first.isNegated !== second.isNegated;
+  return SINGLE_VALUED_FACTS.includes(first.fact) && !first.isNegated && !second.isNegated;
+}
+
+function isOnLayer({ constraints }: Constrained): boolean {
+  return constraints.some((constraint) => constraint.type === 'LAYER_ACTIVE');
+}
+
+/**
+ * Whether `other` can be live for a press at the same time as `keyMap`. A map on a layer takes its
+ * key from the maps on no layer, so those two never compete.
+ */
+export function canCompete(keyMap: Constrained, other: KeyMap): boolean {
+  if (!other.enabled || isOnLayer(keyMap) !== isOnLayer(other)) return false;
+  const otherConditions = getRequiredConditions(other);
+  return !getRequiredConditions(keyMap).some((condition) =>
+    otherConditions.some((otherCondition) => areContradictory(condition, otherCondition)),
+  );
+}

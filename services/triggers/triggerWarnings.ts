@@ -1,0 +1,78 @@
+import { formatCount, formatDuration } from '../common/format';
+import { KEY_CODES } from '../keys/keyCodes';
+import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
+import type { Trigger } from '../model/trigger';
+import { canCompete } from './competingKeyMaps';
+import { areDuplicateTriggers, findWait, type Wait } from './rivalry';
+import { isParallelTrigger } from './triggerShape';
+
+const CAUSE_PHRASES: Record<Wait['cause'], string> = {
+  LONG_PRESS: 'uses a long press',
+  DOUBLE_PRESS: 'uses a double press',
+  PRESS_COUNT: 'uses more presses',
+  SEQUENCE: 'uses a longer sequence',
+  PARALLEL: 'uses more keys together',
+};
+
+function quoteTitle(keyMap: KeyMap): string {
+  return `“${getKeyMapTitle(keyMap)}”`;
+}
+
+function findDuplicateWarning(draft: KeyMap, otherKeyMaps: readonly KeyMap[]): string | undefined {
+  const duplicates = otherKeyMaps.filter(({ trigger }) =>
+    areDuplicateTriggers(draft.trigger, trigger),
+  );
+  const competitor = duplicates.find((other) => canCompete(draft, other));
+  const example = competitor ?? duplicates[0];
+  if (!example) return undefined;
+
+  const subject =
+    duplicates.length === 1
+      ? `${quoteTitle(example)} has`
+      : `${quoteTitle(example)} and ${formatCount(duplicates.length - 1, 'other key map')} have`;
+  const outcome = competitor
+    ? 'Key maps that share a trigger all run.'
+    : 'As they are set up now, they never run together.';
+  return `${subject} the same trigger. ${outcome}`;
+}
+
+function findLongestWait(
+  keyMaps: readonly KeyMap[],
+  getWait: (trigger: Trigger) => Wait | undefined,
+): { title: string; wait: Wait } | undefined {
+  let longest: { title: string; wait: Wait } | undefined;
+  for (const keyMap of keyMaps) {
+    const wait = getWait(keyMap.trigger);
+    if (wait && wait.durationMs > (longest?.wait.durationMs ?? 0)) {
+      longest = { title: quoteTitle(keyMap), wait };
+    }
+  }
+  return longest;
+}
+
+function describeWait(subject: string, { durationMs, cause }: Wait, rival: string): string {
+  const duration = cause === 'LONG_PRESS' ? 'until you let go' : formatDuration(durationMs);
+  return `${subject} waits ${duration} because ${rival} ${CAUSE_PHRASES[cause]}.`;
+}
+
+function findAccessibilityShortcutWarning(trigger: Trigger): string | undefined {
+  const hasBothVolumeKeys = [KEY_CODES.VOLUME_UP, KEY_CODES.VOLUME_DOWN].every((keyCode) =>
+    trigger.keys.some((key) => key.keyCode === keyCode),
+  );
+  if (!hasBothVolumeKeys || !isParallelTrigger(trigger)) return undefined;
+  return "Holding both volume keys for 3 seconds is Android's accessibility shortcut, which can turn the screen reader on or off.";
+}
+
+/** Returns at most one warning of each kind. `keyMaps` may include the draft's stored version. */
+export function findTriggerWarnings(draft: KeyMap, keyMaps: readonly KeyMap[]): string[] {
+  const otherKeyMaps = keyMaps.filter(({ id }) => id !== draft.id);
+  const competitors = otherKeyMaps.filter((other) => canCompete(draft, other));
+  const rival = findLongestWait(competitors, (trigger) => findWait(draft.trigger, trigger));
+  const delayed = findLongestWait(competitors, (trigger) => findWait(trigger, draft.trigger));
+  return [
+    findDuplicateWarning(draft, otherKeyMaps),
+    rival && describeWait('This key map', rival.wait, rival.title),
+    delayed && describeWait(delayed.title, delayed.wait, 'this key map'),
+    findAccessibilityShortcutWarning(draft.trigger),
+  ].filter((warning) => warning !== undefined);
+}
