@@ -1,0 +1,27 @@
+import { createId } from '../common/createId';
+
+type IdentifiedRecord = { id: string };
+
+/** Keeps the ids of one kind of record unique. */
+export class IdAllocator {
+  /** Old id to new id, for each record that clashed. */
+  readonly replacements = new Map<string, string>();
+  private readonly usedIds: Set<string>;
+
+  constructor(existingRecords: readonly IdentifiedRecord[] = []) {
+    this.usedIds = new Set(existingRecords.map(({ id }) => id));
+  }
+
+  /** Returns `records`, with a new id for each one whose id is already in use. */
+  assignUniqueIds<Item extends IdentifiedRecord>(records: readonly Item[]): Item[] {
+    return records.map((record) => {
+      if (!this.usedIds.has(record.id)) {
+        this.usedIds.add(record.id);
+        return record;
+      }
+      const id = createId();
+      this.replacements.set(record.id, id);
+      return { ...record, id };
+    });
+  }
+}

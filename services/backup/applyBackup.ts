@@ -1,0 +1,43 @@
+import type { AppData } from '../model/appData';
+import { getNextUid } from '../model/factories';
+import { replaceReferences } from '../model/references';
+import { assignUniqueChildIds, assignUniqueRecordIds } from './assignUniqueIds';
+import type { Backup } from './backup';
+
+export type RestoreMode = 'MERGE' | 'REPLACE';
+
+/** `imported` is the backup with the ids that its records have in `data`. */
+export type AppliedBackup = { data: AppData; imported: Backup };
+
+/** Appends the backup's records and keeps the current settings. */
+function mergeBackup(data: AppData, backup: Backup): AppliedBackup {
+  const { replacements, layouts, ...records } = assignUniqueRecordIds(backup, data);
+  const firstUid = getNextUid(data.keyMaps);
+  const keyMaps = assignUniqueChildIds(records.keyMaps, data.keyMaps).map((keyMap, index) => ({
+    ...replaceReferences(keyMap, replacements),
+    uid: firstUid + index,
+  }));
+  const notes = backup.notes.map((note) => ({
+    ...note,
+    keyMapId: replacements.keyMapIds.get(note.keyMapId ?? '') ?? note.keyMapId,
+  }));
+  return {
+    data: {
+      ...data,
+      keyMaps: [...data.keyMaps, ...keyMaps],
+      layouts: [...data.layouts, ...layouts],
+    },
+    imported: { ...backup, keyMaps, layouts, notes },
+  };
+}
+
+function replaceWithBackup(data: AppData, backup: Backup): AppliedBackup {
+  // Onboarding records consent given on this phone, so a file can neither grant nor revoke it.
+  const { onboardingDone } = data.settings;
+  const settings = { ...data.settings, ...backup.settings, onboardingDone };
+  return { data: { keyMaps: backup.keyMaps, layouts: backup.layouts, settings }, imported: backup };
+}
+
+export function applyBackup(data: AppData, backup: Backup, mode: RestoreMode): AppliedBackup {
+  return mode === 'MERGE' ? mergeBackup(data, backup) : replaceWithBackup(data, backup);
+}

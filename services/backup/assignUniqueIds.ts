@@ -1,0 +1,47 @@
+import type { AppData } from '../model/appData';
+import type { KeyMap } from '../model/keyMap';
+import type { IdReplacements } from '../model/references';
+import { IdAllocator } from './IdAllocator';
+
+export type Records = Pick<AppData, 'keyMaps' | 'layouts'>;
+
+/** Gives a new id to each key, action and constraint whose id occurs earlier or in `existing`. */
+export function assignUniqueChildIds(
+  keyMaps: readonly KeyMap[],
+  existing: readonly KeyMap[] = [],
+): KeyMap[] {
+  const keyIds = new IdAllocator(existing.flatMap(({ trigger }) => trigger.keys));
+  const actionIds = new IdAllocator(existing.flatMap(({ actions }) => actions));
+  const constraintIds = new IdAllocator(existing.flatMap(({ constraints }) => constraints));
+  return keyMaps.map((keyMap) => ({
+    ...keyMap,
+    trigger: { ...keyMap.trigger, keys: keyIds.assignUniqueIds(keyMap.trigger.keys) },
+    actions: actionIds.assignUniqueIds(keyMap.actions),
+    constraints: constraintIds.assignUniqueIds(keyMap.constraints),
+  }));
+}
+
+/**
+ * Gives a new id to each key map, layout and button whose id occurs earlier or in `existing`, and
+ * points each button's `layoutId` at the layout that holds it. Other references stay as they are.
+ */
+export function assignUniqueRecordIds(
+  records: Records,
+  existing: Records = { keyMaps: [], layouts: [] },
+): Records & { replacements: IdReplacements } {
+  const keyMapIds = new IdAllocator(existing.keyMaps);
+  const layoutIds = new IdAllocator(existing.layouts);
+  const buttonIds = new IdAllocator(existing.layouts.flatMap(({ buttons }) => buttons));
+  return {
+    keyMaps: keyMapIds.assignUniqueIds(records.keyMaps),
+    layouts: layoutIds.assignUniqueIds(records.layouts).map((layout) => {
+      const buttons = buttonIds.assignUniqueIds(layout.buttons);
+      return { ...layout, buttons: buttons.map((button) => ({ ...button, layoutId: layout.id })) };
+    }),
+    replacements: {
+      keyMapIds: keyMapIds.replacements,
+      layoutIds: layoutIds.replacements,
+      buttonIds: buttonIds.replacements,
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
+
+import { formatMegabytes } from '../common/formatMegabytes';
+import { LIMITS } from '../model/limits';
+import { BackupError } from './backup';
+
+/** Deflate expands at most 1,032 times, so a chunk overshoots the size limit by at most 4 MB. */
+const CHUNK_BYTES = 4096;
+const DAMAGED_ZIP_CAUSE = 'The zip file is damaged or incomplete.';
+
+// Names that start with a dot are metadata, such as the "._data.json" that macOS adds.
+const JSON_ENTRY_PATTERN = /(^|\/)[^./][^/]*\.json$/i;
+const KEY_MAPPER_ENTRY_PATTERN = /(^|\/)data\.json$/;
+
+type ZipEntry = { name: string; chunks: Uint8Array[]; sizeBytes: number };
+
+export function isZipFile(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b;
+}
+
+/** Counts the bytes as they inflate, because the sizes that a zip declares can be false. */
+function inflateJsonEntries(bytes: Uint8Array): ZipEntry[] {
+  const entries: ZipEntry[] = [];
+  let totalBytes = 0;
+
+  const inflateEntry = (file: UnzipFile) => {
+    if (!JSON_ENTRY_PATTERN.test(file.name)) return;
+    const entry: ZipEntry = { name: file.name, chunks: [], sizeBytes: 0 };
+    entries.push(entry);
+    file.ondata = (error, chunk) => {
+      if (error) throw error;
+      entry.chunks.push(chunk);
+      entry.sizeBytes += chunk.length;
+      totalBytes += chunk.length;
+    };
+    file.start();
+  };
+
+  const unzip = new Unzip(inflateEntry);
+  unzip.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    const end = start + CHUNK_BYTES;
+    try {
+      unzip.push(bytes.subarray(start, end), end >= bytes.length);
+    } catch {
+      throw new BackupError(DAMAGED_ZIP_CAUSE);
+    }
+    if (totalBytes > LIMITS.backupFileBytes) {
+      const maxSize = formatMegabytes(LIMITS.backupFileBytes);
+      throw new BackupError(`The zip file unpacks to more than the limit of ${maxSize}.`);
+    }
+  }
+  return entries;
+}
+
+function joinChunks({ chunks, sizeBytes }: ZipEntry): Uint8Array {
+  const bytes = new Uint8Array(sizeBytes);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns the archive's data.json, or else its only JSON file. Other entries are not inflated. */
+export function extractJsonFromZip(bytes: Uint8Array): Uint8Array {
+  const entries = inflateJsonEntries(bytes);
+  const keyMapperEntries = entries.filter(({ name }) => KEY_MAPPER_ENTRY_PATTERN.test(name));
+  const [entry, otherEntry] = keyMapperEntries.length > 0 ? keyMapperEntries : entries;
+  if (!entry) throw new BackupError('The zip file holds no data.json and no other JSON file.');
+  if (otherEntry) {
+    throw new BackupError('The zip file holds several JSON files. Unpack it and choose one.');
+  }
+  return joinChunks(entry);
+}
