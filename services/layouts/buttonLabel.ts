@@ -5,7 +5,7 @@ const EQUAL_CONTRAST_LUMINANCE = 0.179;
 
 /** Average glyph advance and line height, in multiples of the font size. */
 const GLYPH_WIDTH_EM = 0.62;
-const LINE_HEIGHT_EM = 1.15;
+export const LINE_HEIGHT_EM = 1.15;
 
 function getLinearChannel(color: string, offset: number): number {
   const value = parseInt(color.slice(offset, offset + 2), 16) / 255;

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Activity from 'lucide-react-native/icons/activity';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { Icon, Text, Touchable } from '../ui';
+
+const TABS = [
+  { routeName: 'index', label: 'Key maps', icon: Keyboard },
+  { routeName: 'floating', label: 'Floating', icon: CircleDot },
+  { routeName: 'log', label: 'Test log', icon: Activity },
+  { routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const selectedRouteName = state.routes[state.index]?.name;
+  return (
+    <Bar
+      role="navigation"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <TabList role="tablist">
+        {TABS.map(({ routeName, label, icon }) => {
+          const isSelected = routeName === selectedRouteName;
+          const color = isSelected ? 'accent' : 'muted';
+          return (
+            <Tab
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+            >
+              <Indicator $isSelected={isSelected}>
+                <Icon icon={icon} color={color} />
+              </Indicator>
+              <Text variant="captionStrong" color={color} isCentered maxFontSizeMultiplier={1.3}>
+                {label}
+              </Text>
+            </Tab>
+          );
+        })}
+      </TabList>
+    </Bar>
+  );
+}
+
+const Bar = styled(View)`
+  align-items: center;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.sunken};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const TabList = styled(View)`
+  flex-direction: row;
+  width: 100%;
+  max-width: ${({ theme }) => theme.size.maxContentWidth}px;
+`;
+
+const Tab = styled(Touchable)`
+  flex: 1;
+  align-items: center;
+  gap: 2px;
+  padding: 8px 0px 6px;
+`;
+
+const Indicator = styled(View)<{ $isSelected: boolean }>`
+  padding: 5px 18px;
+  border-radius: 15px;
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accentSoft' : 'surface']};
+`;

@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { TONES, type Tone } from './tone';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  accent: Info,
+  good: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+type BannerProps = {
+  tone: Tone;
+  title?: string;
+  message?: string;
+  icon?: LucideIcon;
+  action?: { label: string; accessibilityLabel?: string; onPress(): void };
+};
+
+export function Banner({ tone, title, message, icon, action }: BannerProps) {
+  const color = TONES[tone].foreground;
+  return (
+    <Container $tone={tone}>
+      <Content>
+        <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={color} />
+        <Column $gap="none" $fill accessible aria-live="polite">
+          {title ? (
+            <Text variant="label" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="caption" color={color}>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+      </Content>
+      {action && (
+        <ActionButton
+          role="button"
+          aria-label={action.accessibilityLabel ?? action.label}
+          onPress={() => action.onPress()}
+        >
+          <Text variant="label" color={color}>
+            {action.label}
+          </Text>
+        </ActionButton>
+      )}
+    </Container>
+  );
+}
+
+const Container = styled(View)<{ $tone: Tone }>`
+  flex-flow: row wrap;
+  align-items: center;
+  justify-content: flex-end;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].background]};
+`;
+
+const Content = styled(Row)`
+  flex: 1 1 180px;
+  min-height: ${({ theme }) => theme.size.touchTarget}px;
+  padding: 10px 8px 10px 14px;
+`;
+
+const ActionButton = styled(Touchable)`
+  justify-content: center;
+  max-width: 100%;
+  min-height: ${({ theme }) => theme.size.touchTarget}px;
+  padding: 0px ${({ theme }) => theme.space.large}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+`;

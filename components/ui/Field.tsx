@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export type FieldProps = {
+  label: string;
+  /** The control still uses `label` for screen readers. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Replaces `hint`, and is announced. */
+  error?: string;
+};
+
+/** Puts a label above a control, and its hint or error below. */
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>) {
+  useAnnouncement(error && `${label}: ${error}`);
+  return (
+    <Column $gap="tiny">
+      {!isLabelHidden && (
+        <Text variant="captionStrong" color="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="captionStrong" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

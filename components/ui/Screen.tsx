@@ -1,0 +1,111 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+type ScreenProps = PropsWithChildren<{
+  title?: string;
+  /** Shows the back arrow and the smaller title of a pushed screen. */
+  onBack?(): void;
+  /** Controls at the end of the title row. */
+  actions?: ReactNode;
+  /** Fixed content between the title row and the body. */
+  header?: ReactNode;
+  /** Fixed content below the body. */
+  footer?: ReactNode;
+  /** Pass false for a body that scrolls itself, and style that with `useContentStyle`. */
+  isScrollable?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  isTab?: boolean;
+}>;
+
+/** The `contentContainerStyle` of a screen's or sheet's scrolling body. */
+export function useContentStyle(): ViewStyle {
+  const { space } = useTheme();
+  return { paddingHorizontal: space.large, paddingBottom: space.large, gap: space.medium };
+}
+
+export function Screen({
+  title,
+  onBack,
+  actions,
+  header,
+  footer,
+  isScrollable = true,
+  isTab,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle();
+  return (
+    <Background
+      behavior="padding"
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <Content role="main" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
+        {title !== undefined && (
+          <TitleRow $gap="tiny" $hasBackButton={onBack !== undefined}>
+            {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+            <Column $fill>
+              <Text
+                role="heading"
+                variant={onBack ? 'heading' : 'title'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Text>
+            </Column>
+            <Row $gap="none">{actions}</Row>
+          </TitleRow>
+        )}
+        {header ? <FixedHeader>{header}</FixedHeader> : null}
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={contentStyle}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Column $fill $gap="none">
+            {children}
+          </Column>
+        )}
+        {footer ? <FixedFooter>{footer}</FixedFooter> : null}
+      </Content>
+    </Background>
+  );
+}
+
+const Background = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const Content = styled(View)`
+  flex: 1;
+  align-self: center;
+  width: 100%;
+  max-width: ${({ theme }) => theme.size.maxContentWidth}px;
+`;
+
+const TitleRow = styled(Row)<{ $hasBackButton: boolean }>`
+  min-height: 64px;
+  padding: ${({ $hasBackButton }) => ($hasBackButton ? '8px 16px 12px 4px' : '8px 4px 8px 16px')};
+`;
+
+export const FixedHeader = styled(View)`
+  gap: ${({ theme }) => theme.space.small}px;
+  padding: 0px ${({ theme }) => theme.space.large}px ${({ theme }) => theme.space.medium}px;
+`;
+
+export const FixedFooter = styled(FixedHeader)`
+  padding-top: ${({ theme }) => theme.space.small}px;
+`;

@@ -1,0 +1,153 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, useTheme } from 'styled-components/native';
+
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { modalStyles, ModalWindow } from './ModalWindow';
+import { FixedFooter, FixedHeader, useContentStyle } from './Screen';
+import { SHEET_HANDLE_HEIGHT_DP, useBottomSheetProps } from './SheetHandle';
+import { Text } from './Text';
+
+/** The rest of the window keeps the screen behind in view. */
+const MAX_HEIGHT_FRACTION = 0.94;
+const ANIMATION_CONFIG = { duration: 220 };
+
+type SheetProps = {
+  title: string;
+  /** Defaults to true, for a sheet that is mounted only while it is open. */
+  isOpen?: boolean;
+  onClose(): void;
+  /** Controls between the title and the close button. */
+  actions?: ReactNode;
+  /** Fixed content between the title and the body, such as a search field. */
+  header?: ReactNode;
+  /** Fixed content below the body, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height, and not only that of the content. */
+  isTall?: boolean;
+};
+
+function SheetFrame({
+  title,
+  onClose,
+  actions,
+  header,
+  footer,
+  isTall,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const sheetProps = useBottomSheetProps();
+  const insets = useSafeAreaInsets();
+  const { size } = useTheme();
+  const [windowSize, handleLayout] = useLayoutSize();
+  const maxHeight = (windowSize.height - insets.top) * MAX_HEIGHT_FRACTION - SHEET_HANDLE_HEIGHT_DP;
+  const marginHorizontal = Math.max(
+    insets.left,
+    insets.right,
+    (windowSize.width - size.maxContentWidth) / 2,
+  );
+
+  function handleSwipeClose() {
+    // The owner may keep the sheet mounted, for example to ask about unsaved input.
+    sheetRef.current?.expand();
+    onClose();
+  }
+
+  return (
+    <ModalWindow label={title} onClose={onClose}>
+      <View style={modalStyles.passThrough} onLayout={handleLayout}>
+        <BottomSheet
+          {...sheetProps}
+          ref={sheetRef}
+          containerStyle={{ marginHorizontal }}
+          animationConfigs={ANIMATION_CONFIG}
+          android_keyboardInputMode="adjustResize"
+          enablePanDownToClose
+          onClose={handleSwipeClose}
+        >
+          {maxHeight > 0 && (
+            <BottomSheetView>
+              <View
+                style={{
+                  maxHeight,
+                  height: isTall ? maxHeight : undefined,
+                  paddingBottom: insets.bottom,
+                }}
+              >
+                <TitleRow $gap="none">
+                  <Column $fill>
+                    <Text
+                      role="heading"
+                      variant="heading"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={1.4}
+                    >
+                      {title}
+                    </Text>
+                  </Column>
+                  {actions}
+                  <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+                </TitleRow>
+                {header ? <FixedHeader>{header}</FixedHeader> : null}
+                {children}
+                {footer ? <FixedFooter>{footer}</FixedFooter> : null}
+              </View>
+            </BottomSheetView>
+          )}
+        </BottomSheet>
+      </View>
+    </ModalWindow>
+  );
+}
+
+/** A modal bottom sheet whose children scroll. Render one inside another to stack them. */
+export function Sheet({ isOpen = true, children, ...frameProps }: PropsWithChildren<SheetProps>) {
+  const contentStyle = useContentStyle();
+  if (!isOpen) return null;
+  return (
+    <SheetFrame {...frameProps}>
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
+        {children}
+      </ScrollView>
+    </SheetFrame>
+  );
+}
+
+type ListSheetProps<Item> = PropsWithChildren<SheetProps & { list: FlatListProps<Item> }>;
+
+/** A full-height sheet around a virtualised list. `children` is for sheets stacked on it. */
+export function ListSheet<Item>({
+  isOpen = true,
+  list,
+  children,
+  ...frameProps
+}: ListSheetProps<Item>) {
+  const contentStyle = useContentStyle();
+  if (!isOpen) return null;
+  return (
+    <SheetFrame isTall {...frameProps}>
+      <FlatList
+        contentContainerStyle={[contentStyle, { gap: 0 }]}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={12}
+        windowSize={5}
+        {...list}
+      />
+      {children}
+    </SheetFrame>
+  );
+}
+
+const TitleRow = styled(Row)`
+  padding: 0px 4px 4px 16px;
+`;

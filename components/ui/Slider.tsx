@@ -1,0 +1,145 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { PixelRatio, TextInput } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { useParsedText } from '../../hooks/useParsedText';
+import { parseNumber } from '../../services/common/parseInput';
+import { clampToRange, type Range } from '../../services/common/schema';
+import { getArrowKeyProps } from './arrowKeys';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { getNumberKeyboardType } from './NumberField';
+import { SliderTrack } from './SliderTrack';
+import { Text } from './Text';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const INPUT_WIDTH_DP = 56;
+
+type SliderProps = {
+  label: string;
+  value: number;
+  range: Range;
+  /** The granularity of dragging and stepping. A typed value may lie between steps. */
+  step?: number;
+  unit?: string;
+  hint?: string;
+  error?: string;
+  /** Calls `onChange` during a drag, and not only at its end. */
+  isLive?: boolean;
+  onChange(value: number): void;
+};
+
+/** A value that can be dragged, stepped with buttons or a screen reader, or typed. */
+export function Slider({
+  label,
+  value,
+  range,
+  step = 1,
+  unit,
+  hint,
+  error,
+  isLive,
+  onChange,
+}: SliderProps) {
+  const [draggedValue, setDraggedValue] = useState<number>();
+  const shownValue = draggedValue ?? value;
+  const format = { range, unit, allowsDecimals: !Number.isInteger(step) };
+  const input = useParsedText({ value: shownValue, onChange }, (text) => parseNumber(text, format));
+
+  // toFixed removes the floating-point error of a fractional step.
+  const roundToStep = (rawValue: number) =>
+    clampToRange(Number((Math.round(rawValue / step) * step).toFixed(6)), range);
+  const getValueAt = (fraction: number) =>
+    roundToStep(range.min + fraction * (range.max - range.min));
+  const stepValue = (stepCount: number) => onChange(roundToStep(value + stepCount * step));
+
+  function handleSlide(fraction: number) {
+    if (isLive) onChange(getValueAt(fraction));
+    else setDraggedValue(getValueAt(fraction));
+  }
+
+  function handleSlideEnd(fraction: number) {
+    setDraggedValue(undefined);
+    onChange(getValueAt(fraction));
+  }
+
+  return (
+    <Field label={label} isLabelHidden hint={hint} error={input.error ?? error}>
+      <LabelRow $gap="none">
+        <Column $fill>
+          <Text>{label}</Text>
+        </Column>
+        <ValueInput
+          aria-label={label}
+          value={input.text}
+          onChangeText={input.handleChangeText}
+          onBlur={input.handleBlur}
+          keyboardType={getNumberKeyboardType(format)}
+          disableFullscreenUI
+          style={{ width: INPUT_WIDTH_DP * PixelRatio.getFontScale() }}
+        />
+        {unit ? (
+          <Text variant="mono" color="muted">
+            {unit}
+          </Text>
+        ) : null}
+      </LabelRow>
+      <TrackRow $gap="none">
+        <IconButton
+          icon={Minus}
+          iconSize={18}
+          color="muted"
+          label={`Decrease ${label}`}
+          onPress={() => stepValue(-1)}
+        />
+        <SliderTrack
+          accessible
+          role="slider"
+          aria-label={label}
+          // Android's accessibility range holds integers; the text carries the exact value.
+          aria-valuemin={Math.floor(range.min)}
+          aria-valuemax={Math.ceil(range.max)}
+          aria-valuenow={Math.round(shownValue)}
+          aria-valuetext={unit ? `${shownValue} ${unit}` : String(shownValue)}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          {...getArrowKeyProps(({ x, y }) => stepValue(x - y))}
+          fraction={(clampToRange(shownValue, range) - range.min) / (range.max - range.min)}
+          onSlide={handleSlide}
+          onSlideEnd={handleSlideEnd}
+        />
+        <IconButton
+          icon={Plus}
+          iconSize={18}
+          color="muted"
+          label={`Increase ${label}`}
+          onPress={() => stepValue(1)}
+        />
+      </TrackRow>
+    </Field>
+  );
+}
+
+// The negative margins absorb the empty part of the 48 dp touch targets.
+const LabelRow = styled(Row)`
+  margin: -10px 0px -14px;
+`;
+
+const TrackRow = styled(Row)`
+  margin: 0px -14px -6px;
+`;
+
+const ValueInput = styled(TextInput)`
+  min-height: ${({ theme }) => theme.size.touchTarget}px;
+  padding: 0px ${({ theme }) => theme.space.tiny}px;
+  color: ${({ theme }) => theme.colors.ink};
+  font-family: ${({ theme }) => theme.fonts.mono};
+  font-size: 14px;
+  text-align: right;
+  text-decoration-line: underline;
+`;

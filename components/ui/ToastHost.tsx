@@ -1,0 +1,105 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { useToastState } from '../../contexts/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 5000;
+/** Long enough to reach the action with a screen reader or a D-pad. */
+const ACTION_TOAST_DURATION_MS = 15_000;
+/** Clears the tab bar and the Create button above it. */
+const SCREEN_BOTTOM_OFFSET_DP = 144;
+
+/** Draws the current toast `offsetDp` inside the safe area's `edge`. */
+export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp: number }) {
+  const toast = useToastState((state) => state.toast);
+  const hideToast = useToastState((state) => state.hideToast);
+  const insets = useSafeAreaInsets();
+  if (!toast) return null;
+
+  const { title, message, action } = toast;
+  return (
+    <Container
+      role="status"
+      style={{ [edge]: insets[edge] + offsetDp, left: insets.left, right: insets.right }}
+    >
+      <Texts>
+        <Text variant="label" color="background">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" color="background">
+            {message}
+          </Text>
+        ) : null}
+      </Texts>
+      {action && (
+        <ActionButton
+          role="button"
+          aria-label={action.label}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="accentInverse">
+            {action.label}
+          </Text>
+        </ActionButton>
+      )}
+      <IconButton icon={X} iconSize={18} color="background" label="Dismiss" onPress={hideToast} />
+    </Container>
+  );
+}
+
+/** Announces and expires toasts, and draws them while no modal is open. Mount it once. */
+export function ToastHost() {
+  const toast = useToastState((state) => state.toast);
+  const hideToast = useToastState((state) => state.hideToast);
+  const hasOpenModal = useToastState((state) => state.modalIds.length > 0);
+
+  useAnnouncement(
+    [toast?.title, toast?.message, toast?.action && `${toast.action.label} available`]
+      .filter(Boolean)
+      .join('. '),
+  );
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(
+      hideToast,
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  return hasOpenModal ? null : <ToastView edge="bottom" offsetDp={SCREEN_BOTTOM_OFFSET_DP} />;
+}
+
+const Container = styled(View)`
+  position: absolute;
+  flex-flow: row wrap;
+  align-items: center;
+  justify-content: flex-end;
+  margin: 0px ${({ theme }) => theme.space.large}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.colors.ink};
+`;
+
+const Texts = styled(View)`
+  flex: 1 1 160px;
+  padding: 12px 0px 12px 16px;
+`;
+
+const ActionButton = styled(Touchable)`
+  justify-content: center;
+  min-height: ${({ theme }) => theme.size.touchTarget}px;
+  padding: 0px ${({ theme }) => theme.space.small}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+`;

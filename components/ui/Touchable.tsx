@@ -1,0 +1,40 @@
+import type { Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'role'> & {
+  role: Role;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+};
+
+/** The base of every control. Android's ripple also draws the keyboard and D-pad focus state. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  const theme = useTheme();
+  return (
+    <Pressable
+      android_ripple={{ color: theme.colors.ripple, foreground: true }}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { overflow: 'hidden', outlineOffset: -2 },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+});
