@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ActionContext } from '../actions/types';
 import type { InputService, InstalledApp, RecordedKeyEvent } from '../input/InputService';
 import type { ServiceState } from '../input/serviceState';
+import { getKeyDefinition } from '../keys/catalogue';
 
 export type PhoneState = {
   serviceState: ServiceState;
@@ -46,10 +47,17 @@ export async function refreshPhoneState(store: PhoneStore, input: InputService):
   ]);
 }
 
+function isUnrecognisedKey({ keyCode, scanCode, fingerprintGesture }: RecordedKeyEvent): boolean {
+  return !fingerprintGesture && !getKeyDefinition(keyCode, scanCode).androidName;
+}
+
 /** Keeps `store` up to date. Returns a function that unsubscribes. */
 export function subscribeToPhone(store: PhoneStore, input: InputService): () => void {
   const subscriptions = [
     input.addListener('state', (serviceState) => setServiceState(store, serviceState)),
+    input.addListener('key', (key) => {
+      if (isUnrecognisedKey(key)) store.setState({ lastUnrecognisedKey: key });
+    }),
   ];
   void refreshPhoneState(store, input);
   return () => subscriptions.forEach((subscription) => subscription.remove());
