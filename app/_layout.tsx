@@ -1,9 +1,11 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DisclosureSheet } from '../components/access/DisclosureSheet';
 import { RootNavigator } from '../components/shell/RootNavigator';
 import { ToastHost } from '../components/ui';
 import { AppStateProvider } from '../contexts/AppStateContext';
+import { DisclosureProvider } from '../contexts/DisclosureContext';
 import { SystemThemeProvider } from '../contexts/ThemeContext';
 import { ToastProvider } from '../contexts/ToastContext';
 import { useAppFonts } from '../hooks/useAppFonts';
@@ -18,7 +20,12 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <SystemThemeProvider>
         <ToastProvider>
-          <AppStateProvider>{areFontsReady && <RootNavigator />}</AppStateProvider>
+          <AppStateProvider>
+            <DisclosureProvider>
+              {areFontsReady && <RootNavigator />}
+              <DisclosureSheet />
+            </DisclosureProvider>
+          </AppStateProvider>
           <ToastHost />
         </ToastProvider>
       </SystemThemeProvider>

@@ -20,7 +20,7 @@ function getParamNames(action: Action, kinds: FieldKind[]): string[] {
     .map((field) => field.name);
 }
 
-function getParamValues<Value>(action: Action, kinds: FieldKind[]): Value[] {
+export function getParamValues<Value>(action: Action, kinds: FieldKind[]): Value[] {
   return getParamNames(action, kinds).flatMap((name) => action.params[name] as Value | Value[]);
 }
 

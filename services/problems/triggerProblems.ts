@@ -1,0 +1,85 @@
+import { getKeyDefinition } from '../keys/catalogue';
+import { isAssistantKey } from '../keys/keyCodes';
+import { isMissingButton } from '../model/missingButtons';
+import { ANY_DEVICE, type Trigger, type TriggerKey } from '../model/trigger';
+import { findTriggerDefect } from '../model/triggerDefect';
+import { findAccessProblems, type Problem, type ProblemContext } from './problem';
+
+const EDIT_TRIGGER = { type: 'EDIT', tab: 'trigger' } as const;
+
+const MISSING_BUTTON: Problem = {
+  kind: 'MISSING_BUTTON',
+  label: 'Missing button',
+  message: 'Its floating button was deleted.',
+  fix: EDIT_TRIGGER,
+};
+
+const FINGERPRINT_UNSUPPORTED: Problem = {
+  kind: 'UNSUPPORTED',
+  label: 'Not on this phone',
+  message: "This phone doesn't report fingerprint swipes.",
+  fix: EDIT_TRIGGER,
+};
+
+const MOUSE_UNSUPPORTED: Problem = {
+  kind: 'UNSUPPORTED',
+  label: 'Not on this phone',
+  message: 'This mouse button needs Android 14 or later.',
+  fix: EDIT_TRIGGER,
+};
+
+const MOUSE_NOT_SET_UP: Problem = {
+  kind: 'INPUT_NOT_SET_UP',
+  label: 'Mouse not set up',
+  message: 'This button works only while Knurl captures the mouse.',
+  fix: { type: 'SET_UP_INPUT', topic: 'mouse' },
+};
+
+const SIDE_KEY_NOT_SET_UP: Problem = {
+  kind: 'INPUT_NOT_SET_UP',
+  label: 'Side key not set up',
+  message: 'The side key works only while Knurl is the assistant app.',
+  fix: { type: 'SET_UP_INPUT', topic: 'side-key' },
+};
+
+function findHardwareKeyProblems(key: TriggerKey, { phone }: ProblemContext): Problem[] {
+  if (isAssistantKey(key.keyCode) && phone.sideKey !== 'SELECTED') return [SIDE_KEY_NOT_SET_UP];
+
+  const needsMouseCapture =
+    !key.keyCode && getKeyDefinition(key.keyCode, key.scanCode).group === 'Mouse and stylus';
+  if (needsMouseCapture && phone.mouseCapture === 'UNSUPPORTED') return [MOUSE_UNSUPPORTED];
+  if (needsMouseCapture && phone.mouseCapture === 'OFF') return [MOUSE_NOT_SET_UP];
+
+  if (key.deviceId === ANY_DEVICE || phone.inputDevices.some(({ id }) => id === key.deviceId))
+    return [];
+  const message = `${key.deviceName ?? 'Its input device'} isn't connected.`;
+  return [{ kind: 'DEVICE_NOT_CONNECTED', label: 'Not connected', message, fix: EDIT_TRIGGER }];
+}
+
+function findKeyProblems(key: TriggerKey, context: ProblemContext): Problem[] {
+  switch (key.source) {
+    case 'KEY':
+      return findHardwareKeyProblems(key, context);
+    case 'FINGERPRINT':
+      return context.phone.supportsFingerprintGestures ? [] : [FINGERPRINT_UNSUPPORTED];
+    case 'FLOATING_BUTTON':
+      return findAccessProblems(['OVERLAY'], 'A floating button', context);
+  }
+}
+
+/** The problems that keep a key map disabled come first. */
+export function findTriggerProblems(trigger: Trigger, context: ProblemContext): Problem[] {
+  const problems: Problem[] = [];
+  if (trigger.keys.some((key) => isMissingButton(key, context.buttons)))
+    problems.push(MISSING_BUTTON);
+  const defect = findTriggerDefect(trigger);
+  if (defect) {
+    problems.push({
+      kind: 'TRIGGER_DEFECT',
+      label: "Trigger can't work",
+      message: defect,
+      fix: EDIT_TRIGGER,
+    });
+  }
+  return [...problems, ...trigger.keys.flatMap((key) => findKeyProblems(key, context))];
+}
