@@ -1,0 +1,7 @@
+import { runKotlinTests } from './support/runKotlinTests';
+
+for (const { className, name, failure } of runKotlinTests()) {
+  test(`${className}: ${name}`, () => {
+    expect(failure).toBeUndefined();
+  });
+}
