@@ -41,12 +41,13 @@ export type FieldControl =
   | { kind: 'points'; handles: PointHandle[] } // at the handles' paths; `name` is only a key
   | { kind: 'pointList'; minCount: number; maxCount: number }; // { x, y }[]
 
-/** One row of an action's form. It edits `params[name]`. */
-export type ActionField = FieldControl & {
-  name: string;
+export type FieldPresentation = {
   label: string;
   hint?: string;
   /** Present if the param is optional. Says what leaving it out means, such as "Any app". */
   emptyLabel?: string;
   isVisible?(params: ActionParams): boolean;
 };
+
+/** One row of an action's form. It edits `params[name]`. */
+export type ActionField = FieldControl & FieldPresentation & { name: string };

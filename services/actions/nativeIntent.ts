@@ -1,4 +1,4 @@
-type ScalarExtraType =
+export type ScalarExtraType =
   'STRING' | 'BOOLEAN' | 'INT' | 'LONG' | 'FLOAT' | 'DOUBLE' | 'SHORT' | 'BYTE' | 'CHAR';
 
 /** INT_LIST is an `ArrayList<Integer>`, which `AlarmClock.EXTRA_DAYS` requires. */

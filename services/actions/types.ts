@@ -48,6 +48,8 @@ export type ActionDefinition = {
   /** The result depends on the phone's maker or on the receiving app. */
   isDeviceDependent: boolean;
   fields: ActionField[];
+  /** The values that a new form starts with. */
+  initialParams: ActionParams;
   paramsSchema: z.ZodType<ActionParams>;
   /** Accepts incomplete params. The remaining methods require params that passed it. */
   validate(params: ActionParams, context: ActionContext): ParamError[];

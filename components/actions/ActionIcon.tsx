@@ -1,0 +1,11 @@
+import type { ComponentProps } from 'react';
+
+import { getActionDefinition, type ActionType } from '../../services/actions/registry';
+import { IconTile } from '../ui';
+import { ACTION_ICONS } from './actionIcons';
+
+type ActionIconProps = { type: ActionType } & Omit<ComponentProps<typeof IconTile>, 'icon'>;
+
+export function ActionIcon({ type, ...tileProps }: ActionIconProps) {
+  return <IconTile icon={ACTION_ICONS[getActionDefinition(type).icon]} {...tileProps} />;
+}

@@ -1,0 +1,51 @@
+import MiniSearch, { type SearchOptions } from 'minisearch';
+
+import { ACTION_DEFINITIONS, getActionDefinition, type RegisteredAction } from './registry';
+import type { ActionCategory } from './types';
+
+function getMaxEditDistance(term: string): number {
+  if (term.length < 4) return 0;
+  // Swapping two letters takes two edits.
+  return term.length === 4 ? 1 : 2;
+}
+
+/** From strict to lenient. The first with a result wins, so exact matches are never diluted. */
+const SEARCH_STRATEGIES: SearchOptions[] = [
+  { combineWith: 'AND' },
+  { combineWith: 'AND', fuzzy: getMaxEditDistance },
+  { combineWith: 'OR', prefix: false },
+];
+
+let cachedIndex: MiniSearch<RegisteredAction> | undefined;
+
+function createIndex(): MiniSearch<RegisteredAction> {
+  const index = new MiniSearch<RegisteredAction>({
+    idField: 'type',
+    fields: ['label', 'searchWords', 'category', 'description'],
+    searchOptions: { prefix: true, boost: { label: 6, searchWords: 3 } },
+  });
+  index.addAll(ACTION_DEFINITIONS);
+  return index;
+}
+
+function findMatches(query: string): RegisteredAction[] {
+  cachedIndex ??= createIndex();
+  for (const strategy of SEARCH_STRATEGIES) {
+    const results = cachedIndex.search(query, strategy);
+    if (results.length > 0) return results.map(({ id }) => getActionDefinition(id));
+  }
+  return [];
+}
+
+function rankMatches(query: string): RegisteredAction[] {
+  const matches = findMatches(query);
+  const hasExactLabel = ({ label }: RegisteredAction) => label.toLowerCase() === query;
+  return [...matches.filter(hasExactLabel), ...matches.filter((match) => !hasExactLabel(match))];
+}
+
+/** Returns the matching actions, best first. A blank `query` returns them in catalogue order. */
+export function searchActions(query: string, category?: ActionCategory): RegisteredAction[] {
+  const normalizedQuery = query.trim().toLowerCase();
+  const matches = normalizedQuery === '' ? ACTION_DEFINITIONS : rankMatches(normalizedQuery);
+  return category ? matches.filter((match) => match.category === category) : matches;
+}
