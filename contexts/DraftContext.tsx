@@ -5,6 +5,7 @@ import type { KeyMap } from '../services/model/keyMap';
 
 /** A store, not a value, so that an edit re-renders only the components that select what changed. */
 export const DraftContext = createContext<StoreApi<KeyMap> | undefined>(undefined);
+DraftContext.displayName = 'DraftContext';
 
 type DraftProviderProps = { initialDraft: KeyMap; children: ReactNode };
 

@@ -1,14 +1,13 @@
-import { useCallback, useContext } from 'react';
+import { useCallback } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import { DraftContext } from '../contexts/DraftContext';
+import { useRequiredContext } from '../contexts/useRequiredContext';
 import type { KeyMap } from '../services/model/keyMap';
 
 /** For event handlers that read the draft with `getState()` and need no subscription. */
 export function useDraftStore(): StoreApi<KeyMap> {
-  const store = useContext(DraftContext);
-  if (!store) throw new Error('useDraftStore requires a DraftProvider');
-  return store;
+  return useRequiredContext(DraftContext);
 }
 
 /** Subscribes to part of the key map being edited. `selector` must return a stable reference. */

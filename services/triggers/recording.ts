@@ -8,7 +8,7 @@ type KeyEdge = Pick<TriggerKey, 'keyCode' | 'scanCode' | 'fingerprintGesture'> &
   edge: 'down' | 'up';
 };
 
-type RecordedPress = {
+export type RecordedPress = {
   /** Identifies one key on one device. */
   inputId: string;
   key: TriggerKey;

@@ -10,8 +10,6 @@ export const POINTER_KEYS = [
   defineMouseButton(272, 'Left mouse button', 'Mouse L'),
   defineMouseButton(273, 'Right mouse button', 'Mouse R'),
   defineMouseButton(274, 'Middle mouse button', 'Mouse M'),
-  defineMouseButton(275, 'Mouse back button', 'Mouse 4'),
-  defineMouseButton(276, 'Mouse forward button', 'Mouse 5'),
   ...defineKeys('Mouse and stylus', [
     [125, 'FORWARD', 'Forward', 'Forward', 'browser'],
     [308, 'STYLUS_BUTTON_PRIMARY', 'Stylus button 1', 'Pen 1'],

@@ -1,0 +1,58 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { useServiceState } from '../../hooks/useServiceState';
+import { CONSTRAINT_GROUPS } from '../../services/constraints/defineFact';
+import type { ConstraintType } from '../../services/constraints/registry';
+import { getConstraintFieldNames, searchConstraints } from '../../services/editor/constraintForm';
+import { Badge, Column, EmptyState, ListRow, ListSheet, SearchField, SectionTitle } from '../ui';
+import { CONSTRAINT_ICONS } from './constraintIcons';
+
+type ConstraintPickerSheetProps = { onSelect(type: ConstraintType): void; onClose(): void };
+
+export function ConstraintPickerSheet({ onSelect, onClose }: ConstraintPickerSheetProps) {
+  const grantedAccesses = useServiceState((state) => state.grantedAccesses);
+  const [query, setQuery] = useState('');
+  const matches = searchConstraints(query);
+  const sections = CONSTRAINT_GROUPS.map((group) => ({
+    group,
+    definitions: matches.filter((definition) => definition.group === group),
+  })).filter(({ definitions }) => definitions.length > 0);
+
+  return (
+    <ListSheet
+      title="Add constraint"
+      onClose={onClose}
+      header={<SearchField label="Search constraints" value={query} onChangeText={setQuery} />}
+      list={{
+        data: sections,
+        initialNumToRender: 2,
+        keyExtractor: ({ group }) => group,
+        renderItem: ({ item: section }) => (
+          <Column $gap="none">
+            <SectionTitle>{section.group}</SectionTitle>
+            {section.definitions.map(({ type, label, fact, access }) => (
+              <ListRow
+                key={type}
+                title={label}
+                icon={CONSTRAINT_ICONS[fact]}
+                trailing={
+                  access &&
+                  !grantedAccesses.includes(access) && (
+                    <Badge label="Needs access" tone="warning" icon={TriangleAlert} />
+                  )
+                }
+                hasChevron={getConstraintFieldNames(type).length > 0}
+                onPress={() => onSelect(type)}
+              />
+            ))}
+          </Column>
+        ),
+        ListEmptyComponent: (
+          <EmptyState icon={SearchX} title="No constraints found" message="Try another word." />
+        ),
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { searchKeys } from '../../services/keys/searchKeys';
+import { KEY_GROUPS, type KeyDefinition, type KeyGroup } from '../../services/keys/types';
+import { Chip, EmptyState, ListRow, ListSheet, Row, SearchField } from '../ui';
+import { KeyCodeCap } from './TriggerKeyCap';
+
+type KeyPickerSheetProps = {
+  /** Mouse buttons have no key code, so they can be part of a trigger but cannot be sent. */
+  includesMouseButtons?: boolean;
+  /** Followed by `onClose`. */
+  onSelect(key: KeyDefinition): void;
+  onClose(): void;
+};
+
+export function KeyPickerSheet({ includesMouseButtons, onSelect, onClose }: KeyPickerSheetProps) {
+  const [query, setQuery] = useState('');
+  const [selectedGroup, setSelectedGroup] = useState<KeyGroup>();
+  const keys = useMemo(
+    () => searchKeys(query, selectedGroup).filter((key) => includesMouseButtons || key.keyCode > 0),
+    [query, selectedGroup, includesMouseButtons],
+  );
+
+  function handleQueryChange(text: string) {
+    setQuery(text);
+    setSelectedGroup(undefined);
+  }
+
+  function handleSelect(key: KeyDefinition) {
+    onSelect(key);
+    onClose();
+  }
+
+  return (
+    <ListSheet
+      title="Choose a key"
+      onClose={onClose}
+      header={
+        <>
+          <SearchField label="Search keys" value={query} onChangeText={handleQueryChange} />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Row $gap="small" role="radiogroup" aria-label="Key group">
+              {[undefined, ...KEY_GROUPS].map((group) => (
+                <Chip
+                  key={group ?? 'All'}
+                  label={group ?? 'All'}
+                  isSelected={group === selectedGroup}
+                  onPress={() => setSelectedGroup(group)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
+        </>
+      }
+      list={{
+        data: keys,
+        keyExtractor: (key) => key.name,
+        renderItem: ({ item: key }) => (
+          <ListRow
+            title={key.name}
+            subtitle={key.group}
+            accessibilityLabel={`${key.name}, ${key.group}`}
+            trailing={<KeyCodeCap keyCode={key.keyCode} scanCode={key.scanCode} />}
+            onPress={() => handleSelect(key)}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon={SearchX}
+            title="No keys found"
+            message="Try another name, or the key's code."
+          />
+        ),
+      }}
+    />
+  );
+}

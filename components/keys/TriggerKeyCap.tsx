@@ -1,0 +1,44 @@
+import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+
+import { useButtonIndex } from '../../hooks/useButtonIndex';
+import { getKeyDefinition } from '../../services/keys/catalogue';
+import type { FingerprintGesture, KeyIdentity } from '../../services/model/trigger';
+import { KeyCap } from '../ui';
+import { FloatingButtonCap } from './FloatingButtonCap';
+
+const SWIPE_ARROWS: Record<FingerprintGesture, string> = {
+  UP: '↑',
+  DOWN: '↓',
+  LEFT: '←',
+  RIGHT: '→',
+};
+const FACE_BUTTON_PATTERN = /^BUTTON_[A-Z]$/;
+
+type KeyCodeCapProps = { keyCode?: number; scanCode?: number; detail?: string };
+
+export function KeyCodeCap({ keyCode, scanCode, detail }: KeyCodeCapProps) {
+  const { capText, androidName = '' } = getKeyDefinition(keyCode, scanCode);
+  return <KeyCap label={capText} detail={detail} isRound={FACE_BUTTON_PATTERN.test(androidName)} />;
+}
+
+function StoredButtonCap({ buttonId = '', detail }: { buttonId?: string; detail?: string }) {
+  const button = useButtonIndex().get(buttonId);
+  if (!button) return <KeyCap label="?" detail={detail} isRound />;
+  return <FloatingButtonCap button={button} detail={detail} />;
+}
+
+type TriggerKeyCapProps = { identity: KeyIdentity; detail?: string };
+
+export function TriggerKeyCap({ identity, detail }: TriggerKeyCapProps) {
+  const { source, keyCode, scanCode, floatingButtonId, fingerprintGesture } = identity;
+  switch (source) {
+    case 'KEY':
+      return <KeyCodeCap keyCode={keyCode} scanCode={scanCode} detail={detail} />;
+    case 'FLOATING_BUTTON':
+      return <StoredButtonCap buttonId={floatingButtonId} detail={detail} />;
+    case 'FINGERPRINT': {
+      const label = fingerprintGesture ? SWIPE_ARROWS[fingerprintGesture] : '?';
+      return <KeyCap icon={FingerprintPattern} label={label} detail={detail} />;
+    }
+  }
+}

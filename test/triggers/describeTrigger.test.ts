@@ -1,0 +1,20 @@
+import { describeTrigger } from '../../services/triggers/describeTrigger';
+import { buildButton } from '../support/builders';
+import { parseTrigger } from './notation';
+
+const buttons = new Map([['play', buildButton('play', { label: 'Play' })]]);
+
+test.each([
+  ['VOLUME_DOWN', 'Volume down'],
+  ['VOLUME_DOWN/LONG', 'Volume down long press'],
+  ['VOLUME_UP*3', 'Volume up 3 times'],
+  ['BUTTON_L1+BUTTON_A', 'Button L1 and Button A together'],
+  ['CTRL_LEFT+K/LONG', 'Left Ctrl and K held together'],
+  [
+    'swipe:LEFT button:play/DOUBLE',
+    'Fingerprint swipe left, then Floating button Play double press',
+  ],
+  ['button:deleted', 'Missing button'],
+])('%s is described as "%s"', (notation, expected) => {
+  expect(describeTrigger(parseTrigger(notation), buttons)).toBe(expected);
+});
