@@ -1,0 +1,1 @@
+export { ScreenReaderHelpScreen as default } from '../components/help/ScreenReaderHelpScreen';

@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Cable from 'lucide-react-native/icons/cable';
+import Mic from 'lucide-react-native/icons/mic';
+import Moon from 'lucide-react-native/icons/moon';
+
+import { TopicCard, type HelpTopic } from '../help/TopicCard';
+import { Button } from '../ui';
+
+const HEADSET_TOPICS: readonly HelpTopic[] = [
+  {
+    icon: Cable,
+    title: 'Wired headsets',
+    paragraphs: ['Their buttons arrive like any other key while the screen is on.'],
+  },
+  {
+    icon: Bluetooth,
+    title: 'Bluetooth headsets',
+    paragraphs: [
+      'Android gives their buttons to the app that last played audio, so a music app can get them first.',
+      'If Record sees nothing, choose the key from the list instead.',
+    ],
+  },
+  {
+    icon: Moon,
+    title: 'With the screen off',
+    paragraphs: [
+      'Only volume and headset buttons can arrive, and not during a call. Give the key map the constraint Screen off.',
+    ],
+  },
+  {
+    icon: Mic,
+    title: 'Holding the headset button',
+    paragraphs: ['That starts your assistant, so it needs the same set-up as the side key.'],
+  },
+];
+
+export function HeadsetSetup() {
+  const router = useRouter();
+  return (
+    <>
+      {HEADSET_TOPICS.map((topic) => (
+        <TopicCard key={topic.title} topic={topic} headingLevel={3} />
+      ))}
+      <Button
+        variant="soft"
+        label="Set up the side key"
+        onPress={() => router.push('/input-setup?topic=side-key')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+
+import { getActionDefinition } from '../../services/actions/registry';
+import type { NameLookup } from '../../services/actions/types';
+import type { KeyMapEntry } from '../../services/backup/backupEntries';
+import { getSensitiveEffect } from '../../services/backup/sensitiveActions';
+import type { Action } from '../../services/model/action';
+import { getKeyMapTitle } from '../../services/model/keyMap';
+import type { ButtonIndex } from '../../services/model/missingButtons';
+import { KeyMapSentence } from '../home/KeyMapSentence';
+import { Badge, Card, Row, Text } from '../ui';
+import { Remark } from './Remark';
+import { EFFECT_LABELS, NOTE_BADGES } from './restoreTexts';
+
+type KeyMapEntryCardProps = { entry: KeyMapEntry; buttons: ButtonIndex; names: NameLookup };
+
+function describeAction({ type, params }: Action, names: NameLookup): string {
+  const definition = getActionDefinition(type);
+  const summary = definition.summarize(params, names);
+  return summary ? `${definition.label}: ${summary}` : definition.label;
+}
+
+export const KeyMapEntryCard = memo(function KeyMapEntryCard({
+  entry: { keyMap, notes, sensitiveActions, problems },
+  buttons,
+  names,
+}: KeyMapEntryCardProps) {
+  const hasSwitchedOffNote = notes.some(({ kind }) => kind === 'SWITCHED_OFF');
+  return (
+    <Card>
+      <Row $justify="space-between">
+        <Text variant="label" numberOfLines={2}>
+          {getKeyMapTitle(keyMap)}
+        </Text>
+        {!keyMap.enabled && !hasSwitchedOffNote && <Badge label="Off" />}
+      </Row>
+      <KeyMapSentence keyMap={keyMap} buttons={buttons} />
+      {problems.map(({ label, message }) => (
+        <Remark key={message} label={label} tone="danger" messages={[message]} />
+      ))}
+      {Object.entries(NOTE_BADGES).map(([kind, badge]) => (
+        <Remark
+          key={kind}
+          {...badge}
+          messages={notes.filter((note) => note.kind === kind).map((note) => note.message)}
+        />
+      ))}
+      {Object.entries(EFFECT_LABELS).map(([effect, label]) => (
+        <Remark
+          key={effect}
+          label={label}
+          tone="warning"
+          messages={sensitiveActions
+            .filter((action) => getSensitiveEffect(action) === effect)
+            .map((action) => describeAction(action, names))}
+        />
+      ))}
+    </Card>
+  );
+});

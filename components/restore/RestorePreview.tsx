@@ -1,0 +1,86 @@
+import FileBraces from 'lucide-react-native/icons/file-braces';
+import { useMemo, useState } from 'react';
+
+import { useAppData } from '../../hooks/useAppData';
+import type { ChosenBackup, RestoreFlow } from '../../hooks/useRestoreFlow';
+import { applyBackup, type RestoreMode } from '../../services/backup/applyBackup';
+import type { Backup } from '../../services/backup/backup';
+import { groupBackupEntries } from '../../services/backup/backupEntries';
+import { formatCount } from '../../services/common/format';
+import { findLimitViolation } from '../../services/model/limitViolation';
+import { Banner, Button, ChoiceRow, Column, ListCard, ListRow, Screen } from '../ui';
+import { BackupContentsList } from './BackupContentsList';
+import { describeCounts, formatTimestamp } from './restoreTexts';
+
+function describeBackup({ source, exportedAt, keyMaps, layouts }: Backup): string {
+  const appName = source === 'KNURL' ? 'Knurl' : 'Key Mapper';
+  const origin = exportedAt ? `${appName}, ${formatTimestamp(exportedAt)}` : appName;
+  return `${describeCounts(keyMaps.length, layouts.length)}\nFrom ${origin}`;
+}
+
+export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: ChosenBackup }) {
+  const { backup, fileName } = chosen;
+  const data = useAppData((appData) => appData);
+  const [mode, setMode] = useState<RestoreMode>('MERGE');
+  const entries = useMemo(() => groupBackupEntries(backup), [backup]);
+  const mergeViolation = useMemo(
+    () => findLimitViolation(applyBackup(data, backup, 'MERGE').data),
+    [data, backup],
+  );
+
+  const sensitiveEntries = entries.flaggedEntries.filter(
+    (entry) => entry.sensitiveActions.length > 0,
+  );
+  const isOverLimit = mode === 'MERGE' && mergeViolation !== undefined;
+  const ownCounts = describeCounts(data.keyMaps.length, data.layouts.length);
+
+  const listHeader = (
+    <Column>
+      <ListCard>
+        <ListRow icon={FileBraces} title={fileName} subtitle={describeBackup(backup)} />
+      </ListCard>
+      {sensitiveEntries.length > 0 && (
+        <Banner
+          tone="warning"
+          title="Restore only a file that you trust"
+          message={`${formatCount(sensitiveEntries.length, 'key map')} below can send intents, place calls or type text.`}
+        />
+      )}
+      <ListCard role="radiogroup" aria-label="How to restore">
+        <ChoiceRow
+          role="radio"
+          title="Merge"
+          subtitle="Adds to what you have, and keeps your settings."
+          isChecked={mode === 'MERGE'}
+          onPress={() => setMode('MERGE')}
+        />
+        <ChoiceRow
+          role="radio"
+          title="Replace"
+          subtitle={`Removes your ${ownCounts}${backup.settings ? ", and uses the file's settings" : ''}. You can undo it.`}
+          isChecked={mode === 'REPLACE'}
+          onPress={() => setMode('REPLACE')}
+        />
+      </ListCard>
+      {isOverLimit && <Banner tone="danger" title="Too much to merge" message={mergeViolation} />}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title="Restore"
+      onBack={flow.closePreview}
+      isScrollable={false}
+      header={flow.error && <Banner tone="danger" {...flow.error} />}
+      footer={
+        <Button
+          label={mode === 'MERGE' ? 'Merge' : 'Replace'}
+          isDisabled={flow.isBusy || isOverLimit}
+          onPress={() => flow.applyBackup(chosen, mode)}
+        />
+      }
+    >
+      <BackupContentsList header={listHeader} entries={entries} layouts={backup.layouts} />
+    </Screen>
+  );
+}

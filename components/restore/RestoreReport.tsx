@@ -1,0 +1,70 @@
+import { useRouter } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useMemo } from 'react';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useProblemContext } from '../../hooks/useProblemContext';
+import type { RestoreFlow } from '../../hooks/useRestoreFlow';
+import { groupBackupEntries } from '../../services/backup/backupEntries';
+import { findKeyMapProblems } from '../../services/problems/keyMapProblems';
+import type { Problem } from '../../services/problems/problem';
+import type { RestoreReceipt } from '../../services/state/backupCommands';
+import { Banner, Button, Column, EmptyState, IconTile, Row, Screen } from '../ui';
+import { BackupContentsList } from './BackupContentsList';
+import { describeCounts } from './restoreTexts';
+
+/** The import's own notes already report these. */
+const NOTED_KINDS: Problem['kind'][] = ['MISSING_BUTTON', 'TRIGGER_DEFECT', 'INVALID_PARAMS'];
+
+export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: RestoreReceipt }) {
+  const { imported, restorePoint } = receipt;
+  const router = useRouter();
+  const goBack = useGoBack('/settings');
+  const problemContext = useProblemContext();
+  const entries = useMemo(
+    () =>
+      groupBackupEntries(imported, (keyMap) =>
+        findKeyMapProblems(keyMap, problemContext).filter(
+          ({ kind }) => !NOTED_KINDS.includes(kind),
+        ),
+      ),
+    [imported, problemContext],
+  );
+  const title = `Restored ${describeCounts(imported.keyMaps.length, imported.layouts.length)}`;
+  useAnnouncement(title);
+
+  const listHeader = (
+    <EmptyState
+      title={title}
+      message="Knurl kept your earlier data. You can also undo this later, from Restore."
+      illustration={<IconTile icon={CircleCheck} tone="good" size={56} />}
+    />
+  );
+
+  return (
+    <Screen
+      title="Import report"
+      onBack={goBack}
+      isScrollable={false}
+      header={flow.error && <Banner tone="danger" {...flow.error} />}
+      footer={
+        <Row $gap="small">
+          <Button
+            variant="soft"
+            icon={Undo2}
+            label="Undo"
+            isDisabled={flow.isBusy}
+            onPress={() => flow.revertData(restorePoint)}
+          />
+          <Column $fill>
+            <Button label="Done" onPress={() => router.dismissTo('/')} />
+          </Column>
+        </Row>
+      }
+    >
+      <BackupContentsList header={listHeader} entries={entries} layouts={imported.layouts} />
+    </Screen>
+  );
+}
