@@ -1,0 +1,75 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Scan from 'lucide-react-native/icons/scan';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { CAPTURE_DELAY_MS, useScreenshotSources } from '../../hooks/useScreenshotSources';
+import { useServiceState } from '../../hooks/useServiceState';
+import type { Screenshot } from '../../services/input/InputService';
+import { Banner, Column, ListRow, Sheet, Text } from '../ui';
+
+type ScreenshotSourceSheetProps = {
+  hasScreenshot: boolean;
+  /** Called with `undefined` to remove the screenshot. Followed by `onClose`. */
+  onChange(screenshot: Screenshot | undefined): void;
+  onClose(): void;
+};
+
+export function ScreenshotSourceSheet({
+  hasScreenshot,
+  onChange,
+  onClose,
+}: ScreenshotSourceSheetProps) {
+  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
+  const requestAccess = useAccessRequest();
+
+  function submitScreenshot(screenshot: Screenshot | undefined) {
+    onChange(screenshot);
+    onClose();
+  }
+  const { isPending, isCaptureSupported, pickScreenshot, captureScreenshot } =
+    useScreenshotSources(submitScreenshot);
+
+  return (
+    <Sheet title="Use a screenshot" onClose={onClose}>
+      <Column $gap="none">
+        <ListRow
+          icon={ImageIcon}
+          title="Choose a picture"
+          subtitle="A screenshot that you already took"
+          isDisabled={isPending}
+          onPress={pickScreenshot}
+        />
+        <ListRow
+          icon={Scan}
+          title="Capture another app"
+          subtitle={
+            isCaptureSupported
+              ? `You get ${CAPTURE_DELAY_MS / 1000} seconds to open it, then Knurl comes back`
+              : 'Needs Android 11 or later'
+          }
+          isDisabled={isPending || !isCaptureSupported || !isServiceRunning}
+          onPress={captureScreenshot}
+        />
+        {hasScreenshot && (
+          <ListRow
+            icon={ImageOff}
+            iconTone="neutral"
+            title="Remove screenshot"
+            onPress={() => submitScreenshot(undefined)}
+          />
+        )}
+      </Column>
+      {isCaptureSupported && !isServiceRunning && (
+        <Banner
+          tone="warning"
+          message="Turn on the service to capture another app."
+          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        The picture is only a guide while you edit. It is never part of a key map or a backup.
+      </Text>
+    </Sheet>
+  );
+}
