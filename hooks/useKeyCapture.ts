@@ -42,5 +42,5 @@ export function useKeyCapture(durationMs: number, onKey: (event: RecordedKeyEven
     }
   }
 
-  return { status, startCapture, stopCapture };
+  return { status, startCapture, stopCapture, resetStatus: () => setStatus('IDLE') };
 }

@@ -41,7 +41,10 @@ export function useTriggerRecorder() {
     setPressHistory((presses) => [...presses, newPress]);
   }
 
-  const { status, startCapture, stopCapture } = useKeyCapture(RECORD_DURATION_MS, handleKeyEvent);
+  const { status, startCapture, stopCapture, resetStatus } = useKeyCapture(
+    RECORD_DURATION_MS,
+    handleKeyEvent,
+  );
 
   useInputEvent('unsupportedInput', ({ kind }) => {
     if (status === 'CAPTURING') setUnsupportedInput(kind);
@@ -55,6 +58,11 @@ export function useTriggerRecorder() {
     void startCapture();
   }
 
+  function clearNotices() {
+    resetStatus();
+    setUnsupportedInput(undefined);
+  }
+
   return {
     status,
     hasRecordedKey,
@@ -63,5 +71,6 @@ export function useTriggerRecorder() {
     pressHistory,
     startRecording,
     stopRecording: stopCapture,
+    clearNotices,
   };
 }

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
 import { useServiceState } from '../../hooks/useServiceState';
 import { CONSTRAINT_GROUPS } from '../../services/constraints/defineFact';
@@ -9,9 +9,19 @@ import { getConstraintFieldNames, searchConstraints } from '../../services/edito
 import { Badge, Column, EmptyState, ListRow, ListSheet, SearchField, SectionTitle } from '../ui';
 import { CONSTRAINT_ICONS } from './constraintIcons';
 
-type ConstraintPickerSheetProps = { onSelect(type: ConstraintType): void; onClose(): void };
+type ConstraintPickerSheetProps = PropsWithChildren<{
+  title: string;
+  onSelect(type: ConstraintType): void;
+  onClose(): void;
+}>;
 
-export function ConstraintPickerSheet({ onSelect, onClose }: ConstraintPickerSheetProps) {
+/** `children` is for a sheet stacked on the picker. */
+export function ConstraintPickerSheet({
+  title,
+  onSelect,
+  onClose,
+  children,
+}: ConstraintPickerSheetProps) {
   const grantedAccesses = useServiceState((state) => state.grantedAccesses);
   const [query, setQuery] = useState('');
   const matches = searchConstraints(query);
@@ -22,7 +32,7 @@ export function ConstraintPickerSheet({ onSelect, onClose }: ConstraintPickerShe
 
   return (
     <ListSheet
-      title="Add constraint"
+      title={title}
       onClose={onClose}
       header={<SearchField label="Search constraints" value={query} onChangeText={setQuery} />}
       list={{
@@ -53,6 +63,8 @@ export function ConstraintPickerSheet({ onSelect, onClose }: ConstraintPickerShe
           <EmptyState icon={SearchX} title="No constraints found" message="Try another word." />
         ),
       }}
-    />
+    >
+      {children}
+    </ListSheet>
   );
 }

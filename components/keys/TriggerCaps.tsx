@@ -2,6 +2,7 @@ import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useButtonIndex } from '../../hooks/useButtonIndex';
+import type { ButtonIndex } from '../../services/model/missingButtons';
 import type { Trigger, TriggerKey } from '../../services/model/trigger';
 import { describeTrigger } from '../../services/triggers/describeTrigger';
 import { Row, Text } from '../ui';
@@ -9,6 +10,8 @@ import { TriggerKeyCap } from './TriggerKeyCap';
 
 type TriggerCapsProps = {
   trigger: Trigger;
+  /** Replaces the stored floating buttons, for a key map that is not stored yet. */
+  buttons?: ButtonIndex;
   /** Replaces the click type on the last cap, as in "held 320 ms". */
   note?: string;
   /** Wraps each cap, for example to animate its arrival. */
@@ -21,8 +24,9 @@ function getClickDetail({ clickType }: TriggerKey, pressCount: number): string |
   return pressCount > 1 ? `×${pressCount}` : undefined;
 }
 
-export function TriggerCaps({ trigger, note, CapWrapper = Fragment }: TriggerCapsProps) {
-  const buttons = useButtonIndex();
+export function TriggerCaps(props: TriggerCapsProps) {
+  const storedButtons = useButtonIndex();
+  const { trigger, buttons = storedButtons, note, CapWrapper = Fragment } = props;
   const { keys, mode, pressCount } = trigger;
   return (
     <Caps $wrap $gap="small" role="img" aria-label={describeTrigger(trigger, buttons)}>
@@ -36,6 +40,7 @@ export function TriggerCaps({ trigger, note, CapWrapper = Fragment }: TriggerCap
           <CapWrapper>
             <TriggerKeyCap
               identity={key}
+              button={buttons.get(key.floatingButtonId ?? '')}
               detail={note && index === keys.length - 1 ? note : getClickDetail(key, pressCount)}
             />
           </CapWrapper>

@@ -1,7 +1,7 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 
-import { useButtonIndex } from '../../hooks/useButtonIndex';
 import { getKeyDefinition } from '../../services/keys/catalogue';
+import type { FloatingButton } from '../../services/model/layout';
 import type { FingerprintGesture, KeyIdentity } from '../../services/model/trigger';
 import { KeyCap } from '../ui';
 import { FloatingButtonCap } from './FloatingButtonCap';
@@ -21,21 +21,21 @@ export function KeyCodeCap({ keyCode, scanCode, detail }: KeyCodeCapProps) {
   return <KeyCap label={capText} detail={detail} isRound={FACE_BUTTON_PATTERN.test(androidName)} />;
 }
 
-function StoredButtonCap({ buttonId = '', detail }: { buttonId?: string; detail?: string }) {
-  const button = useButtonIndex().get(buttonId);
-  if (!button) return <KeyCap label="?" detail={detail} isRound />;
-  return <FloatingButtonCap button={button} detail={detail} />;
-}
+type TriggerKeyCapProps = {
+  identity: KeyIdentity;
+  /** The floating button that `identity` refers to, if it exists. */
+  button?: FloatingButton;
+  detail?: string;
+};
 
-type TriggerKeyCapProps = { identity: KeyIdentity; detail?: string };
-
-export function TriggerKeyCap({ identity, detail }: TriggerKeyCapProps) {
-  const { source, keyCode, scanCode, floatingButtonId, fingerprintGesture } = identity;
+export function TriggerKeyCap({ identity, button, detail }: TriggerKeyCapProps) {
+  const { source, keyCode, scanCode, fingerprintGesture } = identity;
   switch (source) {
     case 'KEY':
       return <KeyCodeCap keyCode={keyCode} scanCode={scanCode} detail={detail} />;
     case 'FLOATING_BUTTON':
-      return <StoredButtonCap buttonId={floatingButtonId} detail={detail} />;
+      if (!button) return <KeyCap label="?" detail={detail} isRound />;
+      return <FloatingButtonCap button={button} detail={detail} />;
     case 'FINGERPRINT': {
       const label = fingerprintGesture ? SWIPE_ARROWS[fingerprintGesture] : '?';
       return <KeyCap icon={FingerprintPattern} label={label} detail={detail} />;

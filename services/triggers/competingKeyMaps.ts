@@ -17,6 +17,13 @@ function areContradictory(first: Condition, second: Condition): boolean {
   return SINGLE_VALUED_FACTS.includes(first.fact) && !first.isNegated && !second.isNegated;
 }
 
+function areMutuallyExclusive(first: Constrained, second: Constrained): boolean {
+  const secondConditions = getRequiredConditions(second);
+  return getRequiredConditions(first).some((condition) =>
+    secondConditions.some((secondCondition) => areContradictory(condition, secondCondition)),
+  );
+}
+
 function isOnLayer({ constraints }: Constrained): boolean {
   return constraints.some((constraint) => constraint.type === 'LAYER_ACTIVE');
 }
@@ -26,9 +33,12 @@ function isOnLayer({ constraints }: Constrained): boolean {
  * key from the maps on no layer, so those two never compete.
  */
 export function canCompete(keyMap: Constrained, other: KeyMap): boolean {
-  if (!other.enabled || isOnLayer(keyMap) !== isOnLayer(other)) return false;
-  const otherConditions = getRequiredConditions(other);
-  return !getRequiredConditions(keyMap).some((condition) =>
-    otherConditions.some((otherCondition) => areContradictory(condition, otherCondition)),
+  return (
+    other.enabled && isOnLayer(keyMap) === isOnLayer(other) && !areMutuallyExclusive(keyMap, other)
   );
+}
+
+/** Whether two constraints that must both hold exclude each other. */
+export function hasContradictoryConstraints(keyMap: Constrained): boolean {
+  return areMutuallyExclusive(keyMap, keyMap);
 }

@@ -64,8 +64,8 @@ export function repairTrigger(trigger: Trigger): Trigger {
 }
 
 /** Counts each press of a press count as one key, as it becomes when another key follows. */
-export function getRemainingKeyCapacity({ keys, pressCount }: Trigger): number {
-  return LIMITS.keysPerTrigger - (keys.length === 1 ? pressCount : keys.length);
+export function isTriggerFull({ keys, pressCount }: Trigger): boolean {
+  return (keys.length === 1 ? pressCount : keys.length) >= LIMITS.keysPerTrigger;
 }
 
 function expandPressCount({ keys, pressCount }: Trigger): TriggerKey[] {
@@ -111,6 +111,15 @@ export function replaceKey(trigger: Trigger, keyId: string, identity: KeyIdentit
 
 export function removeKey(trigger: Trigger, keyId: string): Trigger {
   return repairTrigger({ ...trigger, keys: trigger.keys.filter((key) => key.id !== keyId) });
+}
+
+/** Undoes the removal of `keyId` from `previous`, keeping the edits made since. */
+export function restoreKey(trigger: Trigger, previous: Trigger, keyId: string): Trigger {
+  const index = previous.keys.findIndex((key) => key.id === keyId);
+  const removedKey = previous.keys[index];
+  if (!removedKey || isTriggerFull(trigger)) return trigger;
+  const keys = [...trigger.keys.slice(0, index), removedKey, ...trigger.keys.slice(index)];
+  return repairTrigger({ ...trigger, keys, mode: previous.mode, pressCount: previous.pressCount });
 }
 
 /** Moves a key by `offset` positions. An offset that leaves the list changes nothing. */

@@ -4,7 +4,7 @@ import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { canMatchSamePress, type TriggerKey } from '../model/trigger';
 import { canCompete } from './competingKeyMaps';
 import { canLosePresses, getImitationReach, isConsumableKey } from './giveBack';
-import { isModifierCondition, isSingleShortPress } from './triggerShape';
+import { isSingleShortPress } from './triggerShape';
 
 export type KeyNote = { text: string; isWarning: boolean };
 
@@ -51,9 +51,6 @@ export function getKeyNote(
   keyMaps: readonly KeyMap[],
   imitation: KeyImitation,
 ): KeyNote | undefined {
-  if (isModifierCondition(draft.trigger, key)) {
-    return { text: 'Hold it before the other keys. It keeps its normal job.', isWarning: false };
-  }
   if (!isConsumableKey(draft.trigger, key)) return undefined;
   if (canLosePresses(draft.trigger, key, imitation)) return describeLossRisk(key, imitation);
   return { text: describePlainPress(draft, key, keyMaps), isWarning: false };

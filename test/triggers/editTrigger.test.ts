@@ -9,6 +9,7 @@ import {
   removeKey,
   repairTrigger,
   replaceKey,
+  restoreKey,
   setClickType,
   setMode,
   setPressCount,
@@ -39,6 +40,12 @@ test.each(['swipe:UP', 'ASSIST'])('%s is not offered Long, because it has no dur
 test('removing all but one key clears the mode', () => {
   const trigger = parseTrigger('A+B');
   expect(removeKey(trigger, trigger.keys[0].id).mode).toBe('UNDEFINED');
+});
+
+test.each(['A+B', 'A/LONG B C', 'A*3'])('undoing a removal restores %s', (notation) => {
+  const trigger = parseTrigger(notation);
+  const keyId = trigger.keys[0].id;
+  expect(restoreKey(removeKey(trigger, keyId), trigger, keyId)).toEqual(trigger);
 });
 
 test('a key moves up by one position', () => {

@@ -63,7 +63,6 @@ describe("a key's note", () => {
     ['VOLUME_DOWN/LONG', 'A short press still lowers the volume.'],
     ['VOLUME_UP/DOUBLE', 'A single press still raises the volume.'],
     ['VOLUME_UP', 'While this key map applies, the key no longer raises the volume.'],
-    ['CTRL_LEFT+K', 'Hold it before the other keys. It keeps its normal job.'],
   ])('for %s reads "%s"', (notation, text) => {
     expect(getFirstKeyNote(notation)).toEqual({ text, isWarning: false });
   });

@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSaveDraft } from '../../hooks/useSaveDraft';
+import { useTriggerRecorder } from '../../hooks/useTriggerRecorder';
+import { describeMissingParts } from '../../services/editor/saveDraft';
+import { getKeyMapTitle, type KeyMap } from '../../services/model/keyMap';
+import type { EditorTab } from '../../services/problems/problem';
+import { ActionsTab } from '../actions/ActionsTab';
+import { ConstraintsTab } from '../constraints/ConstraintsTab';
+import { TriggerTab } from '../trigger/TriggerTab';
+import { Banner, Button, DiscardDialog, Screen, Text } from '../ui';
+import { EditorTabs } from './EditorTabs';
+import { RenameButton } from './RenameButton';
+
+type KeyMapEditorProps = { initialTab: EditorTab; ideaId?: string };
+
+export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
+  const draftStore = useDraftStore();
+  const initialJson = useMemo(() => JSON.stringify(draftStore.getInitialState()), [draftStore]);
+  const hasChanges = useDraft((draft) => JSON.stringify(draft) !== initialJson);
+  const title = useDraft(getKeyMapTitle);
+  const missingParts = useDraft(describeMissingParts);
+  const goBack = useGoBack();
+  const leaveGuard = useLeaveGuard(hasChanges);
+  const saveDraft = useSaveDraft(ideaId);
+  const recorder = useTriggerRecorder();
+  const [tab, setTab] = useState(initialTab);
+
+  // A refusal is shown until the draft that was refused changes.
+  const [refusal, setRefusal] = useState<{ draft: KeyMap; message: string }>();
+  const saveError = useDraft((draft) => (draft === refusal?.draft ? refusal.message : undefined));
+  useAnnouncement(saveError && `Not saved. ${saveError}`);
+
+  function handleTabChange(nextTab: EditorTab) {
+    if (recorder.status === 'CAPTURING') recorder.stopRecording();
+    setTab(nextTab);
+  }
+
+  function handleSave() {
+    const { isSaved, error } = saveDraft();
+    if (isSaved) leaveGuard.leaveScreen();
+    if (!error) return;
+    setRefusal({ draft: draftStore.getState(), message: error.message });
+    handleTabChange(error.tab);
+  }
+
+  return (
+    <Screen
+      title={title}
+      onBack={goBack}
+      isScrollable={false}
+      actions={
+        <>
+          <RenameButton />
+          <Button label="Save" isDisabled={missingParts !== undefined} onPress={handleSave} />
+        </>
+      }
+      header={
+        <>
+          <EditorTabs value={tab} onChange={handleTabChange} />
+          {missingParts ? (
+            <Text variant="caption" color="muted" isCentered>
+              {missingParts}
+            </Text>
+          ) : null}
+          {saveError ? <Banner tone="danger" title="Not saved" message={saveError} /> : null}
+        </>
+      }
+    >
+      {tab === 'trigger' && <TriggerTab recorder={recorder} />}
+      {tab === 'actions' && <ActionsTab />}
+      {tab === 'constraints' && <ConstraintsTab />}
+      <DiscardDialog guard={leaveGuard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { useAppData } from '../../hooks/useAppData';
+import type { KeyIdentity } from '../../services/model/trigger';
+import { FloatingButtonFace } from '../layouts/FloatingButtonFace';
+import { Button, EmptyState, ListRow, ListSheet } from '../ui';
+
+const FACE_SIZE_DP = 40;
+
+type FloatingButtonPickerSheetProps = { onSelect(identity: KeyIdentity): void; onClose(): void };
+
+export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonPickerSheetProps) {
+  const router = useRouter();
+  const layouts = useAppData((data) => data.layouts);
+  const rows = layouts.flatMap(({ name, buttons }) =>
+    buttons.map((button, index) => ({
+      button,
+      title: button.label.trim() || `Button ${index + 1}`,
+      layoutName: name,
+    })),
+  );
+
+  function handleSelect(floatingButtonId: string) {
+    onSelect({ source: 'FLOATING_BUTTON', floatingButtonId });
+    onClose();
+  }
+
+  function openLayoutEditor() {
+    onClose();
+    router.push('/layout/new');
+  }
+
+  return (
+    <ListSheet
+      title="Choose a floating button"
+      onClose={onClose}
+      footer={
+        <Button variant="soft" icon={Plus} label="Create a layout" onPress={openLayoutEditor} />
+      }
+      list={{
+        data: rows,
+        keyExtractor: ({ button }) => button.id,
+        renderItem: ({ item: { button, title, layoutName } }) => (
+          <ListRow
+            leading={<FloatingButtonFace button={button} size={FACE_SIZE_DP} opacity={1} />}
+            title={title}
+            subtitle={layoutName}
+            accessibilityLabel={`${title}, ${layoutName}`}
+            onPress={() => handleSelect(button.id)}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon={CircleDot}
+            title="No floating buttons"
+            message="Create a layout with a button. This key map waits here until you come back."
+          />
+        ),
+      }}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Square from 'lucide-react-native/icons/square';
+import { ScrollView } from 'react-native';
+
+import { useDraft } from '../../hooks/useDraft';
+import type { TriggerRecorder } from '../../hooks/useTriggerRecorder';
+import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
+import { createTriggerKey } from '../../services/model/factories';
+import { LIMITS } from '../../services/model/limits';
+import type { KeyIdentity } from '../../services/model/trigger';
+import { appendKeys, isTriggerFull } from '../../services/triggers/editTrigger';
+import { Banner, Button, EmptyState, KeyCap, useContentStyle } from '../ui';
+import { AddKeyButtons } from './AddKeyButtons';
+import { RecordingNotices } from './RecordingNotices';
+import { RecordingPanel } from './RecordingPanel';
+import { TriggerKeyList } from './TriggerKeyList';
+import { TriggerOptions } from './TriggerOptions';
+import { TriggerWarnings } from './TriggerWarnings';
+
+type TriggerTabProps = { recorder: TriggerRecorder };
+
+function TriggerKeys({ recorder }: TriggerTabProps) {
+  const hasKeys = useDraft(({ trigger }) => trigger.keys.length > 0);
+  if (recorder.status === 'CAPTURING')
+    return <RecordingPanel hasRecordedKey={recorder.hasRecordedKey} />;
+  if (!hasKeys) {
+    return (
+      <EmptyState
+        illustration={<KeyCap label="?" size="large" />}
+        title="Pick a button"
+        message="Tap Record, then press a key on your phone, gamepad, keyboard or headset."
+      />
+    );
+  }
+  return (
+    <>
+      <TriggerKeyList pressHistory={recorder.pressHistory} />
+      <TriggerWarnings />
+    </>
+  );
+}
+
+export function TriggerTab({ recorder }: TriggerTabProps) {
+  const contentStyle = useContentStyle();
+  const isFull = useDraft(({ trigger }) => isTriggerFull(trigger));
+  const updateTrigger = useUpdateTrigger();
+  const isRecording = recorder.status === 'CAPTURING';
+
+  function handleAdd(identity: KeyIdentity) {
+    const keys = [createTriggerKey(identity)];
+    updateTrigger((trigger) => appendKeys(trigger, { keys, mode: 'UNDEFINED' }));
+    recorder.clearNotices();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+      <TriggerKeys recorder={recorder} />
+      {isFull && (
+        <Banner
+          tone="neutral"
+          message={`A trigger holds at most ${LIMITS.keysPerTrigger} keys or presses.`}
+        />
+      )}
+      {/* Record and Stop are one element, so that it keeps the focus. */}
+      <Button
+        icon={isRecording ? Square : CircleDot}
+        label={isRecording ? 'Stop' : 'Record'}
+        isDisabled={isFull && !isRecording}
+        onPress={isRecording ? recorder.stopRecording : recorder.startRecording}
+      />
+      <RecordingNotices recorder={recorder} />
+      {!isRecording && !isFull && <AddKeyButtons onAdd={handleAdd} />}
+      {!isRecording && <TriggerOptions />}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,40 @@
+import { createId } from '../services/common/createId';
+import { getConstraintDefinition } from '../services/constraints/registry';
+import type { Constraint, ConstraintRule } from '../services/constraints/schema';
+import { useUpdateDraft } from './useDraft';
+import { useToast } from './useToast';
+
+export function useConstraintCommands() {
+  const updateDraft = useUpdateDraft();
+  const showToast = useToast();
+
+  function updateConstraints(update: (constraints: Constraint[]) => Constraint[]) {
+    updateDraft((draft) => ({ ...draft, constraints: update(draft.constraints) }));
+  }
+
+  function addConstraint(rule: ConstraintRule) {
+    updateConstraints((constraints) => [...constraints, { ...rule, id: createId() }]);
+  }
+
+  function replaceConstraint(id: string, rule: ConstraintRule) {
+    updateConstraints((constraints) =>
+      constraints.map((constraint) => (constraint.id === id ? { ...rule, id } : constraint)),
+    );
+  }
+
+  function removeConstraint(removed: Constraint, index: number) {
+    const undoRemoval = () =>
+      updateConstraints((constraints) => [
+        ...constraints.slice(0, index),
+        removed,
+        ...constraints.slice(index),
+      ]);
+    updateConstraints((constraints) => constraints.filter(({ id }) => id !== removed.id));
+    showToast({
+      title: `Removed “${getConstraintDefinition(removed.type).label}”`,
+      action: { label: 'Undo', onPress: undoRemoval },
+    });
+  }
+
+  return { addConstraint, replaceConstraint, removeConstraint };
+}
