@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DisclosureSheet } from '../components/access/DisclosureSheet';
 import { RootNavigator } from '../components/shell/RootNavigator';
+import { StorageToasts } from '../components/storage/StorageToasts';
 import { ToastHost } from '../components/ui';
 import { AppStateProvider } from '../contexts/AppStateContext';
 import { DisclosureProvider } from '../contexts/DisclosureContext';
@@ -24,6 +25,7 @@ export default function RootLayout() {
             <DisclosureProvider>
               {areFontsReady && <RootNavigator />}
               <DisclosureSheet />
+              <StorageToasts />
             </DisclosureProvider>
           </AppStateProvider>
           <ToastHost />

@@ -14,7 +14,8 @@ type ToastState = {
   /** The open modals, bottom first. Each is its own window, so the top one draws the toast. */
   modalIds: string[];
   showToast(toast: Toast): void;
-  hideToast(): void;
+  /** Does nothing if another toast has replaced `toast`. */
+  hideToast(toast: Toast): void;
   /** Returns the function that unregisters the modal. */
   registerModal(modalId: string): () => void;
 };
@@ -24,7 +25,7 @@ function createToastStore() {
     toast: undefined,
     modalIds: [],
     showToast: (toast) => set({ toast }),
-    hideToast: () => set({ toast: undefined }),
+    hideToast: (toast) => set((state) => (state.toast === toast ? { toast: undefined } : state)),
     registerModal(modalId) {
       set(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
       return () => set(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));

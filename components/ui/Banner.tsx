@@ -12,9 +12,7 @@ import { Text } from './Text';
 import { TONES, type Tone } from './tone';
 import { Touchable } from './Touchable';
 
-const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
-  neutral: Info,
-  accent: Info,
+const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
   good: CircleCheck,
   warning: TriangleAlert,
   danger: CircleAlert,
@@ -33,7 +31,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps) {
   return (
     <Container $tone={tone}>
       <Content>
-        <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={color} />
+        <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? Info} color={color} />
         <Column $gap="none" $fill accessible aria-live="polite">
           {title ? (
             <Text variant="label" color={color}>

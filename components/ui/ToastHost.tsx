@@ -44,7 +44,7 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
           role="button"
           aria-label={action.label}
           onPress={() => {
-            hideToast();
+            hideToast(toast);
             action.onPress();
           }}
         >
@@ -53,7 +53,13 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
           </Text>
         </ActionButton>
       )}
-      <IconButton icon={X} iconSize={18} color="background" label="Dismiss" onPress={hideToast} />
+      <IconButton
+        icon={X}
+        iconSize={18}
+        color="background"
+        label="Dismiss"
+        onPress={() => hideToast(toast)}
+      />
     </Container>
   );
 }
@@ -73,7 +79,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     const timer = setTimeout(
-      hideToast,
+      () => hideToast(toast),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);

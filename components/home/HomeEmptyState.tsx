@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+
+import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
+import { IDEAS, type IdeaId } from '../../services/ideas/ideas';
+import { Button, Column, EmptyState, KeyCap, ListCard, ListRow, Row, SectionTitle } from '../ui';
+
+const IDEA_ICONS: Record<IdeaId, LucideIcon> = {
+  flashlight: Flashlight,
+  'next-track': SkipForward,
+  'turn-pages': BookOpen,
+  'tap-loop': Repeat,
+  'music-layer': Layers,
+};
+
+export function HomeEmptyState() {
+  return (
+    <Column $gap="small">
+      <EmptyState
+        title="No key maps yet"
+        message="Pick a button, then choose what it does."
+        illustration={
+          <Row $wrap $justify="center">
+            <KeyCap label="Vol +" size="large" />
+            <KeyCap label="A" size="large" isRound />
+            <KeyCap label="F5" size="large" />
+          </Row>
+        }
+      >
+        <Button icon={Plus} label="Create" onPress={() => openKeyMapEditor('new')} />
+      </EmptyState>
+      <SectionTitle>Or start from an idea</SectionTitle>
+      <ListCard>
+        {IDEAS.map(({ id, name, description }) => (
+          <ListRow
+            key={id}
+            icon={IDEA_ICONS[id]}
+            title={name}
+            subtitle={description}
+            hasChevron
+            onPress={() => openKeyMapEditor('new', { idea: id })}
+          />
+        ))}
+      </ListCard>
+    </Column>
+  );
+}

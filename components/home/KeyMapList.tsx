@@ -1,0 +1,64 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
+import { FlatList } from 'react-native';
+
+import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { useProblemContext } from '../../hooks/useProblemContext';
+import type { GetAppName } from '../../services/constraints/types';
+import type { KeyMap } from '../../services/model/keyMap';
+import { CREATE_BUTTON_CLEARANCE_DP, EmptyState, useContentStyle } from '../ui';
+import { HomeEmptyState } from './HomeEmptyState';
+import { KeyMapRow } from './KeyMapRow';
+import { ServiceBanners } from './ServiceBanners';
+
+type KeyMapListProps = {
+  keyMaps: KeyMap[];
+  isFiltered: boolean;
+  selectedIds: ReadonlySet<string> | undefined;
+  commands: KeyMapCommands;
+  getAppName: GetAppName;
+  onToggleSelected(id: string): void;
+};
+
+function NoMatches() {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No key maps match"
+      message="Try a name, a key or an action."
+    />
+  );
+}
+
+export const KeyMapList = memo(function KeyMapList({
+  keyMaps,
+  isFiltered,
+  selectedIds,
+  ...rowProps
+}: KeyMapListProps) {
+  const problemContext = useProblemContext();
+  const contentStyle = useContentStyle();
+  return (
+    <FlatList
+      data={keyMaps}
+      renderItem={({ item }) => (
+        <KeyMapRow
+          keyMap={item}
+          isSelected={selectedIds?.has(item.id)}
+          problemContext={problemContext}
+          {...rowProps}
+        />
+      )}
+      ListHeaderComponent={<ServiceBanners />}
+      ListEmptyComponent={isFiltered ? NoMatches : HomeEmptyState}
+      contentContainerStyle={[
+        contentStyle,
+        keyMaps.length > 0 && { paddingBottom: CREATE_BUTTON_CLEARANCE_DP },
+      ]}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+    />
+  );
+});

@@ -1,0 +1,157 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { openKeyMapEditor, type KeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { summarizeConstraints } from '../../services/constraints/describeConstraint';
+import type { GetAppName } from '../../services/constraints/types';
+import { describeActions } from '../../services/keyMaps/describeKeyMaps';
+import { getKeyMapTitle, type KeyMap } from '../../services/model/keyMap';
+import { findKeyMapProblems } from '../../services/problems/keyMapProblems';
+import type { ProblemContext } from '../../services/problems/problem';
+import { describeTrigger } from '../../services/triggers/describeTrigger';
+import {
+  Badge,
+  Button,
+  Card,
+  ChoiceMark,
+  Column,
+  getCustomActionProps,
+  Row,
+  Switch,
+  Text,
+  Touchable,
+} from '../ui';
+import { KeyMapSentence } from './KeyMapSentence';
+
+type KeyMapRowProps = {
+  keyMap: KeyMap;
+  /** Undefined outside multi-select mode. */
+  isSelected: boolean | undefined;
+  problemContext: ProblemContext;
+  commands: KeyMapCommands;
+  getAppName: GetAppName;
+  onToggleSelected(id: string): void;
+};
+
+export const KeyMapRow = memo(function KeyMapRow({
+  keyMap,
+  isSelected,
+  problemContext,
+  commands,
+  getAppName,
+  onToggleSelected,
+}: KeyMapRowProps) {
+  const { id, trigger, actions, loop } = keyMap;
+  const isSelecting = isSelected !== undefined;
+  const title = getKeyMapTitle(keyMap);
+  const constraintSummary = summarizeConstraints(
+    keyMap.constraints,
+    keyMap.constraintMode,
+    getAppName,
+  );
+  const spokenParts = [
+    title,
+    describeTrigger(trigger, problemContext.buttons),
+    describeActions(keyMap),
+    constraintSummary,
+  ];
+  const [problem, ...otherProblems] = useMemo(
+    () => findKeyMapProblems(keyMap, problemContext),
+    [keyMap, problemContext],
+  );
+  const ids = new Set([id]);
+
+  return (
+    <Container $gap="none">
+      <Summary
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={spokenParts.join('. ')}
+        aria-checked={isSelected}
+        onPress={() => (isSelecting ? onToggleSelected(id) : openKeyMapEditor(id))}
+        onLongPress={() => onToggleSelected(id)}
+        {...getCustomActionProps([
+          { label: 'Duplicate', onPress: () => commands.duplicateKeyMaps(ids) },
+          { label: 'Delete', onPress: () => commands.deleteKeyMaps(ids) },
+        ])}
+      >
+        <Row>
+          <Column $fill>
+            <Text variant="label" color={keyMap.enabled ? 'ink' : 'muted'} numberOfLines={2}>
+              {title}
+            </Text>
+          </Column>
+          <ControlSlot>
+            {isSelecting && <ChoiceMark role="checkbox" isChecked={isSelected} />}
+          </ControlSlot>
+        </Row>
+        <KeyMapSentence trigger={trigger} actions={actions} loop={loop} />
+        <Text variant="caption" color="muted" numberOfLines={3}>
+          {constraintSummary}
+        </Text>
+      </Summary>
+      {!isSelecting && (
+        <SwitchAnchor>
+          <Switch
+            label={title}
+            value={keyMap.enabled}
+            onChange={(isOn) => (isOn ? commands.enableKeyMaps(ids) : commands.disableKeyMaps(ids))}
+          />
+        </SwitchAnchor>
+      )}
+      {problem && (
+        <ProblemRow $gap="small">
+          <Column $fill $gap="tiny" accessible>
+            <Row $wrap $gap="small">
+              <Badge
+                label={problem.label}
+                tone={problem.fix.type === 'EDIT' ? 'danger' : 'warning'}
+              />
+              {otherProblems.length > 0 && <Badge label={`+${otherProblems.length} more`} />}
+            </Row>
+            <Text variant="caption" color="muted">
+              {problem.message}
+            </Text>
+          </Column>
+          <Button
+            variant="text"
+            label="Fix"
+            accessibilityLabel={`Fix ${title}`}
+            isDisabled={isSelecting}
+            onPress={() => commands.openFix(id, problem.fix)}
+          />
+        </ProblemRow>
+      )}
+    </Container>
+  );
+});
+
+const Container = styled(Card)`
+  padding: 0px;
+`;
+
+const Summary = styled(Touchable)`
+  gap: 10px;
+  padding: 14px ${({ theme }) => theme.space.large}px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+`;
+
+const ControlSlot = styled(View)`
+  align-self: flex-start;
+  align-items: flex-end;
+  width: ${({ theme }) => theme.size.touchTarget}px;
+  height: 24px;
+`;
+
+// A sibling of the summary, because a screen reader can't reach a control inside another.
+const SwitchAnchor = styled(View)`
+  position: absolute;
+  top: ${({ theme }) => theme.space.tiny}px;
+  right: ${({ theme }) => theme.space.large}px;
+`;
+
+const ProblemRow = styled(Row)`
+  padding: 10px 6px 12px 16px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.sunken};
+`;

@@ -1,0 +1,36 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { memo } from 'react';
+
+import type { KeyMap } from '../../services/model/keyMap';
+import { ActionIcon } from '../actions/ActionIcon';
+import { TriggerCaps } from '../keys/TriggerCaps';
+import { Icon, Row, Text } from '../ui';
+
+const MAX_ICON_COUNT = 4;
+
+/** Draws a key map as caps, an arrow and action icons. */
+export const KeyMapSentence = memo(function KeyMapSentence({
+  trigger,
+  actions,
+  loop,
+}: Pick<KeyMap, 'trigger' | 'actions' | 'loop'>) {
+  const omittedCount = actions.length - MAX_ICON_COUNT;
+  return (
+    <Row $wrap $gap="small">
+      <TriggerCaps trigger={trigger} />
+      <Row $gap="small">
+        <Icon icon={ArrowRight} color="muted" size={16} />
+        {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (
+          <ActionIcon key={id} type={type} />
+        ))}
+        {omittedCount > 0 && (
+          <Text variant="mono" color="muted">
+            +{omittedCount}
+          </Text>
+        )}
+        {loop && <Icon icon={Repeat} color="muted" size={16} />}
+      </Row>
+    </Row>
+  );
+});

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Layers from 'lucide-react-native/icons/layers';
+import { memo } from 'react';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { useServices } from '../../hooks/useServices';
+import { useServiceState } from '../../hooks/useServiceState';
+import { useToast } from '../../hooks/useToast';
+import { formatCount, formatList } from '../../services/common/format';
+import { StorageBanners } from '../storage/StorageBanners';
+import { Banner, Column } from '../ui';
+
+function openServiceStatus() {
+  router.navigate('/onboarding');
+}
+
+function ServiceStateBanner() {
+  const accessibility = useServiceState((state) => state.accessibility);
+  const isPaused = useServiceState((state) => state.isPaused);
+  const { input } = useServices();
+  const requestAccess = useAccessRequest();
+  const showToast = useToast();
+
+  function togglePaused() {
+    input
+      .setPaused(!isPaused)
+      .catch(() =>
+        showToast({
+          title: isPaused ? "Couldn't resume" : "Couldn't pause",
+          message: 'Try again.',
+        }),
+      );
+  }
+
+  if (accessibility === 'STOPPED') {
+    return (
+      <Banner
+        tone="warning"
+        title="Stopped"
+        action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
+      />
+    );
+  }
+  if (accessibility === 'CRASHED') {
+    return (
+      <Banner
+        tone="danger"
+        title="Crashed"
+        action={{ label: 'Fix', accessibilityLabel: 'Fix the service', onPress: openServiceStatus }}
+      />
+    );
+  }
+  if (isPaused) {
+    return (
+      <Banner
+        tone="warning"
+        icon={CirclePause}
+        title="Paused"
+        action={{ label: 'Resume', onPress: togglePaused }}
+      />
+    );
+  }
+  return <Banner tone="good" title="Running" action={{ label: 'Pause', onPress: togglePaused }} />;
+}
+
+export const ServiceBanners = memo(function ServiceBanners() {
+  const activeLayers = useServiceState((state) => state.activeLayers);
+  const missingCount = useServiceState(
+    ({ accessibility, overlayGranted, notificationAccess }) =>
+      [accessibility === 'STOPPED', !overlayGranted, !notificationAccess].filter(Boolean).length,
+  );
+  return (
+    <Column $gap="small">
+      <ServiceStateBanner />
+      {activeLayers.length > 0 && (
+        <Banner
+          tone="accent"
+          icon={Layers}
+          title={`${activeLayers.length === 1 ? 'Active layer' : 'Active layers'}: ${formatList(activeLayers)}`}
+        />
+      )}
+      {missingCount > 0 && (
+        <Banner
+          tone="neutral"
+          message={`${formatCount(missingCount, 'permission')} missing`}
+          action={{
+            label: 'Review',
+            accessibilityLabel: 'Review permissions',
+            onPress: openServiceStatus,
+          }}
+        />
+      )}
+      <StorageBanners />
+    </Column>
+  );
+});

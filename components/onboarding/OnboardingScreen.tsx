@@ -1,0 +1,60 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import { useState } from 'react';
+import { styled } from 'styled-components/native';
+
+import { useGoBack } from '../../hooks/useGoBack';
+import { useSettings } from '../../hooks/useSettings';
+import { Button, Icon, IconTile, KeyCap, Row, Screen, Text } from '../ui';
+import { CrashHelp } from './CrashHelp';
+import { PermissionList } from './PermissionList';
+import { RestrictedSettingHelp } from './RestrictedSettingHelp';
+
+/** The welcome at first launch, and the service's status page afterwards. */
+export function OnboardingScreen() {
+  const { settings, updateSettings } = useSettings();
+  const [isFirstLaunch] = useState(!settings.onboardingDone);
+  const goBack = useGoBack();
+
+  function handleContinue() {
+    updateSettings({ onboardingDone: true });
+    goBack();
+  }
+
+  const status = (
+    <>
+      <Text color="muted">
+        Knurl uses an accessibility service to notice key presses and run your macros. Nothing
+        leaves this phone.
+      </Text>
+      <PermissionList />
+      <CrashHelp />
+      <RestrictedSettingHelp />
+    </>
+  );
+
+  if (!isFirstLaunch) {
+    return (
+      <Screen title="Service status" onBack={goBack}>
+        {status}
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={<Button label="Continue" onPress={handleContinue} />}>
+      <Illustration aria-hidden $wrap $justify="center">
+        <KeyCap label="Vol -" detail="hold" size="large" />
+        <Icon icon={ArrowRight} color="muted" size={24} />
+        <IconTile icon={Flashlight} size={58} />
+      </Illustration>
+      <Text role="heading" variant="title">
+        {'Give every button\na second job'}
+      </Text>
+      {status}
+    </Screen>
+  );
+}
+
+const Illustration = styled(Row)`
+  padding: 64px 0px 48px;
+`;

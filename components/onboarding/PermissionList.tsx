@@ -1,0 +1,60 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Bell from 'lucide-react-native/icons/bell';
+import Layers from 'lucide-react-native/icons/layers';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
+import { useServiceState } from '../../hooks/useServiceState';
+import { ACCESS_LABELS } from '../../services/common/access';
+import { Badge, ListCard, ListRow } from '../ui';
+
+const PERMISSIONS = [
+  {
+    access: 'ACCESSIBILITY',
+    icon: Accessibility,
+    title: 'Accessibility service',
+    purpose: 'Sees keys, runs actions',
+  },
+  {
+    access: 'OVERLAY',
+    icon: Layers,
+    title: ACCESS_LABELS.OVERLAY,
+    purpose: 'Shows floating buttons',
+  },
+  {
+    access: 'LISTENER',
+    icon: Bell,
+    title: ACCESS_LABELS.LISTENER,
+    purpose: 'Knows when media plays',
+  },
+] as const;
+
+export function PermissionList() {
+  const requestAccess = useAccessRequest();
+  const openSettings = useOpenSettings();
+  const grants = useServiceState((state) => ({
+    ACCESSIBILITY: state.accessibility !== 'STOPPED',
+    OVERLAY: state.overlayGranted,
+    LISTENER: state.notificationAccess,
+  }));
+
+  return (
+    <ListCard>
+      {PERMISSIONS.map(({ access, icon, title, purpose }) => {
+        const isGranted = grants[access];
+        const status = isGranted ? 'Granted' : 'Missing';
+        return (
+          <ListRow
+            key={access}
+            icon={icon}
+            title={title}
+            subtitle={purpose}
+            accessibilityLabel={`${title}, ${status}. ${purpose}`}
+            trailing={<Badge label={status} tone={isGranted ? 'good' : 'warning'} />}
+            onPress={() => (isGranted ? openSettings(access) : requestAccess(access))}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
