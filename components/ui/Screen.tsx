@@ -22,6 +22,8 @@ type ScreenProps = PropsWithChildren<{
   isScrollable?: boolean;
   /** The tab bar already covers the bottom inset. */
   isTab?: boolean;
+  /** Pass false for a body that draws under the navigation bar and applies the inset itself. */
+  hasBottomInset?: boolean;
 }>;
 
 /** The `contentContainerStyle` of a screen's or sheet's scrolling body. */
@@ -38,6 +40,7 @@ export function Screen({
   footer,
   isScrollable = true,
   isTab,
+  hasBottomInset = !isTab,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -47,7 +50,7 @@ export function Screen({
       behavior="padding"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <Content role="main" style={{ paddingBottom: isTab ? 0 : insets.bottom }}>
+      <Content role="main" style={{ paddingBottom: hasBottomInset ? insets.bottom : 0 }}>
         {title !== undefined && (
           <TitleRow $gap="tiny" $hasBackButton={onBack !== undefined}>
             {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}

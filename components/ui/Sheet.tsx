@@ -67,7 +67,6 @@ function SheetFrame({
           ref={sheetRef}
           containerStyle={{ marginHorizontal }}
           animationConfigs={ANIMATION_CONFIG}
-          android_keyboardInputMode="adjustResize"
           enablePanDownToClose
           onClose={handleSwipeClose}
         >

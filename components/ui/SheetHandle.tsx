@@ -25,6 +25,8 @@ export function useBottomSheetProps() {
     // Sliders, canvases and lists in the content keep their own drags.
     enableContentPanningGesture: false,
     enableOverDrag: false,
+    // A KeyboardAvoidingView around the sheet resizes its container.
+    android_keyboardInputMode: 'adjustResize' as const,
     // The library's defaults would present the whole sheet to screen readers as one slider.
     accessible: false,
     accessibilityRole: null,

@@ -1,0 +1,1 @@
+export { LayoutListScreen as default } from '../../components/layouts/LayoutListScreen';

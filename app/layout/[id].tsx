@@ -1,0 +1,1 @@
+export { LayoutEditorScreen as default } from '../../components/layouts/LayoutEditorScreen';

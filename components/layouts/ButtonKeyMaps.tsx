@@ -1,0 +1,47 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import { useAppData } from '../../hooks/useAppData';
+import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
+import { describeActions } from '../../services/keyMaps/describeKeyMaps';
+import { findKeyMapsUsingButtons } from '../../services/layouts/layoutList';
+import { getKeyMapTitle } from '../../services/model/keyMap';
+import { ActionIcon } from '../actions/ActionIcon';
+import { Badge, Button, Column, ListRow, Text } from '../ui';
+
+const MAX_ROW_COUNT = 5;
+
+/** Shows what a button does, or offers to create its key map. */
+export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCreate(): void }) {
+  const keyMaps = useAppData((data) => findKeyMapsUsingButtons(data.keyMaps, [{ id: buttonId }]));
+
+  if (keyMaps.length === 0) {
+    return (
+      <Column $gap="tiny">
+        <Button variant="soft" icon={Plus} label="Create key map" onPress={onCreate} />
+        <Text variant="caption" color="muted" isCentered>
+          A button shows only once a key map uses it.
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <Column $gap="none">
+      {keyMaps.slice(0, MAX_ROW_COUNT).map((keyMap) => (
+        <ListRow
+          key={keyMap.id}
+          title={getKeyMapTitle(keyMap)}
+          subtitle={describeActions(keyMap)}
+          leading={keyMap.actions[0] && <ActionIcon type={keyMap.actions[0].type} />}
+          trailing={!keyMap.enabled && <Badge label="Off" />}
+          hasChevron
+          onPress={() => openKeyMapEditor(keyMap.id)}
+        />
+      ))}
+      {keyMaps.length > MAX_ROW_COUNT && (
+        <Text variant="caption" color="muted">
+          {keyMaps.length - MAX_ROW_COUNT} more in Key maps
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,155 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { useGoBack } from '../../hooks/useGoBack';
+import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
+import { useLayoutDraft } from '../../hooks/useLayoutDraft';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServiceState } from '../../hooks/useServiceState';
+import type { Screenshot } from '../../services/input/InputService';
+import { getLayoutTitle } from '../../services/layouts/editLayout';
+import { getScreenSizeDp, nudgeButton } from '../../services/layouts/placement';
+import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
+import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
+import {
+  Button,
+  DiscardDialog,
+  EmptyState,
+  IconButton,
+  Screen,
+  ToolButton,
+  type Direction,
+} from '../ui';
+import { ButtonPanel } from './ButtonPanel';
+import { describeButton } from './CanvasButton';
+import { LayoutCanvas } from './LayoutCanvas';
+import { LayoutWorkspace } from './LayoutWorkspace';
+import { PreviewToggle } from './PreviewToggle';
+import { RenameLayoutDialog } from './RenameLayoutDialog';
+
+export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout }) {
+  const { layout, selectedButton, selectButton, updateButton, ...draft } =
+    useLayoutDraft(initialLayout);
+  const guard = useLeaveGuard(draft.hasChanges, '/floating');
+  const goBack = useGoBack('/floating');
+  const [openModal, setOpenModal] = useState<'rename' | 'screenshot'>();
+  const closeModal = () => setOpenModal(undefined);
+  const [screenshot, setScreenshot] = useState<Screenshot>();
+  const isPhoneLandscape = useServiceState((state) => state.screen.width > state.screen.height);
+  const [isCanvasLandscape, setIsCanvasLandscape] = useState(isPhoneLandscape);
+  const screen = useServiceState((state) => getScreenSizeDp(state.screen, isCanvasLandscape));
+
+  const handleNudge = useCallback(
+    (button: FloatingButton, direction: Direction) => {
+      const position = nudgeButton(button, direction, screen);
+      selectButton(button.id);
+      updateButton(button.id, position);
+      AccessibilityInfo.announceForAccessibility(describeButton({ ...button, ...position }));
+    },
+    [screen, selectButton, updateButton],
+  );
+
+  function handleAdd() {
+    const button = draft.addButton(screen);
+    if (button) AccessibilityInfo.announceForAccessibility(`Added ${describeButton(button)}`);
+  }
+
+  function handleScreenshot(newScreenshot: Screenshot | undefined) {
+    setScreenshot(newScreenshot);
+    if (newScreenshot) setIsCanvasLandscape(newScreenshot.width > newScreenshot.height);
+  }
+
+  function handleSave() {
+    if (draft.saveDraft()) guard.leaveScreen();
+  }
+
+  // A key map can only refer to a stored button.
+  function handleCreateKeyMap(buttonId: string) {
+    if (draft.saveDraft()) openKeyMapEditor('new', { button: buttonId, tab: 'actions' });
+  }
+
+  const panel = selectedButton ? (
+    <ButtonPanel
+      key={selectedButton.id}
+      button={selectedButton}
+      onChange={(changes) => updateButton(selectedButton.id, changes)}
+      onNudge={(direction) => handleNudge(selectedButton, direction)}
+      onCreateKeyMap={() => handleCreateKeyMap(selectedButton.id)}
+      onDelete={() => draft.deleteButton(selectedButton)}
+    />
+  ) : (
+    <EmptyState title="No buttons yet" message="Add one, then drag it to where your thumb rests.">
+      <Button variant="soft" icon={Plus} label="Add the first button" onPress={handleAdd} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={getLayoutTitle(layout)}
+      isScrollable={false}
+      hasBottomInset={false}
+      onBack={goBack}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            iconSize={20}
+            color="muted"
+            label="Rename layout"
+            onPress={() => setOpenModal('rename')}
+          />
+          <Button label="Save" onPress={handleSave} />
+        </>
+      }
+    >
+      <LayoutWorkspace panel={panel}>
+        <LayoutCanvas
+          buttons={layout.buttons}
+          screen={screen}
+          selectedId={selectedButton?.id}
+          screenshotUri={screenshot?.uri}
+          onSelect={selectButton}
+          onMove={updateButton}
+          onNudge={handleNudge}
+        />
+        <Toolbar>
+          <ToolButton icon={Plus} label="Add" accessibilityLabel="Add button" onPress={handleAdd} />
+          <PreviewToggle layout={layout} />
+          <ToolButton
+            icon={ImageIcon}
+            label="Screenshot"
+            onPress={() => setOpenModal('screenshot')}
+          />
+          <ToolButton
+            icon={RotateCwSquare}
+            label="Landscape"
+            isChecked={isCanvasLandscape}
+            onPress={() => setIsCanvasLandscape(!isCanvasLandscape)}
+          />
+        </Toolbar>
+      </LayoutWorkspace>
+
+      {openModal === 'rename' && (
+        <RenameLayoutDialog name={layout.name} onRename={draft.renameLayout} onClose={closeModal} />
+      )}
+      {openModal === 'screenshot' && (
+        <ScreenshotSourceSheet
+          hasScreenshot={screenshot !== undefined}
+          onChange={handleScreenshot}
+          onClose={closeModal}
+        />
+      )}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
+
+const Toolbar = styled(ScrollView)`
+  flex-grow: 0;
+  flex-shrink: 0;
+`;

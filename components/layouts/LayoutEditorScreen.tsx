@@ -1,0 +1,21 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useAppState } from '../../hooks/useAppState';
+import { createLayout } from '../../services/layouts/editLayout';
+import { LayoutEditor } from './LayoutEditor';
+
+/** The route's `id` is a layout's id, or "new". */
+export function LayoutEditorScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { dataStore } = useAppState();
+  const [initialLayout] = useState(() => {
+    const { layouts } = dataStore.getState().data;
+    return id === 'new' ? createLayout(layouts) : layouts.find((layout) => layout.id === id);
+  });
+  return initialLayout ? (
+    <LayoutEditor initialLayout={initialLayout} />
+  ) : (
+    <Redirect href="/floating" />
+  );
+}

@@ -1,0 +1,84 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { FlatList } from 'react-native';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { useAppData } from '../../hooks/useAppData';
+import { useServiceState } from '../../hooks/useServiceState';
+import { useToast } from '../../hooks/useToast';
+import { ACCESS_LABELS } from '../../services/common/access';
+import { createLayout } from '../../services/layouts/editLayout';
+import { findLimitViolation } from '../../services/model/limitViolation';
+import {
+  Banner,
+  Button,
+  CREATE_BUTTON_CLEARANCE_DP,
+  CreateButton,
+  EmptyState,
+  Row,
+  Screen,
+  useContentStyle,
+} from '../ui';
+import { FloatingButtonFace } from './FloatingButtonFace';
+import { LayoutRow, openLayoutEditor } from './LayoutRow';
+
+const ILLUSTRATION_BUTTONS = [
+  { label: 'Play', color: '#1B7F52', shape: 'CIRCLE' },
+  { label: 'Back', color: '#2F6BDB', shape: 'SQUARE' },
+  { label: 'Jump', color: '#7C4DCC', shape: 'CIRCLE' },
+] as const;
+
+export function LayoutListScreen() {
+  const layouts = useAppData((data) => data.layouts);
+  const isOverlayGranted = useServiceState((state) => state.overlayGranted);
+  const requestAccess = useAccessRequest();
+  const showToast = useToast();
+  const contentStyle = useContentStyle();
+
+  // Checked here, so that nobody arranges a layout that can't be saved.
+  function handleCreate() {
+    const message = findLimitViolation({
+      keyMaps: [],
+      layouts: [...layouts, createLayout(layouts)],
+    });
+    if (message) showToast({ title: 'Limit reached', message });
+    else openLayoutEditor('new');
+  }
+
+  const overlayBanner = (
+    <Banner
+      tone="warning"
+      message={`Floating buttons need “${ACCESS_LABELS.OVERLAY}”.`}
+      action={{ label: 'Allow', onPress: () => requestAccess('OVERLAY') }}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      title="No floating layouts"
+      message="Put your own buttons over any app, then remap them like real keys."
+      illustration={
+        <Row>
+          {ILLUSTRATION_BUTTONS.map((button) => (
+            <FloatingButtonFace key={button.label} button={button} size={58} />
+          ))}
+        </Row>
+      }
+    >
+      <Button icon={Plus} label="Create" onPress={handleCreate} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen isTab isScrollable={false} title="Floating layouts">
+      <FlatList
+        data={layouts}
+        renderItem={({ item }) => <LayoutRow layout={item} />}
+        ListHeaderComponent={isOverlayGranted ? null : overlayBanner}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={[contentStyle, { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }]}
+        initialNumToRender={6}
+        windowSize={3}
+      />
+      {layouts.length > 0 && <CreateButton onPress={handleCreate} />}
+    </Screen>
+  );
+}
