@@ -6,7 +6,7 @@ import { useToast } from './useToast';
 
 /**
  * Returns a function that changes the data at once. Storage and the service follow after the next
- * frame. It shows a toast and returns false if the change exceeds a limit.
+ * frame. It shows a toast and returns false if the change exceeds a limit or is invalid.
  */
 export function useUpdateAppData(): (recipe: DataRecipe) => boolean {
   const { dataStore } = useAppState();
@@ -15,7 +15,7 @@ export function useUpdateAppData(): (recipe: DataRecipe) => boolean {
   return useCallback(
     (recipe) => {
       const result = updateData(dataStore, recipe);
-      if (!result.ok) showToast({ title: 'Limit reached', message: result.cause });
+      if (!result.ok) showToast({ title: "Couldn't save", message: result.cause });
       return result.ok;
     },
     [dataStore, showToast],

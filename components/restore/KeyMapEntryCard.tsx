@@ -34,7 +34,12 @@ export const KeyMapEntryCard = memo(function KeyMapEntryCard({
         </Text>
         {!keyMap.enabled && !hasSwitchedOffNote && <Badge label="Off" />}
       </Row>
-      <KeyMapSentence keyMap={keyMap} buttons={buttons} />
+      <KeyMapSentence
+        trigger={keyMap.trigger}
+        actions={keyMap.actions}
+        loop={keyMap.loop}
+        buttons={buttons}
+      />
       {problems.map(({ label, message }) => (
         <Remark key={message} label={label} tone="danger" messages={[message]} />
       ))}

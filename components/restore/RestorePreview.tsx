@@ -1,7 +1,9 @@
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import { useMemo, useState } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { ChosenBackup, RestoreFlow } from '../../hooks/useRestoreFlow';
 import { applyBackup, type RestoreMode } from '../../services/backup/applyBackup';
 import type { Backup } from '../../services/backup/backup';
@@ -27,6 +29,8 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
     () => findLimitViolation(applyBackup(data, backup, 'MERGE').data),
     [data, backup],
   );
+  useAnnouncement(describeBackup(backup));
+  useBackButton(true, flow.closePreview);
 
   const sensitiveEntries = entries.flaggedEntries.filter(
     (entry) => entry.sensitiveActions.length > 0,

@@ -1,9 +1,8 @@
 import type { z } from 'zod';
 
-import { ACTION_DEFINITIONS } from '../actions/registry';
 import { capitalizeFirstLetter, formatCount, formatList, formatNumber } from '../common/format';
 import type { Range } from '../common/schema';
-import { ELEMENT_NAMES, FIELD_DESCRIPTIONS, type FieldDescription } from './fieldNames';
+import { ELEMENT_NAMES, FIELD_DESCRIPTIONS } from './fieldNames';
 
 type Issue = z.core.$ZodIssue;
 type SizeIssue = z.core.$ZodIssueTooBig | z.core.$ZodIssueTooSmall;
@@ -45,25 +44,13 @@ function describeLocation(json: unknown, path: Path): string {
   return parts.join(', ');
 }
 
-function findParamDescription(actionType: unknown, paramPath: Path): FieldDescription | undefined {
-  const definition = ACTION_DEFINITIONS.find(({ type }) => type === actionType);
-  const paramNames = paramPath.filter((key) => typeof key === 'string');
-  const field = definition?.fields.find(({ name }) => name === paramNames.join('.'));
-  if (!field) return undefined;
-  return { label: field.label.toLowerCase(), range: 'min' in field ? field : undefined };
-}
-
-/** Names a field as the screens do, followed by its name in the file where the two differ. */
-function describeField(json: unknown, path: Path): FieldDescription {
-  const paramsIndex = path.indexOf('params');
-  const isParam = paramsIndex >= 0 && paramsIndex < path.length - 1;
-  const names = path.slice(isParam ? paramsIndex + 1 : 0).filter((key) => typeof key === 'string');
-  const fieldName = isParam ? names.join('.') : (names.at(-1) ?? '');
-  const description = isParam
-    ? findParamDescription(getValue(json, [...path.slice(0, paramsIndex), 'type']), names)
-    : FIELD_DESCRIPTIONS.get(fieldName);
-  const { label = fieldName, range } = description ?? {};
-  return { label: label === fieldName ? `the field “${label}”` : `${label} (${fieldName})`, range };
+/** Names a field as the screens do, followed by its name in the file. */
+function describeField(path: Path): { label: string; range?: Range } {
+  const names = path.filter((key) => typeof key === 'string');
+  // Inside `params` the whole path is needed, as in "params.start.x". Elsewhere -1 takes the last.
+  const fieldName = names.slice(names.indexOf('params')).join('.');
+  const { label, range } = FIELD_DESCRIPTIONS.get(fieldName) ?? {};
+  return { label: label ? `${label} (${fieldName})` : `the field “${fieldName}”`, range };
 }
 
 function describeSizeIssue(issue: SizeIssue, value: unknown, range?: Range): string {
@@ -85,10 +72,7 @@ function describeSizeIssue(issue: SizeIssue, value: unknown, range?: Range): str
 }
 
 function describeFault(issue: Issue, value: unknown, range?: Range): string {
-  const message = issue.message.replace(/\.$/, '');
-  if (value === undefined || value === null) {
-    return issue.code === 'custom' ? `is missing. ${message}` : 'is missing';
-  }
+  if (value === undefined || value === null) return 'is missing';
   const statement = `is ${describeValue(value)}`;
   switch (issue.code) {
     case 'too_big':
@@ -101,14 +85,16 @@ function describeFault(issue: Issue, value: unknown, range?: Range): string {
         ? `${statement}, which this version of Knurl doesn't know`
         : `${statement}, but must be ${formatList(issue.values.map(String), 'or')}`;
     default:
-      return `${statement}. ${message}`;
+      return `${statement}. ${issue.message.replace(/\.$/, '')}`;
   }
 }
 
 /** Names the record, the field, its value and what is allowed. `issue.path` starts at `json`. */
 export function describeIssue(json: unknown, issue: Issue): string {
   const location = describeLocation(json, issue.path);
-  const { label, range } = describeField(json, issue.path);
+  const { label, range } = describeField(issue.path);
   const fault = describeFault(issue, getValue(json, issue.path), range);
-  return capitalizeFirstLetter(`${location && `${location}: `}${label} ${fault}.`);
+  const isAboutRecord = ELEMENT_NAMES.has(issue.path.at(-2));
+  const subject = isAboutRecord ? location : [location, label].filter(Boolean).join(': ');
+  return capitalizeFirstLetter(`${subject} ${fault}.`);
 }

@@ -1,7 +1,7 @@
 import type { Range } from '../common/schema';
 import { RANGES } from '../model/limits';
 
-export type FieldDescription = { label: string; range?: Range };
+type FieldDescription = { label?: string; range?: Range };
 
 /** What the screens call the model's fields, by their name in a backup file. */
 export const FIELD_DESCRIPTIONS = new Map<PropertyKey, FieldDescription>([
@@ -24,7 +24,7 @@ export const FIELD_DESCRIPTIONS = new Map<PropertyKey, FieldDescription>([
   ['xPct', { label: 'horizontal position', range: RANGES.buttonPosition }],
   ['yPct', { label: 'vertical position', range: RANGES.buttonPosition }],
   ['sizeDp', { label: 'size', range: RANGES.buttonSizeDp }],
-  ['opacity', { label: 'opacity', range: RANGES.buttonOpacity }],
+  ['opacity', { range: RANGES.buttonOpacity }],
   ['defaultLongPressMs', { label: 'default long-press delay', range: RANGES.longPressMs }],
   ['defaultDoublePressMs', { label: 'default double-press window', range: RANGES.doublePressMs }],
   ['defaultDelayMs', { label: 'default delay', range: RANGES.delayAfterMs }],

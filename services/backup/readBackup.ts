@@ -5,6 +5,7 @@ import { findLimitViolation } from '../model/limitViolation';
 import type { PickedFile } from '../Services';
 import { BackupError, type Backup } from './backup';
 import { extractJsonFromZip, isZipFile } from './extractJsonFromZip';
+import { importKeyMapperBackup, isKeyMapperBackup } from './keyMapper/importKeyMapperBackup';
 import { normalizeBackup } from './normalizeBackup';
 import { parseKnurlBackup } from './parseKnurlBackup';
 
@@ -37,7 +38,11 @@ function parseJson(text: string): unknown {
 }
 
 function parseBackup(json: unknown, context: ActionContext): Backup {
-  return parseKnurlBackup(json);
+  if (!isKeyMapperBackup(json)) return parseKnurlBackup(json);
+  const result = importKeyMapperBackup(json, context);
+  if (!result.ok) throw new BackupError(result.cause);
+  const { keyMaps, layouts, notes } = result;
+  return { source: 'KEY_MAPPER', keyMaps, layouts, notes };
 }
 
 /** Reads a Knurl or Key Mapper backup, as JSON or as a zip, going by its bytes alone. */

@@ -11,7 +11,8 @@ function getKeyMapJson(keyMap: KeyMap): KeyMapJson {
   const cached = jsonByKeyMap.get(keyMap);
   if (cached) return cached;
   const json = JSON.stringify(keyMap);
-  const keyMapJson = { json, sizeBytes: textEncoder.encode(json).length };
+  // Counted as disabled ("false" is one byte longer), so that a switch never crosses the size limit.
+  const keyMapJson = { json, sizeBytes: textEncoder.encode(json).length + Number(keyMap.enabled) };
   jsonByKeyMap.set(keyMap, keyMapJson);
   return keyMapJson;
 }

@@ -86,14 +86,12 @@ export class DataSynchronizer {
     return isJournalApplied && isPushed ? undefined : { target: 'SERVICE' };
   }
 
-  /** After a failed read, the service keeps its own copy until the user saves a map or a layout. */
+  /** After a failed read, the service keeps its own copy until the user saves something to run. */
   private mustKeepServiceCopy(): boolean {
     const { data, unreadableSections } = this.dependencies.dataStore.getState();
-    return (
-      unreadableSections.some((section) => section !== 'settings') &&
-      data.keyMaps === this.launchData.keyMaps &&
-      data.layouts === this.launchData.layouts
-    );
+    if (this.pushedData || data.keyMaps !== this.launchData.keyMaps) return false;
+    if (unreadableSections.includes('keyMaps')) return true;
+    return unreadableSections.includes('layouts') && data.layouts === this.launchData.layouts;
   }
 
   private applyEntries(journal: JournalEntry[]): void {

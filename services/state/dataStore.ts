@@ -6,6 +6,7 @@ import { indexButtons, type ButtonIndex } from '../model/missingButtons';
 import { disableUnusableKeyMaps } from '../model/unusableKeyMaps';
 import type { LoadedData } from '../storage/loadStoredData';
 import type { Section } from '../storage/storedFormat';
+import { findInvalidChange } from './findInvalidChange';
 
 /** Each failed attempt creates a new object. */
 export type SyncFailure = { target: 'STORAGE' | 'SERVICE' };
@@ -39,10 +40,13 @@ export function createDataStore({
   }));
 }
 
-/** Applies `recipe`, which must not mutate its argument, unless the result exceeds a limit. */
+/** Applies `recipe`, which must not mutate its argument, unless the result is invalid or too large. */
 export function updateData(store: DataStore, recipe: DataRecipe): UpdateResult {
   const state = store.getState();
   const data = recipe(state.data);
+  const cause = findLimitViolation(data) ?? findInvalidChange(state.data, data);
+  if (cause) return { ok: false, cause };
+
   const hasSameLayouts = data.layouts === state.data.layouts;
   if (hasSameLayouts && data.keyMaps === state.data.keyMaps) {
     store.setState({ data });
@@ -55,8 +59,6 @@ export function updateData(store: DataStore, recipe: DataRecipe): UpdateResult {
   const knownButtons = new Map([...recoverableButtons, ...buttonIndex]);
   const usableData = { ...data, keyMaps: disableUnusableKeyMaps(data.keyMaps, knownButtons) };
 
-  const cause = findLimitViolation(usableData);
-  if (cause) return { ok: false, cause };
   store.setState({ data: usableData, buttonIndex });
   return { ok: true };
 }

@@ -37,6 +37,15 @@ test('a key map with a defective trigger cannot be enabled', () => {
   expect(applyChanges(buildAppData(), { keyMaps: [keyMap] }).data.keyMaps[0].enabled).toBe(false);
 });
 
+test('a value that storage could not read back is refused', () => {
+  const keyMaps = [buildKeyMap({ trigger: { longPressMs: NaN } })];
+
+  const { result, data } = applyChanges(buildAppData(), { keyMaps });
+
+  expect(result.cause).toContain('long-press delay');
+  expect(data.keyMaps).toEqual([]);
+});
+
 describe.each([
   [1000, 'at most 1,000 key maps', (count) => ({ keyMaps: buildList(count, () => buildKeyMap()) })],
   [

@@ -79,6 +79,14 @@ describe("the service's own copy", () => {
     expect(device.input.setKeyMaps).not.toHaveBeenCalled();
   });
 
+  test('is kept when the user saves a layout while the key maps are unreadable', async () => {
+    const { device, app } = await launchWithStoredText('keymaps', '{damaged');
+
+    await app.saveChanges({ layouts: [buildLayout('games', [])] });
+
+    expect(device.input.setKeyMaps).not.toHaveBeenCalled();
+  });
+
   test('keeps its journal after a failed read', async () => {
     const { device, app } = await launchWithStoredText('keymaps', '{damaged');
     device.input.journal = [{ sequence: 1, keyMapId: savedData.keyMaps[0].id, enabled: false }];

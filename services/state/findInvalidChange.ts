@@ -1,0 +1,23 @@
+import { describeIssue } from '../backup/describeIssue';
+import { appDataSchema, type AppData } from '../model/appData';
+import type { KeyMap } from '../model/keyMap';
+
+const NESTED_FIELDS = ['trigger', 'actions', 'constraints', 'loop'] satisfies (keyof KeyMap)[];
+
+/**
+ * Describes the first changed value that fails the schema. One such value in storage would make
+ * its whole section unreadable. Unchanged records are skipped, so that a switch stays fast.
+ */
+export function findInvalidChange(previous: AppData, next: AppData): string | undefined {
+  const previousKeyMaps = new Map(previous.keyMaps.map((keyMap) => [keyMap.id, keyMap]));
+  const changedData = {
+    keyMaps: next.keyMaps.filter((keyMap) => {
+      const previousKeyMap = previousKeyMaps.get(keyMap.id);
+      return NESTED_FIELDS.some((field) => keyMap[field] !== previousKeyMap?.[field]);
+    }),
+    layouts: next.layouts.filter((layout) => !previous.layouts.includes(layout)),
+    settings: next.settings,
+  };
+  const issue = appDataSchema.safeParse(changedData).error?.issues[0];
+  return issue && describeIssue(changedData, issue);
+}
