@@ -1,10 +1,10 @@
-import { compileEngineConfig } from '../input/compile';
 import type { InputService, JournalEntry } from '../input/InputService';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 import type { StoredDataWriter } from '../storage/StoredDataWriter';
 import { applyJournal } from './applyJournal';
 import { updateData, type DataStore, type SyncFailure } from './dataStore';
+import { EngineConfigSerializer } from './EngineConfigSerializer';
 import { selectActionContext, type PhoneStore } from './phoneStore';
 
 type Dependencies = {
@@ -29,6 +29,7 @@ function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
  */
 export class DataSynchronizer {
   private readonly launchData: AppData;
+  private readonly serializer = new EngineConfigSerializer();
   private lastPass: Promise<unknown> = Promise.resolve();
   private queuedPass?: Promise<SyncFailure | undefined>;
   private pushedData?: AppData;
@@ -122,8 +123,8 @@ export class DataSynchronizer {
   private async pushData(data: AppData): Promise<void> {
     if (data === this.pushedData) return;
     const { phoneStore, input } = this.dependencies;
-    const config = compileEngineConfig(data, selectActionContext(phoneStore.getState()));
-    await input.setKeyMaps(JSON.stringify(config));
+    const context = selectActionContext(phoneStore.getState());
+    await input.setKeyMaps(this.serializer.serializeConfig(data, context));
     this.pushedData = data;
   }
 }
