@@ -4,6 +4,7 @@ import { buildIfStale } from './buildCache';
 import { compileForJvm, compileOrThrow, LANGUAGE_OPTIONS } from './compiler';
 import { getKotlinLibraryPath, KOTLIN_SOURCE_ROOT, listKotlinFiles, PROJECT_ROOT } from './paths';
 
+const KLIB_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/klib');
 const JS_OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/js');
 const JVM_OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/jvm');
 
@@ -33,18 +34,17 @@ export function buildEngineForJs(): void {
       ...['-libraries', getKotlinLibraryPath('kotlin-stdlib-js.klib')],
       ...['-ir-output-name', 'engine'],
     ];
-    const klibDirectory = path.join(outputDirectory, 'klib');
     compileOrThrow('kotlinc-js', [
       ...sharedOptions,
       ...LANGUAGE_OPTIONS,
       '-Werror',
       '-opt-in=kotlin.js.ExperimentalJsExport',
-      ...['-ir-output-dir', klibDirectory],
+      ...['-ir-output-dir', KLIB_DIRECTORY],
       ...sourceFiles,
     ]);
     compileOrThrow('kotlinc-js', [
       ...sharedOptions,
-      `-Xinclude=${path.join(klibDirectory, 'engine.klib')}`,
+      `-Xinclude=${path.join(KLIB_DIRECTORY, 'engine.klib')}`,
       ...['-Xir-produce-js', '-Xir-dce', '-Xgenerate-dts'],
       ...['-main', 'noCall', '-target', 'es2015', '-module-kind', 'commonjs'],
       ...['-ir-output-dir', outputDirectory],

@@ -10,10 +10,12 @@ fun stringifyJson(tree: Any?): String = JSON.stringify(convertToJs(tree))
 
 private fun convertToTree(value: Any?): Any? = when {
     value is Array<*> -> value.map(::convertToTree)
+
     value != null && jsTypeOf(value) == "object" -> {
         val names = js("Object").keys(value).unsafeCast<Array<String>>()
         names.associateWith { name -> convertToTree(value.asDynamic()[name]) }
     }
+
     else -> value
 }
 
@@ -21,8 +23,12 @@ private fun convertToJs(value: Any?): Any? = when (value) {
     is Map<*, *> -> json().also { result ->
         for ((name, child) in value) if (child != null) result[name as String] = convertToJs(child)
     }
+
     is Collection<*> -> value.map(::convertToJs).toTypedArray()
+
     is Enum<*> -> value.name
+
     is Long -> value.toDouble()
+
     else -> value
 }
