@@ -13,7 +13,7 @@ const GROUPED_INTEGER = /^[+-]?[1-9]\d{0,2}([ ,.'’_])\d{3}(\1\d{3})*$/;
 const AMBIGUOUS_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Maps full-width and Arabic-Indic digits, no-break spaces and the minus sign to ASCII. */
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(ARABIC_INDIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))

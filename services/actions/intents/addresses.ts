@@ -1,10 +1,11 @@
+import { normalizeText } from '../../common/parseInput';
+
 const SCHEME = /^[a-z][a-z\d+.-]*:/i;
 const WEB_HOST = /^(localhost|[^\s/:?#@.]+(\.[^\s/:?#@.]+)+)(:\d+)?([/?#]|$)/i;
 const EMAIL_ADDRESS = /^[^\s@<>:/]+@[^\s@<>:/]+$/;
 const COORDINATES = /^\(?(-?\d{1,2}(?:\.\d+)?)(?:\s*,\s*|\s+)(-?\d{1,3}(?:\.\d+)?)\)?$/;
 /** Spaces, punctuation, Unicode dashes, and the direction marks that contact apps copy along. */
 const PHONE_SEPARATORS = /[\s()./\u200e\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069-]/g;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** `encodeURIComponent` throws on an unpaired surrogate, so each becomes U+FFFD first. */
 function encodeUriPart(text: string): string {
@@ -30,10 +31,7 @@ export function parseLink(text: string): string | undefined {
 
 /** Reduces a phone number as typed to the characters that are dialled. */
 export function normalizePhoneNumber(text: string): string {
-  const number = text
-    .normalize('NFKC')
-    .replace(/^tel:/i, '')
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  const number = normalizeText(text).replace(/^tel:/, '');
   // In "+44 (0)20…", the trunk prefix is not dialled after a country code.
   return (number.includes('+') ? number.replace('(0)', '') : number).replace(PHONE_SEPARATORS, '');
 }

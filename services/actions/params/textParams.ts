@@ -15,7 +15,7 @@ export type TextOptions = ParamOptions<string> &
 
 /** Reduces `text` to one line of bounded length. */
 export function abbreviateText(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  const characters = [...text.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, ' ').trim()];
   if (characters.length <= MAX_SUMMARY_LENGTH) return characters.join('');
   return `${characters.slice(0, MAX_SUMMARY_LENGTH - 1).join('')}…`;
 }
