@@ -1,0 +1,47 @@
+package app.knurl.engine.service
+
+import app.knurl.testing.Test
+import kotlin.test.assertEquals
+
+class MouseCaptureTest {
+    private val runner = FakeTaskRunner()
+
+    private fun enableCapture(apiLevel: Int = 34, isConfirmed: Boolean = false): MouseCapture {
+        val capture = MouseCapture(getStoredMouseCaptureState(apiLevel, isConfirmed), runner) {}
+        capture.setEnabled(true)
+        return capture
+    }
+
+    @Test
+    fun `unconfirmed capture turns itself off after 15 s`() {
+        val capture = enableCapture()
+        runner.advanceBy(14_999)
+        assertEquals(MouseCaptureState.UNCONFIRMED, capture.state)
+        runner.advanceBy(1)
+        assertEquals(MouseCaptureState.OFF, capture.state)
+    }
+
+    @Test
+    fun `confirmed capture stays on`() {
+        val capture = enableCapture()
+        capture.confirm()
+        runner.advanceBy(60_000)
+        assertEquals(MouseCaptureState.ON, capture.state)
+    }
+
+    @Test
+    fun `a late confirmation does not turn capture back on`() {
+        val capture = enableCapture()
+        runner.advanceBy(15_000)
+        capture.confirm()
+        assertEquals(MouseCaptureState.OFF, capture.state)
+    }
+
+    @Test
+    fun `capture that was confirmed before a restart needs no new confirmation`() =
+        assertEquals(MouseCaptureState.ON, enableCapture(isConfirmed = true).state)
+
+    @Test
+    fun `capture cannot be enabled before Android 14`() =
+        assertEquals(MouseCaptureState.UNSUPPORTED, enableCapture(apiLevel = 33).state)
+}
