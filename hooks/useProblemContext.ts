@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { getSwitchedLayers } from '../services/model/references';
 import { selectPhoneFacts, type ProblemContext } from '../services/problems/problem';
 import { useAppData } from './useAppData';
 import { useButtonIndex } from './useButtonIndex';
@@ -13,6 +14,7 @@ export function useProblemContext(): ProblemContext {
   const buttons = useButtonIndex();
   const keyMapIds = useAppData(({ keyMaps }) => keyMaps.map(({ id }) => id));
   const layoutIds = useAppData(({ layouts }) => layouts.map(({ id }) => id));
+  const layers = useAppData(({ keyMaps }) => keyMaps.flatMap(getSwitchedLayers));
 
   return useMemo(
     () => ({
@@ -21,7 +23,8 @@ export function useProblemContext(): ProblemContext {
       buttons,
       keyMapIds: new Set(keyMapIds),
       layoutIds: new Set(layoutIds),
+      switchableLayers: new Set(layers),
     }),
-    [phone, apps, buttons, keyMapIds, layoutIds],
+    [phone, apps, buttons, keyMapIds, layoutIds, layers],
   );
 }

@@ -3,22 +3,29 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
 
 import type { KeyMap } from '../../services/model/keyMap';
+import type { ButtonIndex } from '../../services/model/missingButtons';
 import { ActionIcon } from '../actions/ActionIcon';
 import { TriggerCaps } from '../keys/TriggerCaps';
 import { Icon, Row, Text } from '../ui';
 
 const MAX_ICON_COUNT = 4;
 
+type KeyMapSentenceProps = Pick<KeyMap, 'trigger' | 'actions' | 'loop'> & {
+  /** Defaults to the stored buttons. */
+  buttons?: ButtonIndex;
+};
+
 /** Draws a key map as caps, an arrow and action icons. */
 export const KeyMapSentence = memo(function KeyMapSentence({
   trigger,
   actions,
   loop,
-}: Pick<KeyMap, 'trigger' | 'actions' | 'loop'>) {
+  buttons,
+}: KeyMapSentenceProps) {
   const omittedCount = actions.length - MAX_ICON_COUNT;
   return (
     <Row $wrap $gap="small">
-      <TriggerCaps trigger={trigger} />
+      <TriggerCaps trigger={trigger} buttons={buttons} />
       <Row $gap="small">
         <Icon icon={ArrowRight} color="muted" size={16} />
         {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (

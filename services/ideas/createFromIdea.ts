@@ -3,7 +3,7 @@ import { createId } from '../common/createId';
 import type { ScreenSize } from '../common/screen';
 import { createAction, createKeyMap, createTriggerKey } from '../model/factories';
 import type { KeyMap } from '../model/keyMap';
-import { getParamValues } from '../model/references';
+import { getSwitchedLayers } from '../model/references';
 import type { Settings } from '../model/settings';
 import { IDEAS, type KeyMapTemplate } from './ideas';
 
@@ -52,7 +52,7 @@ export function createIdeaCompanions(
   screen: ScreenSize,
 ): KeyMap[] {
   const templates = IDEAS.find(({ id }) => id === ideaId)?.layerTemplates ?? [];
-  const [layer] = draft.actions.flatMap((action) => getParamValues<string>(action, ['layer']));
+  const [layer] = getSwitchedLayers(draft);
   if (layer === undefined) return [];
   return templates.map((template, index) =>
     createFromTemplate(

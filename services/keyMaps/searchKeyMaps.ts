@@ -1,15 +1,10 @@
 import { getActionDefinition } from '../actions/registry';
 import type { NameLookup } from '../actions/types';
+import { normalizeSearchText } from '../common/searchText';
 import { getKeyDefinition } from '../keys/catalogue';
 import type { KeyMap } from '../model/keyMap';
 import type { ButtonIndex } from '../model/missingButtons';
 import { describeTrigger } from '../triggers/describeTrigger';
-
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-
-function normalizeSearchText(text: string): string {
-  return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').toLowerCase();
-}
 
 function buildSearchText(
   { name, trigger, actions }: KeyMap,

@@ -40,10 +40,17 @@ export function getAllConstraintRules(keyMap: KeyMap): ConstraintRule[] {
   return [...keyMap.constraints, ...actionRules];
 }
 
+/** Returns the layers that a key map's actions turn on. */
+export function getSwitchedLayers({ actions }: KeyMap): string[] {
+  return actions
+    .filter(({ type }) => type === 'LAYER')
+    .flatMap((action) => getParamValues<string>(action, ['layer']));
+}
+
 /** Returns every layer name that an action or a constraint uses, sorted. */
 export function getLayerNames(keyMaps: readonly KeyMap[]): string[] {
   const names = keyMaps.flatMap((keyMap) => [
-    ...keyMap.actions.flatMap((action) => getParamValues<string>(action, ['layer'])),
+    ...getSwitchedLayers(keyMap),
     ...getAllConstraintRules(keyMap).flatMap((rule) => rule.layer ?? []),
   ]);
   return [...new Set(names)].sort();

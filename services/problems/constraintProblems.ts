@@ -9,6 +9,22 @@ import {
   type ProblemContext,
 } from './problem';
 
+function findLayerProblems(
+  { type, layer }: ConstraintRule,
+  tab: EditorTab,
+  { switchableLayers }: ProblemContext,
+): Problem[] {
+  if (type !== 'LAYER_ACTIVE' || !layer || switchableLayers.has(layer)) return [];
+  return [
+    {
+      kind: 'DANGLING_REFERENCE',
+      label: 'Layer never on',
+      message: `Nothing turns on the layer “${layer}” yet. Give another key map the Switch layer action.`,
+      fix: { type: 'EDIT', tab },
+    },
+  ];
+}
+
 export function findConstraintProblems(
   rule: ConstraintRule,
   tab: EditorTab,
@@ -21,5 +37,6 @@ export function findConstraintProblems(
   return [
     ...findAccessProblems(access ? [access] : [], label, context),
     ...findAppProblems(requiredPackages, tab, context),
+    ...findLayerProblems(rule, tab, context),
   ];
 }

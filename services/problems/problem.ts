@@ -49,6 +49,8 @@ export type ProblemContext = {
   buttons: ButtonIndex;
   keyMapIds: ReadonlySet<string>;
   layoutIds: ReadonlySet<string>;
+  /** The layers that a stored action turns on. */
+  switchableLayers: ReadonlySet<string>;
 };
 
 /** `subject` starts the message, as in "A floating button". */

@@ -1,8 +1,9 @@
 import { getKeyDefinition } from '../keys/catalogue';
-import { isAssistantKey } from '../keys/keyCodes';
+import { isAssistantKey, KEY_CODES } from '../keys/keyCodes';
 import { isMissingButton } from '../model/missingButtons';
 import { ANY_DEVICE, type Trigger, type TriggerKey } from '../model/trigger';
 import { findTriggerDefect } from '../model/triggerDefect';
+import { canHoldKey } from '../triggers/triggerShape';
 import { findAccessProblems, type Problem, type ProblemContext } from './problem';
 
 const EDIT_TRIGGER = { type: 'EDIT', tab: 'trigger' } as const;
@@ -42,7 +43,23 @@ const SIDE_KEY_NOT_SET_UP: Problem = {
   fix: { type: 'SET_UP_INPUT', topic: 'side-key' },
 };
 
+const POWER_KEY_RESERVED: Problem = {
+  kind: 'UNSUPPORTED',
+  label: 'Power key',
+  message: 'Android keeps the power key to itself. Use it as the Side key.',
+  fix: { type: 'SET_UP_INPUT', topic: 'side-key' },
+};
+
+const HOLD_UNDETECTABLE: Problem = {
+  kind: 'TRIGGER_DEFECT',
+  label: "Trigger can't work",
+  message: "Android doesn't report how long this key is held.",
+  fix: EDIT_TRIGGER,
+};
+
 function findHardwareKeyProblems(key: TriggerKey, { phone }: ProblemContext): Problem[] {
+  if (key.keyCode === KEY_CODES.POWER) return [POWER_KEY_RESERVED];
+  if (key.clickType === 'LONG' && !canHoldKey(key)) return [HOLD_UNDETECTABLE];
   if (isAssistantKey(key.keyCode) && phone.sideKey !== 'SELECTED') return [SIDE_KEY_NOT_SET_UP];
 
   const needsMouseCapture =
@@ -56,7 +73,7 @@ function findHardwareKeyProblems(key: TriggerKey, { phone }: ProblemContext): Pr
   return [{ kind: 'DEVICE_NOT_CONNECTED', label: 'Not connected', message, fix: EDIT_TRIGGER }];
 }
 
-function findKeyProblems(key: TriggerKey, context: ProblemContext): Problem[] {
+export function findKeyProblems(key: TriggerKey, context: ProblemContext): Problem[] {
   switch (key.source) {
     case 'KEY':
       return findHardwareKeyProblems(key, context);
