@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { Simulator } from './simulator/Simulator';
+import { services } from './services';
+
+registerRootComponent(() => <Simulator services={services} />);

@@ -1,0 +1,46 @@
+.row {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+  width: 100%;
+  min-height: 2.4em;
+  text-align: left;
+}
+
+.row:disabled {
+  cursor: default;
+  opacity: 0.5;
+}
+
+.track {
+  flex: none;
+  width: 2.6em;
+  padding: 0.2em;
+  border-radius: 1em;
+  background: var(--line);
+}
+
+.track::before {
+  content: '';
+  display: block;
+  width: 1.15em;
+  height: 1.15em;
+  border-radius: 50%;
+  background: var(--muted);
+}
+
+.row[aria-checked='true'] .track {
+  background: var(--accent);
+}
+
+.row[aria-checked='true'] .track::before {
+  background: var(--onAccent);
+  translate: 1.05em;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .track::before {
+    transition: translate 120ms;
+  }
+}

@@ -1,0 +1,36 @@
+.knurl,
+.window {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+}
+
+.knurl[inert] {
+  visibility: hidden;
+  opacity: 0;
+}
+
+.window {
+  gap: 12px;
+  padding: 48px 20px 40px;
+  overflow: hidden auto;
+  scrollbar-width: none;
+}
+
+[data-landscape='true'] .window {
+  padding: 40px 44px 36px;
+}
+
+.title {
+  font: 26px var(--font-extraBold);
+}
+
+.splash {
+  align-items: center;
+  justify-content: center;
+}
+
+.splash p {
+  color: var(--muted);
+}

@@ -1,0 +1,61 @@
+import { type ComponentProps, useEffect, useRef } from 'react';
+
+const ACTIVATION_KEYS = [' ', 'Enter'];
+
+/** Whether the key event operates a focused hold control, and so is not a key of the phone's. */
+export function isHoldControlEvent({ key, target }: KeyboardEvent): boolean {
+  return (
+    ACTIVATION_KEYS.includes(key) && target instanceof Element && target.matches('[data-hold]')
+  );
+}
+
+/**
+ * Returns the props of a button that is held by a pointer, Space or Enter, or clicked by a screen
+ * reader. `startHold` returns the function that ends the hold.
+ */
+export function useHoldHandlers(startHold: () => (() => void) | undefined) {
+  const endHold = useRef<() => void>(undefined);
+
+  function release() {
+    endHold.current?.();
+    endHold.current = undefined;
+  }
+
+  function press() {
+    release();
+    endHold.current = startHold();
+  }
+
+  useEffect(() => release, []);
+
+  const handlers: ComponentProps<'button'> = {
+    onPointerDown(event) {
+      if (event.button !== 0) return;
+      if (event.isTrusted) event.currentTarget.setPointerCapture(event.pointerId);
+      press();
+    },
+    onPointerUp: release,
+    onPointerCancel: release,
+    // A hardware key takes no focus from a text field.
+    onMouseDown: (event) => event.preventDefault(),
+    onContextMenu: (event) => event.preventDefault(),
+    onKeyDown(event) {
+      if (!ACTIVATION_KEYS.includes(event.key)) return;
+      event.preventDefault();
+      if (!event.repeat) press();
+    },
+    onKeyUp(event) {
+      if (!ACTIVATION_KEYS.includes(event.key)) return;
+      event.preventDefault();
+      release();
+    },
+    onBlur: release,
+    onClick(event) {
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer) return;
+      press();
+      release();
+    },
+  };
+  return { ...handlers, 'data-hold': true };
+}
