@@ -1,29 +1,37 @@
 package app.knurl.testing
 
-import org.jetbrains.kotlin.com.google.gson.Gson
 import java.lang.reflect.InvocationTargetException
 import java.lang.reflect.Method
+import java.util.Base64
 
 /** Marks a test method. `kotlin.test.Test` is an alias for JUnit's annotation, and JUnit is not a dependency. */
 @Target(AnnotationTarget.FUNCTION)
 annotation class Test
 
-/** Runs the tests of the classes named on standard input, one a line, and prints their results as a JSON array. */
+/**
+ * Runs the tests of the classes named on standard input, one a line.
+ *
+ * Prints one line a test, with tabs between its class, its name and, in Base64, the stack trace of its failure.
+ */
 fun main() {
-    val results = generateSequence(::readlnOrNull).flatMap { runTestClass(Class.forName(it)) }
-    println(Gson().toJson(results.toList()))
+    for (className in generateSequence(::readlnOrNull)) {
+        val testClass = Class.forName(className)
+        for (method in listTestMethods(testClass)) {
+            val failure = Base64.getEncoder().encodeToString(runTest(testClass, method).toByteArray())
+            println("${testClass.simpleName}\t${method.name}\t$failure")
+        }
+    }
 }
 
-private fun runTestClass(testClass: Class<*>): List<Map<String, String?>> = testClass.methods
+private fun listTestMethods(testClass: Class<*>): List<Method> = testClass.methods
     .filter { it.isAnnotationPresent(Test::class.java) }
     .sortedBy { it.name }
     .ifEmpty { error("${testClass.name} has no public method annotated with app.knurl.testing.Test") }
-    .map { mapOf("className" to testClass.simpleName, "name" to it.name, "failure" to runTest(testClass, it)) }
 
-/** Runs [method] on a new instance. Returns its stack trace if it fails. */
-private fun runTest(testClass: Class<*>, method: Method): String? = try {
+/** Runs [method] on a new instance. Returns its stack trace if it fails, and otherwise an empty string. */
+private fun runTest(testClass: Class<*>, method: Method): String = try {
     method.invoke(testClass.getConstructor().newInstance())
-    null
+    ""
 } catch (exception: InvocationTargetException) {
     exception.targetException.stackTraceToString()
 }

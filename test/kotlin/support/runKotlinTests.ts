@@ -14,8 +14,8 @@ import {
   PROJECT_ROOT,
 } from '../../../dev/scripts/kotlin/paths';
 
-/** `failure` is the stack trace of a failed test. */
-type KotlinTestResult = { className: string; name: string; failure?: string };
+/** `failure` is the stack trace of a failed test, and empty for one that passed. */
+type KotlinTestResult = { className: string; name: string; failure: string };
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/tests');
 const CLASSPATH = [...ENGINE_JVM_CLASSPATH, getKotlinLibraryPath('kotlin-test.jar')];
@@ -28,6 +28,11 @@ function listTestClassNames(): string[] {
     .sort();
 }
 
+function parseResult(line: string): KotlinTestResult {
+  const [className = '', name = '', failure = ''] = line.split('\t');
+  return { className, name, failure: Buffer.from(failure, 'base64').toString() };
+}
+
 /** Compiles test/kotlin against the engine if either has changed, and runs every test on the JVM. */
 export function runKotlinTests(): KotlinTestResult[] {
   buildEngineForJvm();
@@ -36,7 +41,10 @@ export function runKotlinTests(): KotlinTestResult[] {
     compileForJvm(testFiles, CLASSPATH, outputDirectory),
   );
   const classNames = listTestClassNames().join('\n');
-  return JSON.parse(
-    runOnJvm('app.knurl.testing.TestRunnerKt', [OUTPUT_DIRECTORY, ...CLASSPATH], classNames),
+  const output = runOnJvm(
+    'app.knurl.testing.TestRunnerKt',
+    [OUTPUT_DIRECTORY, ...CLASSPATH],
+    classNames,
   );
+  return output.trimEnd().split(/\r?\n/).map(parseResult);
 }
