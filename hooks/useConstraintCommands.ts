@@ -2,11 +2,11 @@ import { createId } from '../services/common/createId';
 import { getConstraintDefinition } from '../services/constraints/registry';
 import type { Constraint, ConstraintRule } from '../services/constraints/schema';
 import { useUpdateDraft } from './useDraft';
-import { useToast } from './useToast';
+import { useScopedToast } from './useScopedToast';
 
 export function useConstraintCommands() {
   const updateDraft = useUpdateDraft();
-  const showToast = useToast();
+  const showToast = useScopedToast();
 
   function updateConstraints(update: (constraints: Constraint[]) => Constraint[]) {
     updateDraft((draft) => ({ ...draft, constraints: update(draft.constraints) }));

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { getConstraintDefinition } from '../../services/constraints/registry';
 import { type ConstraintRule, constraintRuleSchema } from '../../services/constraints/schema';
+import { FormSheet } from '../actions/FormSheet';
 import { AppPickerSheet } from '../apps/AppPickerSheet';
-import { Button, DiscardDialog, Sheet } from '../ui';
 import { ConstraintForm } from './ConstraintForm';
 
 type ConstraintSheetProps = {
@@ -15,7 +15,6 @@ type ConstraintSheetProps = {
 function ConstraintFormSheet({ initialRule, onSubmit, onClose }: ConstraintSheetProps) {
   const [rule, setRule] = useState(initialRule);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDone() {
     const result = constraintRuleSchema.safeParse(rule);
@@ -24,16 +23,15 @@ function ConstraintFormSheet({ initialRule, onSubmit, onClose }: ConstraintSheet
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={getConstraintDefinition(rule.type).label}
-      footer={<Button label="Done" onPress={handleDone} />}
-      onClose={rule === initialRule ? onClose : () => setIsConfirming(true)}
+      submitLabel="Done"
+      hasUnsavedInput={rule !== initialRule}
+      onSubmit={handleDone}
+      onClose={onClose}
     >
       <ConstraintForm rule={rule} showsErrors={showsErrors} onChange={setRule} />
-      <DiscardDialog
-        guard={{ isConfirming, confirmLeave: onClose, cancelLeave: () => setIsConfirming(false) }}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -44,6 +42,7 @@ export function ConstraintSheet(props: ConstraintSheetProps) {
   if (!requiredFields.includes('packageName')) return <ConstraintFormSheet {...props} />;
   return (
     <AppPickerSheet
+      selectedPackageName={initialRule.packageName}
       onSelect={(packageName) => onSubmit({ ...initialRule, packageName })}
       onClose={onClose}
     />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Mouse from 'lucide-react-native/icons/mouse';
@@ -6,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOpenInputSetup } from '../../hooks/useOpenInputSetup';
 import type { TriggerRecorder } from '../../hooks/useTriggerRecorder';
 import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/editor/keySetup';
 import { Banner, ListCard, ListRow } from '../ui';
@@ -35,11 +35,8 @@ const SETUP_ROWS = [
   { topic: 'mouse', icon: Mouse, title: 'Mouse', subtitle: 'Most buttons need mouse capture' },
 ] as const;
 
-function openInputSetup(topic: (typeof SETUP_ROWS)[number]['topic']) {
-  router.navigate({ pathname: '/input-setup', params: { topic } });
-}
-
 function NoKeyHelp() {
+  const openInputSetup = useOpenInputSetup();
   return (
     <>
       <Banner
@@ -67,6 +64,7 @@ function getAnnouncement({ status, unsupportedInput, hasRecordedKey }: TriggerRe
 export function RecordingNotices({ recorder }: { recorder: TriggerRecorder }) {
   const { status, unsupportedInput, hasRecordedKey } = recorder;
   const requestAccess = useAccessRequest();
+  const openInputSetup = useOpenInputSetup();
   useAnnouncement(getAnnouncement(recorder));
 
   if (status === 'SERVICE_OFF') {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useAppData } from '../../hooks/useAppData';
-import { useToast } from '../../hooks/useToast';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
 import { getDeviceLabel, type NamedDevice } from '../../services/editor/deviceChoices';
 import { isMissingButton } from '../../services/model/missingButtons';
@@ -9,13 +8,7 @@ import type { KeyIdentity, Trigger, TriggerKey } from '../../services/model/trig
 import type { ProblemContext } from '../../services/problems/problem';
 import { findKeyProblems } from '../../services/problems/triggerProblems';
 import { getTriggerKeyName } from '../../services/triggers/describeTrigger';
-import {
-  moveKey,
-  removeKey,
-  replaceKey,
-  restoreKey,
-  updateKey,
-} from '../../services/triggers/editTrigger';
+import { moveKey, replaceKey, updateKey } from '../../services/triggers/editTrigger';
 import { ProblemBanners } from '../editor/ProblemBanners';
 import { RemovableItemHeader } from '../editor/RemovableItemHeader';
 import { TriggerKeyCap } from '../keys/TriggerKeyCap';
@@ -35,17 +28,17 @@ type TriggerKeyCardProps = {
   triggerKey: TriggerKey;
   recordedDevices: readonly NamedDevice[];
   problemContext: ProblemContext;
+  onRemove(): void;
 };
 
 export function TriggerKeyCard(props: TriggerKeyCardProps) {
-  const { trigger, triggerKey: key, recordedDevices, problemContext } = props;
+  const { trigger, triggerKey: key, recordedDevices, problemContext, onRemove } = props;
   const { buttons } = problemContext;
   const button = buttons.get(key.floatingButtonId ?? '');
   const layoutName = useAppData(
     ({ layouts }) => layouts.find(({ id }) => id === button?.layoutId)?.name,
   );
   const updateTrigger = useUpdateTrigger();
-  const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'DEVICE' | 'REPLACE' | 'FIX'>();
 
   const keyName = getTriggerKeyName(key, buttons);
@@ -62,12 +55,6 @@ export function TriggerKeyCard(props: TriggerKeyCardProps) {
     updateTrigger((current) => replaceKey(current, key.id, identity));
   }
 
-  function handleRemove() {
-    const undoRemoval = () => updateTrigger((current) => restoreKey(current, trigger, key.id));
-    updateTrigger((current) => removeKey(current, key.id));
-    showToast({ title: `Removed “${keyName}”`, action: { label: 'Undo', onPress: undoRemoval } });
-  }
-
   return (
     <Card>
       <RemovableItemHeader
@@ -76,7 +63,7 @@ export function TriggerKeyCard(props: TriggerKeyCardProps) {
         subtitle={key.source === 'KEY' ? getDeviceLabel(key) : layoutName}
         customActions={moveActions}
         onPress={() => setOpenSheet(key.source === 'KEY' ? 'DEVICE' : 'REPLACE')}
-        onRemove={handleRemove}
+        onRemove={onRemove}
       />
       {isMissingButton(key, buttons) ? (
         <Banner
@@ -105,7 +92,7 @@ export function TriggerKeyCard(props: TriggerKeyCardProps) {
         <TriggerKeyPicker source={key.source} onSelect={handleReplace} onClose={closeSheet} />
       )}
       {openSheet === 'FIX' && (
-        <FixKeySheet onReplace={handleReplace} onRemove={handleRemove} onClose={closeSheet} />
+        <FixKeySheet onReplace={handleReplace} onRemove={onRemove} onClose={closeSheet} />
       )}
     </Card>
   );

@@ -4,11 +4,19 @@ import { styled } from 'styled-components/native';
 
 import { useDraft } from '../../hooks/useDraft';
 import { useProblemContext } from '../../hooks/useProblemContext';
+import { useScopedToast } from '../../hooks/useScopedToast';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
 import { getKeyIdentity, type Trigger, type TriggerKey } from '../../services/model/trigger';
-import { canUseParallelMode, moveKey, setMode } from '../../services/triggers/editTrigger';
+import { getTriggerKeyName } from '../../services/triggers/describeTrigger';
+import {
+  canUseParallelMode,
+  moveKey,
+  removeKey,
+  restoreKey,
+  setMode,
+} from '../../services/triggers/editTrigger';
 import type { RecordedPress } from '../../services/triggers/recording';
-import { Field, IconButton, Row, SegmentedControl, Text } from '../ui';
+import { EmptyState, Field, IconButton, KeyCap, Row, SegmentedControl, Text } from '../ui';
 import { TriggerKeyCard } from './TriggerKeyCard';
 
 function getModeHint(trigger: Trigger): string {
@@ -21,6 +29,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
   const trigger = useDraft((draft) => draft.trigger);
   const problemContext = useProblemContext();
   const updateTrigger = useUpdateTrigger();
+  const showToast = useScopedToast();
 
   function getRecordedDevices(key: TriggerKey) {
     return pressHistory
@@ -28,6 +37,24 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
       .map((press) => press.device);
   }
 
+  function handleRemove(key: TriggerKey) {
+    const undoRemoval = () => updateTrigger((current) => restoreKey(current, trigger, key.id));
+    updateTrigger((current) => removeKey(current, key.id));
+    showToast({
+      title: `Removed “${getTriggerKeyName(key, problemContext.buttons)}”`,
+      action: { label: 'Undo', onPress: undoRemoval },
+    });
+  }
+
+  if (trigger.keys.length === 0) {
+    return (
+      <EmptyState
+        illustration={<KeyCap label="?" size="large" />}
+        title="Pick a button"
+        message="Tap Record, then press a key on your phone, gamepad, keyboard or headset."
+      />
+    );
+  }
   return (
     <>
       {trigger.keys.length > 1 && (
@@ -64,6 +91,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
             triggerKey={key}
             recordedDevices={getRecordedDevices(key)}
             problemContext={problemContext}
+            onRemove={() => handleRemove(key)}
           />
         </Fragment>
       ))}

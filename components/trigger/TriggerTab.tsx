@@ -9,7 +9,7 @@ import { createTriggerKey } from '../../services/model/factories';
 import { LIMITS } from '../../services/model/limits';
 import type { KeyIdentity } from '../../services/model/trigger';
 import { appendKeys, isTriggerFull } from '../../services/triggers/editTrigger';
-import { Banner, Button, EmptyState, KeyCap, useContentStyle } from '../ui';
+import { Banner, Button, useContentStyle } from '../ui';
 import { AddKeyButtons } from './AddKeyButtons';
 import { RecordingNotices } from './RecordingNotices';
 import { RecordingPanel } from './RecordingPanel';
@@ -17,30 +17,7 @@ import { TriggerKeyList } from './TriggerKeyList';
 import { TriggerOptions } from './TriggerOptions';
 import { TriggerWarnings } from './TriggerWarnings';
 
-type TriggerTabProps = { recorder: TriggerRecorder };
-
-function TriggerKeys({ recorder }: TriggerTabProps) {
-  const hasKeys = useDraft(({ trigger }) => trigger.keys.length > 0);
-  if (recorder.status === 'CAPTURING')
-    return <RecordingPanel hasRecordedKey={recorder.hasRecordedKey} />;
-  if (!hasKeys) {
-    return (
-      <EmptyState
-        illustration={<KeyCap label="?" size="large" />}
-        title="Pick a button"
-        message="Tap Record, then press a key on your phone, gamepad, keyboard or headset."
-      />
-    );
-  }
-  return (
-    <>
-      <TriggerKeyList pressHistory={recorder.pressHistory} />
-      <TriggerWarnings />
-    </>
-  );
-}
-
-export function TriggerTab({ recorder }: TriggerTabProps) {
+export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
   const contentStyle = useContentStyle();
   const isFull = useDraft(({ trigger }) => isTriggerFull(trigger));
   const updateTrigger = useUpdateTrigger();
@@ -54,7 +31,14 @@ export function TriggerTab({ recorder }: TriggerTabProps) {
 
   return (
     <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
-      <TriggerKeys recorder={recorder} />
+      {isRecording ? (
+        <RecordingPanel hasRecordedKey={recorder.hasRecordedKey} />
+      ) : (
+        <>
+          <TriggerKeyList pressHistory={recorder.pressHistory} />
+          <TriggerWarnings />
+        </>
+      )}
       {isFull && (
         <Banner
           tone="neutral"

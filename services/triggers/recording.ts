@@ -2,7 +2,9 @@ import { createTriggerKey } from '../model/factories';
 import { getKeyIdentity, type KeyIdentity, type TriggerKey } from '../model/trigger';
 import type { KeyAddition } from './editTrigger';
 
-type KeyEdge = Pick<TriggerKey, 'keyCode' | 'scanCode' | 'fingerprintGesture'> & {
+type KeyCodes = Pick<TriggerKey, 'keyCode' | 'scanCode' | 'fingerprintGesture'>;
+
+type KeyEdge = KeyCodes & {
   deviceId: string;
   deviceName: string;
   edge: 'down' | 'up';
@@ -24,7 +26,7 @@ export type Recording = {
 
 export const EMPTY_RECORDING: Recording = { presses: [], heldInputIds: [], chordSizes: [] };
 
-export function getRecordedKeyIdentity(event: KeyEdge): KeyIdentity {
+export function getRecordedKeyIdentity(event: KeyCodes): KeyIdentity {
   const { keyCode, scanCode, fingerprintGesture } = event;
   if (fingerprintGesture) return { source: 'FINGERPRINT', fingerprintGesture };
   return keyCode === 0 ? { source: 'KEY', keyCode, scanCode } : { source: 'KEY', keyCode };

@@ -55,7 +55,7 @@ describe('findSaveError', () => {
     const actions = [buildAction('FLASHLIGHT'), { ...tap, params: { ...tap.params, x: 5000 } }];
     expect(findSaveError(buildKeyMap({ actions }), [], TEST_CONTEXT)).toEqual({
       tab: 'actions',
-      message: expect.stringMatching(/^Action 2, Tap screen: /),
+      message: expect.stringMatching(/^Action 2, Tap: .*outside the screen/),
     });
   });
 

@@ -1,0 +1,246 @@
+import { buildAction, buildButton, buildKeyMap, buildLayout } from '../support/builders';
+import {
+  getButton,
+  getRadio,
+  openEditor,
+  openTab,
+  pickConstraint,
+  recordKeys,
+  saveKeyMap,
+} from './support/editor';
+import { expect, test } from './support/fixture';
+
+const MAX_TAB_PRESSES = 100;
+
+async function openActionForm(app, label) {
+  await openTab(app, 'Actions');
+  await getButton(app, 'Add action').click();
+  await app.getByRole('textbox', { name: 'Search actions' }).fill(label);
+  await getButton(app, new RegExp(`^${label}\\.`)).click();
+}
+
+async function addFlashlightAction(app) {
+  await openActionForm(app, 'Flashlight toggle');
+  await getButton(app, 'Add').click();
+}
+
+async function createLongPressFlashlight(app, phone) {
+  await phone.open();
+  await getButton(app, 'Create').click();
+  await recordKeys(app, phone, ['VOLUME_DOWN']);
+  await getRadio(app, 'Long').click();
+  await addFlashlightAction(app);
+  await saveKeyMap(app, phone);
+}
+
+/** Reaches `control` with the Tab key and activates it with Enter. */
+async function activateByKeyboard(control) {
+  const { keyboard } = control.page();
+  const isFocused = () => control.evaluate((element) => element === document.activeElement);
+  for (let count = 0; count < MAX_TAB_PRESSES && !(await isFocused()); count++) {
+    await keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await keyboard.press('Enter');
+}
+
+test('acceptance 2: a long press toggles the flashlight, and a short press still changes the volume', async ({
+  app,
+  phone,
+}) => {
+  await createLongPressFlashlight(app, phone);
+  const initialVolume = (await phone.getState()).volumes.MEDIA;
+
+  await phone.pressKey('VOLUME_DOWN', { holdMs: 1000 });
+  expect(await phone.getState()).toMatchObject({
+    isFlashlightOn: true,
+    volumes: { MEDIA: initialVolume },
+  });
+
+  await phone.pressKey('VOLUME_DOWN', { holdMs: 80 });
+  expect(await phone.getState()).toMatchObject({
+    isFlashlightOn: true,
+    volumes: { MEDIA: initialVolume - 1 },
+  });
+});
+
+test('acceptance 3: a saved key map reopens with Save enabled, any device and Long', async ({
+  app,
+  phone,
+}) => {
+  await createLongPressFlashlight(app, phone);
+  await getButton(app, /^Flashlight toggle\./).click();
+
+  await expect(getButton(app, 'Save')).toBeEnabled();
+  await expect(app.getByText('Any input device')).toBeVisible();
+  await expect(getRadio(app, 'Long')).toBeChecked();
+});
+
+test('acceptance 4: a sequence fires 1 s apart, and not 6 s apart', async ({ app, phone }) => {
+  async function pressSequence(gapMs) {
+    await phone.pressKey('VOLUME_UP');
+    await phone.advance(gapMs);
+    await phone.pressKey('VOLUME_DOWN');
+  }
+  await phone.open({ path: '/keymap/new' });
+  await recordKeys(app, phone, ['VOLUME_UP', 'VOLUME_DOWN']);
+  await expect(getRadio(app, 'Sequence')).toBeChecked();
+  await app.getByRole('textbox', { name: 'Sequence timeout' }).fill('5000');
+  await addFlashlightAction(app);
+  const [{ trigger }] = await saveKeyMap(app, phone);
+  expect(trigger.sequenceTimeoutMs).toBe(5000);
+
+  await pressSequence(6000);
+  expect((await phone.getState()).isFlashlightOn).toBe(false);
+  await pressSequence(1000);
+  expect((await phone.getState()).isFlashlightOn).toBe(true);
+});
+
+test('Save is disabled, with the reason, until there is a key and an action', async ({
+  app,
+  phone,
+}) => {
+  await phone.open({ path: '/keymap/new' });
+  await expect(app.getByText('To save, add a key and an action.')).toBeVisible();
+
+  await recordKeys(app, phone, ['VOLUME_UP']);
+  await expect(app.getByText('To save, add an action.')).toBeVisible();
+  await expect(getButton(app, 'Save')).toBeDisabled();
+
+  await addFlashlightAction(app);
+  await expect(getButton(app, 'Save')).toBeEnabled();
+});
+
+test('a key map can be given a name', async ({ app, phone }) => {
+  await openEditor(phone, [buildKeyMap()]);
+  await getButton(app, 'Rename').click();
+  await app.getByRole('textbox', { name: 'Name' }).fill('  Night light ');
+  await getButton(app, 'Done').click();
+
+  expect(await saveKeyMap(app, phone)).toMatchObject([{ name: 'Night light' }]);
+});
+
+test.describe('leaving', () => {
+  test.beforeEach(async ({ app, phone }) => {
+    await phone.open({ data: { keyMaps: [buildKeyMap({ name: 'Torch' })] } });
+    await getButton(app, /^Torch\./).click();
+    await getRadio(app, 'Long').click();
+  });
+
+  test('with a change that was reverted asks nothing', async ({ app }) => {
+    await getRadio(app, 'Short').click();
+    await getButton(app, 'Back').click();
+
+    await expect(getButton(app, /^Torch\./)).toBeVisible();
+  });
+
+  test("by the system's Back button asks first, and Keep editing keeps the change", async ({
+    app,
+    phone,
+  }) => {
+    await phone.pressBack();
+    await getButton(app, 'Keep editing').click();
+
+    await expect(getRadio(app, 'Long')).toBeChecked();
+  });
+
+  test('with Discard leaves the stored key map as it was', async ({ app, phone }) => {
+    await getButton(app, 'Back').click();
+    await getButton(app, 'Discard').click();
+
+    await expect(getButton(app, /^Torch\./)).toBeVisible();
+    const { keyMaps } = await phone.readStoredData();
+    expect(keyMaps[0].trigger.keys[0].clickType).toBe('SHORT');
+  });
+});
+
+test('an unknown id says so and leads to Home', async ({ app, phone }) => {
+  await phone.open({ path: '/keymap/deleted' });
+  await expect(app.getByText('Key map not found')).toBeVisible();
+  await getButton(app, 'Go back').click();
+
+  await expect(app.getByText('No key maps yet')).toBeVisible();
+});
+
+test('an idea that needs an app is not saved until one is chosen', async ({ app, phone }) => {
+  await phone.open({ path: '/keymap/new?idea=turn-pages' });
+  await getButton(app, 'Save').click();
+  await expect(app.getByText('App in foreground: Choose an app')).toBeVisible();
+
+  await getButton(app, 'Choose').click();
+  await app.getByText('Browser', { exact: true }).click();
+  const [{ constraints }] = await saveKeyMap(app, phone);
+  expect(constraints).toMatchObject([{ packageName: 'com.example.browser' }]);
+});
+
+test('a new key map can start from a floating button', async ({ app, phone }) => {
+  const layouts = [buildLayout('reading', [buildButton('play')])];
+  await phone.open({ path: '/keymap/new?button=play', data: { layouts } });
+
+  await expect(getButton(app, 'Floating button Play, Reading')).toBeVisible();
+});
+
+test('a key map that would run itself is refused', async ({ app, phone }) => {
+  const buildRunner = (id, targetId) =>
+    buildKeyMap({ id, name: id, actions: [buildAction('RUN_KEYMAP', { keyMapIds: [targetId] })] });
+  await openEditor(phone, [buildRunner('Ping', 'Pong'), buildRunner('Pong', 'Ping')]);
+  await getButton(app, 'Save').click();
+
+  await expect(app.getByText('would run itself without end, through “Pong”')).toBeVisible();
+  await expect(app.getByRole('tab', { selected: true })).toHaveText(/Actions/);
+});
+
+test('a key has its second job only while a held layer is on', async ({ app, phone }) => {
+  await phone.open({ path: '/keymap/new' });
+  await recordKeys(app, phone, ['BUTTON_L1']);
+  await openActionForm(app, 'Switch layer');
+  await app.getByRole('textbox', { name: 'Layer' }).fill('Tools');
+  await getButton(app, 'Add').click();
+  await saveKeyMap(app, phone);
+
+  await getButton(app, 'Create').click();
+  await recordKeys(app, phone, ['BUTTON_A']);
+  await addFlashlightAction(app);
+  await openTab(app, 'Constraints');
+  await pickConstraint(app, 'Layer active');
+  await getRadio(app, 'Tools').click();
+  await getButton(app, 'Done').click();
+  await saveKeyMap(app, phone);
+
+  await phone.pressKey('BUTTON_A');
+  expect((await phone.getState()).isFlashlightOn).toBe(false);
+  await phone.sendKeyDown('BUTTON_L1');
+  await phone.pressKey('BUTTON_A');
+  expect((await phone.getState()).isFlashlightOn).toBe(true);
+  await phone.sendKeyUp('BUTTON_L1');
+  await phone.pressKey('BUTTON_A');
+  expect((await phone.getState()).isFlashlightOn).toBe(true);
+});
+
+test('a whole key map can be made with the keyboard alone', async ({ app, phone }) => {
+  test.slow();
+  await phone.open({ path: '/keymap/new' });
+  const controls = [
+    getButton(app, 'Choose a key'),
+    getButton(app, 'Volume up, Phone'),
+    getRadio(app, 'Long'),
+    getButton(app, 'Increase Long-press delay'),
+    app.getByRole('tab', { name: 'Actions' }),
+    getButton(app, 'Add action'),
+    getRadio(app, 'Media'),
+    getButton(app, /^Next track\./),
+    app.getByRole('tab', { name: 'Constraints' }),
+    getButton(app, 'Add constraint'),
+    getButton(app, 'Screen on'),
+    getButton(app, 'Save'),
+  ];
+  for (const control of controls) await activateByKeyboard(control);
+
+  expect((await phone.readStoredData()).keyMaps).toMatchObject([
+    {
+      trigger: { keys: [{ keyCode: 24, clickType: 'LONG' }], longPressMs: 550 },
+      actions: [{ type: 'MEDIA_NEXT' }],
+      constraints: [{ type: 'SCREEN_ON' }],
+    },
+  ]);
+});
