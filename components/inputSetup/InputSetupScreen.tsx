@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServiceState } from '../../hooks/useServiceState';
 import { useShareCommands } from '../../hooks/useShareCommands';
-import { Badge, Button, EmptyState, ListCard, ListRow, Screen, Text } from '../ui';
 import { CapIllustration } from '../help/CapIllustration';
+import { Badge, Button, EmptyState, ListCard, ListRow, Screen, Text } from '../ui';
 import { SETUP_TOPICS } from './setupTopics';
 
 function TopicList() {

@@ -36,13 +36,17 @@ export function MouseSetup() {
       <ListCard>
         <SwitchRow
           icon={Mouse}
-          label="Capture all mouse buttons"
+          label="Capture all buttons"
           subtitle="The pointer stops while this is on"
           value={mouseCapture !== 'OFF'}
           isDisabled={!isServiceRunning}
           onChange={(isOn) => (isOn ? setIsWarningOpen(true) : setMouseCapture(false))}
         />
       </ListCard>
+      <Banner
+        tone="neutral"
+        message="Capture suits a mouse that you use only for its buttons, such as a page turner. Turn it off here to get the pointer back."
+      />
       <Dialog
         isOpen={isWarningOpen}
         title="The pointer will stop"

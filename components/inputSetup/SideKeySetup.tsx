@@ -47,7 +47,7 @@ export function SideKeySetup() {
       />
       <Banner
         tone="neutral"
-        message="Android sends one signal and no release, so the key always counts as a short press."
+        message="Android doesn't report the release, so each hold counts as one short press."
       />
     </>
   );

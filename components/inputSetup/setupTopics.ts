@@ -30,7 +30,7 @@ export const SETUP_TOPICS = [
     capLabels: ['←', '→', 'Esc'],
     headline: "Knurl's own keyboard",
     introduction:
-      'Most keyboards and gamepads need no set-up. This is for a D-pad that Record misses, and for sending keys to any app.',
+      'Most keyboards and gamepads work without it. It is for a D-pad that Record misses, and for sending keys to any app.',
     isOn: (state: ServiceState) => state.keyboard === 'SELECTED',
     Content: KeyboardSetup,
   },

@@ -54,7 +54,7 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
         <ChoiceRow
           role="radio"
           title="Merge"
-          subtitle="Adds to what you have, and keeps your settings."
+          subtitle="Adds to what you have."
           isChecked={mode === 'MERGE'}
           onPress={() => setMode('MERGE')}
         />

@@ -13,6 +13,7 @@ import type { Problem } from '../../services/problems/problem';
 import type { RestoreReceipt } from '../../services/state/backupCommands';
 import { Banner, Button, Column, EmptyState, IconTile, Row, Screen } from '../ui';
 import { BackupContentsList } from './BackupContentsList';
+import { NoteCounts } from './NoteCounts';
 import { describeCounts } from './restoreTexts';
 
 /** The import's own notes already report these. */
@@ -40,7 +41,9 @@ export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: R
       title={title}
       message="Knurl kept your earlier data. You can also undo this later, from Restore."
       illustration={<IconTile icon={CircleCheck} tone="good" size={56} />}
-    />
+    >
+      <NoteCounts notes={imported.notes} />
+    </EmptyState>
   );
 
   return (

@@ -25,7 +25,7 @@ export function RestoreScreen() {
       <EmptyState
         icon={ArchiveRestore}
         title="Open a backup"
-        message="Choose a file from Knurl or Key Mapper. You will see what it holds before anything changes."
+        message="Choose a file from Knurl or Key Mapper. Nothing changes until you have seen it."
       >
         <Button
           icon={FolderOpen}

@@ -21,7 +21,7 @@ export function describeCounts(keyMapCount: number, layoutCount: number): string
 }
 
 export function formatTimestamp(timestamp: string): string {
-  return new Date(timestamp).toLocaleString('en-GB', {
+  return new Date(timestamp).toLocaleString(undefined, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',

@@ -33,7 +33,7 @@ export function SettingsScreen() {
         <SwitchRow
           icon={Vibrate}
           label="Vibration"
-          subtitle="New triggers vibrate when they fire"
+          subtitle="Vibrate when a trigger fires"
           value={settings.vibrate}
           onChange={(vibrate) => updateSettings({ vibrate })}
         />
@@ -94,7 +94,7 @@ export function SettingsScreen() {
         <ListRow
           icon={MessageSquareWarning}
           title="Report device problem"
-          subtitle="Share details of a button that doesn't work"
+          subtitle="For a button that doesn't work"
           onPress={shareDeviceReport}
         />
         <ListRow

@@ -14,7 +14,8 @@ export function RecoveryCard({ contents }: { contents: string }) {
 
   async function handleRecover() {
     const result = await recoverData(appState);
-    if (!result.ok) showToast({ title: "Couldn't recover your data", message: result.cause });
+    if (result.ok) showToast({ title: `Recovered ${contents}` });
+    else showToast({ title: "Couldn't recover your data", message: result.cause });
   }
 
   return (

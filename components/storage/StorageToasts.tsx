@@ -7,7 +7,7 @@ import { describeUnreadableSections, SYNC_FAILURE_MESSAGES } from './storageMess
 
 /** Reports failed reads and writes on whichever screen is open. Draws nothing itself. */
 export function StorageToasts() {
-  const { synchronizer } = useAppState();
+  const { dataStore, synchronizer } = useAppState();
   const { syncFailure, unreadableSections } = useStorageStatus();
   const showToast = useToast();
 
@@ -22,6 +22,14 @@ export function StorageToasts() {
       action: { label: 'Retry', onPress: () => void synchronizer.synchronizeData() },
     });
   }, [syncFailure, synchronizer, showToast]);
+
+  useEffect(
+    () =>
+      dataStore.subscribe((state, previousState) => {
+        if (previousState.syncFailure && !state.syncFailure) showToast({ title: 'Changes saved' });
+      }),
+    [dataStore, showToast],
+  );
 
   return null;
 }

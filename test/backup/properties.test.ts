@@ -80,7 +80,10 @@ test("Merge appends to the user's own records without changing them", () => {
   });
 });
 
-describe.each([['Knurl', readFixtureText('backup.json')]])('a %s backup', (_, text) => {
+describe.each([
+  ['Knurl', readFixtureText('backup.json')],
+  ['Key Mapper', readFixtureText('../key-mapper-22.json')],
+])('a %s backup', (_, text) => {
   const ownData = buildAppData([buildKeyMap()]);
 
   test.each([

@@ -5,7 +5,7 @@ import { readBackup } from '../../services/backup/readBackup';
 import { TEST_CONTEXT } from '../support/builders';
 
 /** These files are frozen: every later version of Knurl must read them unchanged. */
-export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/version-1');
+const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/version-1');
 
 export function readFixtureText(fileName) {
   return readFileSync(join(FIXTURE_DIRECTORY, fileName), 'utf8');

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { zipSync } from 'fflate';
+
 import { buildAppData, buildKeyMap } from '../support/builders';
 import { expect, test } from './support/fixture';
 
@@ -85,6 +87,23 @@ test.describe('with a key map of their own', () => {
     await expect(app.getByText(/Acme Pad.*connected/)).toBeVisible();
     expect((await phone.readStoredData()).keyMaps).toHaveLength(6);
     await phone.checkAccessibility();
+  });
+
+  test('a Key Mapper zip is imported, with a report of what did not come over', async ({
+    phone,
+    app,
+    page,
+  }) => {
+    const zipBytes = zipSync({ 'data.json': readFileSync('test/fixtures/key-mapper-22.json') });
+    await uploadFile({ page, app }, zipBytes, 'key_maps.zip');
+    await expect(app.getByText('From Key Mapper')).toBeVisible();
+
+    await restoreWithMode(app, 'Merge');
+
+    await expect(app.getByText('Restored 4 key maps and 1 layout')).toBeVisible();
+    await expect(app.getByText('Switched off', { exact: true })).toBeVisible();
+    await expect(app.getByText('Left out', { exact: true }).first()).toBeVisible();
+    expect((await phone.readStoredData()).keyMaps).toHaveLength(5);
   });
 
   test('Replace can be undone from the report', async ({ phone, app, page }) => {

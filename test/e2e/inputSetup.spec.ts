@@ -41,7 +41,7 @@ test('mouse capture is not offered before Android 14', async ({ phone, app }) =>
 test.describe('turning on mouse capture', () => {
   test.beforeEach(async ({ phone, app }) => {
     await phone.open({ path: '/input-setup?topic=mouse' });
-    await app.getByRole('switch', { name: 'Capture all mouse buttons' }).click();
+    await app.getByRole('switch', { name: 'Capture all buttons' }).click();
   });
 
   test('warns first that the pointer stops', async ({ phone, app }) => {
