@@ -7,6 +7,7 @@ import { StorageToasts } from '../components/storage/StorageToasts';
 import { ToastHost } from '../components/ui';
 import { AppStateProvider } from '../contexts/AppStateContext';
 import { DisclosureProvider } from '../contexts/DisclosureContext';
+import { LogProvider } from '../contexts/LogContext';
 import { SystemThemeProvider } from '../contexts/ThemeContext';
 import { ToastProvider } from '../contexts/ToastContext';
 import { useAppFonts } from '../hooks/useAppFonts';
@@ -23,7 +24,7 @@ export default function RootLayout() {
         <ToastProvider>
           <AppStateProvider>
             <DisclosureProvider>
-              {areFontsReady && <RootNavigator />}
+              <LogProvider>{areFontsReady && <RootNavigator />}</LogProvider>
               <DisclosureSheet />
               <StorageToasts />
             </DisclosureProvider>

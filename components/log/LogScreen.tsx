@@ -1,0 +1,103 @@
+import { useIsFocused } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { useClearLog, useLog } from '../../hooks/useLog';
+import { useNameLookup } from '../../hooks/useNameLookup';
+import { useServiceState } from '../../hooks/useServiceState';
+import { buildLogRows } from '../../services/log/logRows';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  IconButton,
+  ListCard,
+  ListRow,
+  Screen,
+  useContentStyle,
+} from '../ui';
+import { KeyTesterSheet } from './KeyTesterSheet';
+import { PressCardView } from './PressCardView';
+import { RunCardView } from './RunCardView';
+
+function LogHeader({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
+  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
+  const requestAccess = useAccessRequest();
+  return (
+    <Column>
+      {!isServiceRunning && (
+        <Banner
+          tone="warning"
+          message="The service is off, so nothing fires."
+          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon={Keyboard}
+          title="Key tester"
+          subtitle="See what a button reports"
+          hasChevron
+          onPress={onOpenKeyTester}
+        />
+      </ListCard>
+    </Column>
+  );
+}
+
+function LogList({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
+  // Fast repeats update the cards many times a second, and touches take priority over that.
+  const cards = useDeferredValue(useLog((state) => state.cards));
+  const rows = useMemo(() => buildLogRows(cards), [cards]);
+  const names = useNameLookup();
+  const contentStyle = useContentStyle();
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ card }) => card.id}
+      renderItem={({ item: { card, occurrenceCount } }) =>
+        card.kind === 'run' ? (
+          <RunCardView card={card} names={names} />
+        ) : (
+          <PressCardView card={card} occurrenceCount={occurrenceCount} names={names} />
+        )
+      }
+      initialNumToRender={6}
+      windowSize={5}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={<LogHeader onOpenKeyTester={onOpenKeyTester} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Activity}
+          title="Nothing logged yet"
+          message="Press a trigger to see what it ran, or why it didn’t fire. The log is never saved."
+        />
+      }
+    />
+  );
+}
+
+export function LogScreen() {
+  const isFocused = useIsFocused();
+  const hasCards = useLog((state) => state.cards.length > 0);
+  const clearLog = useClearLog();
+  const [isKeyTesterOpen, setIsKeyTesterOpen] = useState(false);
+  return (
+    <Screen
+      title="Test log"
+      isTab
+      isScrollable={false}
+      actions={
+        <IconButton icon={Eraser} label="Clear log" isDisabled={!hasCards} onPress={clearLog} />
+      }
+    >
+      {/* A hidden tab stays mounted, and would render every batch of entries. */}
+      {isFocused && <LogList onOpenKeyTester={() => setIsKeyTesterOpen(true)} />}
+      {isKeyTesterOpen && <KeyTesterSheet onClose={() => setIsKeyTesterOpen(false)} />}
+    </Screen>
+  );
+}
