@@ -7,13 +7,13 @@ import { styled } from 'styled-components/native';
 import { useToastState } from '../../contexts/ToastContext';
 import { ToastView } from './ToastHost';
 
-type ModalWindowProps = PropsWithChildren<{ label: string; onClose(): void }>;
+type ModalWindowProps = PropsWithChildren<{ label: string; onShow?(): void; onClose(): void }>;
 
 /**
  * A dimmed native window. Unlike a view drawn over the screen, it receives Back and Escape, confines
  * keyboard and screen-reader focus, and returns that focus when it closes.
  */
-export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
+export function ModalWindow({ label, onShow, onClose, children }: ModalWindowProps) {
   const modalId = useId();
   const registerModal = useToastState((state) => state.registerModal);
   const isCovered = useToastState(({ modalIds }) => modalIds.slice(0, -1).includes(modalId));
@@ -29,6 +29,7 @@ export function ModalWindow({ label, onClose, children }: ModalWindowProps) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={label}
       aria-hidden={isCovered}
+      onShow={onShow}
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView>

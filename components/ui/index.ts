@@ -17,6 +17,7 @@ export { IconTile } from './IconTile';
 export { KeyCap } from './KeyCap';
 export { Card, Column, ListCard, Row } from './layout';
 export { ListRow } from './ListRow';
+export { ModalWindow } from './ModalWindow';
 export { NumberField } from './NumberField';
 export { OptionSheet, type SheetOption } from './OptionSheet';
 export { PickerField } from './PickerField';

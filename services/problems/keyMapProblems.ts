@@ -1,6 +1,7 @@
 import type { KeyMap } from '../model/keyMap';
 import { findActionProblems } from './actionProblems';
 import { findConstraintProblems } from './constraintProblems';
+import { findHeldTouchProblems } from './heldTouchProblems';
 import type { Problem, ProblemContext } from './problem';
 import { findTriggerProblems } from './triggerProblems';
 
@@ -10,6 +11,7 @@ export function findKeyMapProblems(keyMap: KeyMap, context: ProblemContext): Pro
     ...findTriggerProblems(keyMap.trigger, context),
     ...keyMap.constraints.flatMap((rule) => findConstraintProblems(rule, 'constraints', context)),
     ...keyMap.actions.flatMap((action) => findActionProblems(action, context)),
+    ...keyMap.actions.flatMap((action) => findHeldTouchProblems(action, keyMap.trigger)),
   ];
   return [...new Map(problems.map((problem) => [problem.message, problem])).values()];
 }

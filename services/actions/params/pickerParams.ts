@@ -15,7 +15,7 @@ import { abbreviateText } from './textParams';
 const MAX_ID_COUNT = 100;
 const MAX_SELECTOR_INDEX = 999;
 
-const DEFAULT_SOUND_LABELS = new Map([
+export const DEFAULT_SOUND_LABELS = new Map([
   ['NOTIFICATION', 'Notification sound'],
   ['RINGTONE', 'Ringtone'],
   ['ALARM', 'Alarm sound'],

@@ -1,0 +1,72 @@
+import { useCallback, type ReactElement } from 'react';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+
+import type { ActionCommands } from '../../hooks/useActionCommands';
+import type { DraftLookups } from '../../hooks/useDraftLookups';
+import type { Action } from '../../services/model/action';
+import type { KeyMap } from '../../services/model/keyMap';
+import { useContentStyle } from '../ui';
+import { ActionRow, type ActionSheetRequest } from './ActionRow';
+
+/** Above Android's touch slop of 8 dp, so that the list scrolls before the drag gesture starts. */
+const DRAG_ACTIVATION_DISTANCE_DP = 16;
+const CONTAINER_STYLE = { flex: 1 };
+
+type ActionListProps = {
+  keyMap: KeyMap;
+  lookups: DraftLookups;
+  commands: ActionCommands;
+  footer: ReactElement;
+  onOpenSheet(request: ActionSheetRequest): void;
+};
+
+export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: ActionListProps) {
+  const contentStyle = useContentStyle();
+  const { actions, trigger } = keyMap;
+  const firstId = actions[0]?.id;
+  const lastId = actions.at(-1)?.id;
+  const isLooping = keyMap.loop !== undefined;
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Action>) => (
+      <ActionRow
+        action={item}
+        trigger={trigger}
+        isFirst={item.id === firstId}
+        isLast={item.id === lastId}
+        isLooping={isLooping}
+        isDragged={isActive}
+        lookups={lookups}
+        commands={commands}
+        onDragStart={drag}
+        onOpenSheet={onOpenSheet}
+      />
+    ),
+    [trigger, firstId, lastId, isLooping, lookups, commands, onOpenSheet],
+  );
+
+  function handleDragEnd({ from, to }: DragEndParams<Action>) {
+    const action = actions[from];
+    if (action && from !== to) commands.moveActionBy(action, to - from);
+  }
+
+  return (
+    <DraggableFlatList
+      data={actions}
+      keyExtractor={(action) => action.id}
+      renderItem={renderItem}
+      onDragEnd={handleDragEnd}
+      activationDistance={DRAG_ACTIVATION_DISTANCE_DP}
+      initialNumToRender={8}
+      windowSize={5}
+      containerStyle={CONTAINER_STYLE}
+      contentContainerStyle={[contentStyle, { gap: 0 }]}
+      // Touches in the footer's sheets pass through this list's responder.
+      keyboardShouldPersistTaps="handled"
+      ListFooterComponent={footer}
+    />
+  );
+}

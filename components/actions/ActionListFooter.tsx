@@ -1,0 +1,46 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { ACTION_LIMIT_MESSAGE } from '../../hooks/useActionCommands';
+import type { NameLookup } from '../../services/actions/types';
+import { isActionListFull } from '../../services/macros/actionList';
+import type { KeyMap } from '../../services/model/keyMap';
+import { Button, Column, EmptyState, Text } from '../ui';
+import { LoopCard } from './LoopCard';
+import { TestPanel } from './TestPanel';
+
+type ActionListFooterProps = { keyMap: KeyMap; names: NameLookup; onAddAction(): void };
+
+export function ActionListFooter({ keyMap, names, onAddAction }: ActionListFooterProps) {
+  const isEmpty = keyMap.actions.length === 0;
+  const isFull = isActionListFull(keyMap.actions);
+  return (
+    <Column>
+      {isEmpty && (
+        <EmptyState
+          icon={ListPlus}
+          title="No actions yet"
+          message="Choose what the trigger does. Several actions run one after another."
+        />
+      )}
+      <Button
+        label="Add action"
+        variant={isEmpty ? 'filled' : 'soft'}
+        icon={Plus}
+        isDisabled={isFull}
+        onPress={onAddAction}
+      />
+      {isFull && (
+        <Text variant="caption" color="muted" isCentered>
+          {ACTION_LIMIT_MESSAGE}
+        </Text>
+      )}
+      {!isEmpty && (
+        <>
+          <LoopCard keyMap={keyMap} />
+          <TestPanel label="Test macro" keyMap={keyMap} names={names} />
+        </>
+      )}
+    </Column>
+  );
+}

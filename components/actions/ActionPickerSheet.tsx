@@ -1,0 +1,110 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useAppData } from '../../hooks/useAppData';
+import { useDraft } from '../../hooks/useDraft';
+import { useScopedToast } from '../../hooks/useScopedToast';
+import { useServiceState } from '../../hooks/useServiceState';
+import type { RegisteredAction } from '../../services/actions/registry';
+import { searchActions } from '../../services/actions/search';
+import { ACTION_CATEGORIES, type ActionCategory } from '../../services/actions/types';
+import { findUnavailability } from '../../services/macros/actionAvailability';
+import { hasFloatingButton } from '../../services/macros/floatingTouch';
+import type { Action } from '../../services/model/action';
+import { createAction } from '../../services/model/factories';
+import { Chip, EmptyState, ListSheet, Row, SearchField } from '../ui';
+import { ActionFormSheet } from './ActionFormSheet';
+import { ActionPickerRow } from './ActionPickerRow';
+
+type ActionPickerSheetProps = { onAdd(action: Action): void; onClose(): void };
+
+export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
+  const settings = useAppData((data) => data.settings);
+  const apiLevel = useServiceState((state) => state.apiLevel);
+  const grantedAccesses = useServiceState((state) => state.grantedAccesses);
+  const isFloatingTrigger = useDraft((draft) => hasFloatingButton(draft.trigger));
+  const showToast = useScopedToast();
+  const [filter, setFilter] = useState<{ query: string; category?: ActionCategory }>({ query: '' });
+  const [newAction, setNewAction] = useState<Action>();
+  // Typing stays responsive while the rows for the new query render.
+  const listFilter = useDeferredValue(filter);
+  const definitions = useMemo(
+    () => searchActions(listFilter.query, listFilter.category),
+    [listFilter],
+  );
+
+  const handleSelect = useCallback(
+    (definition: RegisteredAction) => {
+      const unavailability = findUnavailability(definition, apiLevel, isFloatingTrigger);
+      if (unavailability) {
+        showToast({ title: `Can’t add “${definition.label}”`, message: unavailability.message });
+        return;
+      }
+      const action = createAction(definition.type, {}, settings);
+      if (definition.fields.length > 0) setNewAction(action);
+      else onAdd(action);
+    },
+    [apiLevel, isFloatingTrigger, settings, showToast, onAdd],
+  );
+
+  return (
+    <ListSheet
+      title="Add action"
+      onClose={onClose}
+      header={
+        <>
+          <SearchField
+            label="Search actions"
+            value={filter.query}
+            onChangeText={(query) => setFilter({ query })}
+          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Row $gap="small" role="radiogroup" aria-label="Category">
+              {[undefined, ...ACTION_CATEGORIES].map((category) => (
+                <Chip
+                  key={category ?? 'All'}
+                  label={category ?? 'All'}
+                  isSelected={category === filter.category}
+                  onPress={() => setFilter({ query: '', category })}
+                />
+              ))}
+            </Row>
+          </ScrollView>
+        </>
+      }
+      list={{
+        data: definitions,
+        keyExtractor: ({ type }) => type,
+        renderItem: ({ item }) => (
+          <ActionPickerRow
+            definition={item}
+            unavailableLabel={findUnavailability(item, apiLevel, isFloatingTrigger)?.label}
+            isAccessMissing={item.getAccesses().some((access) => !grantedAccesses.includes(access))}
+            onSelect={handleSelect}
+          />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon={SearchX}
+            title="No actions found"
+            message="Try another word, or browse a category."
+          />
+        ),
+      }}
+    >
+      {newAction && (
+        <ActionFormSheet
+          action={newAction}
+          submitLabel="Add"
+          onSubmit={onAdd}
+          onClose={() => setNewAction(undefined)}
+        />
+      )}
+    </ListSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { styled } from 'styled-components/native';
+
+import { useAccessRequest } from '../../hooks/useAccessRequest';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMacroTest } from '../../hooks/useMacroTest';
+import type { NameLookup } from '../../services/actions/types';
+import type { KeyMap } from '../../services/model/keyMap';
+import { RunSteps } from '../log/RunSteps';
+import { Banner, Button, Column, Text } from '../ui';
+import { TouchTestScreen } from './TouchTestScreen';
+
+const SERVICE_OFF_MESSAGE = 'Turn on the service to test actions';
+
+type TestPanelProps = { label: string; keyMap: KeyMap; names: NameLookup; isDisabled?: boolean };
+
+function repeatsWhileHeld({ actions, loop }: KeyMap): boolean {
+  return (
+    loop?.stopOnRelease || actions.some((action) => action.repeat && action.stopRepeatOnRelease)
+  );
+}
+
+/** Tests the macro of `keyMap`, and shows what ran. */
+export function TestPanel({ label, keyMap, names, isDisabled }: TestPanelProps) {
+  const test = useMacroTest(keyMap);
+  const requestAccess = useAccessRequest();
+  useAnnouncement(test.needsService ? SERVICE_OFF_MESSAGE : undefined);
+
+  return (
+    <Column $gap="small">
+      {test.isRunning ? (
+        <Button label="Stop test" variant="danger" icon={Square} onPress={test.stopTest} />
+      ) : (
+        <Button
+          label={label}
+          variant="text"
+          icon={Play}
+          isDisabled={isDisabled}
+          onPress={test.requestTest}
+        />
+      )}
+      {test.needsService && (
+        <Banner
+          tone="warning"
+          title={SERVICE_OFF_MESSAGE}
+          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
+        />
+      )}
+      {test.resultCard && (
+        <Result $gap="tiny" role="group" aria-label="Last test">
+          <Text variant="captionStrong">Last test</Text>
+          <RunSteps card={test.resultCard} names={names} />
+          {repeatsWhileHeld(keyMap) && (
+            <Text variant="caption" color="muted">
+              A test is one short press, so what repeats while held runs once.
+            </Text>
+          )}
+        </Result>
+      )}
+      {test.isTouchScreenOpen && (
+        <TouchTestScreen
+          isRunning={test.isRunning}
+          onShow={test.runTest}
+          onClose={test.closeTouchScreen}
+        />
+      )}
+    </Column>
+  );
+}
+
+const Result = styled(Column)`
+  padding: ${({ theme }) => theme.space.medium}px ${({ theme }) => theme.space.large}px;
+  border: 1px solid ${({ theme }) => theme.colors.line};
+  border-radius: ${({ theme }) => theme.radius.card}px;
+`;

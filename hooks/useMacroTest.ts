@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { getActionDefinition } from '../services/actions/registry';
+import { getErrorMessage } from '../services/common/errorMessage';
+import { compileAction, compileMacro } from '../services/input/compile';
+import type { RunCard } from '../services/log/logCard';
+import { isTouchAction } from '../services/macros/floatingTouch';
+import type { KeyMap } from '../services/model/keyMap';
+import { useActionContext } from './useActionContext';
+import { useLog } from './useLog';
+import { useServices } from './useServices';
+import { useServiceState } from './useServiceState';
+import { useToast } from './useToast';
+
+/** Runs the macro of `keyMap` without its trigger. Unmounting stops a test that it started. */
+export function useMacroTest(keyMap: KeyMap) {
+  const { input } = useServices();
+  const context = useActionContext();
+  const showToast = useToast();
+  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
+  const isRunning = useServiceState((state) => state.isTestRunning);
+  const setTestedDraft = useLog((state) => state.setTestedDraft);
+  const [wasRequested, setWasRequested] = useState(false);
+  const [isTouchScreenOpen, setIsTouchScreenOpen] = useState(false);
+  const [testedKeyMap, setTestedKeyMap] = useState<KeyMap>();
+  const resultCard = useLog(
+    ({ cards }) =>
+      testedKeyMap &&
+      cards.find((card): card is RunCard => card.kind === 'run' && card.keyMap === testedKeyMap),
+  );
+
+  function stopTest() {
+    if (!isRunning) return;
+    input
+      .stopMacros()
+      .catch((error) =>
+        showToast({ title: "Couldn't stop the test", message: getErrorMessage(error) }),
+      );
+  }
+
+  const handleUnmount = useEffectEvent(() => {
+    if (testedKeyMap) stopTest();
+  });
+  useEffect(() => () => handleUnmount(), []);
+
+  async function runTest() {
+    // The copy's identity tells this test's card from those of earlier tests.
+    const snapshot = { ...keyMap };
+    setTestedDraft(snapshot);
+    setTestedKeyMap(snapshot);
+    const [firstAction, ...otherActions] = keyMap.actions;
+    try {
+      if (firstAction && otherActions.length === 0 && !keyMap.loop) {
+        await input.runAction(compileAction(firstAction, context), keyMap.id);
+      } else {
+        await input.runMacro(compileMacro(keyMap, context), keyMap.id);
+      }
+    } catch (error) {
+      showToast({ title: "Couldn't run the test", message: getErrorMessage(error) });
+    }
+  }
+
+  /** With touch actions this only opens the touch screen, which calls `runTest` once it shows. */
+  function requestTest() {
+    setWasRequested(true);
+    if (!isServiceRunning) return;
+    const invalidAction = keyMap.actions.find(
+      ({ type, params }) => getActionDefinition(type).validate(params, context).length > 0,
+    );
+    if (invalidAction) {
+      showToast({ title: `Check “${getActionDefinition(invalidAction.type).label}” first` });
+    } else if (keyMap.actions.some((action) => isTouchAction(action, context))) {
+      setIsTouchScreenOpen(true);
+    } else {
+      void runTest();
+    }
+  }
+
+  function closeTouchScreen() {
+    stopTest();
+    setIsTouchScreenOpen(false);
+  }
+
+  return {
+    isRunning,
+    needsService: wasRequested && !isServiceRunning,
+    isTouchScreenOpen,
+    resultCard,
+    requestTest,
+    runTest,
+    stopTest,
+    closeTouchScreen,
+  };
+}

@@ -1,0 +1,40 @@
+import { getActionDefinition } from '../actions/registry';
+import type { NameLookup } from '../actions/types';
+import { capitalizeFirstLetter, formatCount, formatDuration } from '../common/format';
+import type { Action } from '../model/action';
+import type { Loop } from '../model/keyMap';
+
+function describeStopRule({ limit, stopOnRelease }: Loop, unit: 'time' | 'round'): string {
+  if (limit === undefined) return stopOnRelease ? 'while held' : 'until pressed again';
+  const count = formatCount(limit, unit);
+  return stopOnRelease ? `while held, ${count} at most` : count;
+}
+
+function describeRepeat(action: Action): string {
+  const { repeatLimit: limit, stopRepeatOnRelease: stopOnRelease } = action;
+  const separator = limit !== undefined && !stopOnRelease ? ', ' : ' ';
+  const stopRule = describeStopRule({ limit, stopOnRelease }, 'time');
+  return `every ${formatDuration(action.repeatIntervalMs)}${separator}${stopRule}`;
+}
+
+/** Returns a row's second line, such as "540, 1820 · every 100 ms while held". */
+export function describeAction(action: Action, names: NameLookup): string {
+  const definition = getActionDefinition(action.type);
+  const summary = definition.summarize(action.params, names);
+  const options = [
+    canHoldDown(action) && action.holdDown && 'held down',
+    action.repeat && describeRepeat(action),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  if (!summary) return capitalizeFirstLetter(options) || definition.description;
+  return options ? `${summary} · ${options}` : summary;
+}
+
+export function describeLoop(loop: Loop | undefined): string {
+  return loop ? capitalizeFirstLetter(describeStopRule(loop, 'round')) : 'Off';
+}
+
+export function canHoldDown(action: Action): boolean {
+  return action.type === 'KEY_EVENT';
+}

@@ -1,0 +1,43 @@
+import type { ActionField, ActionParams, ParamPath } from '../actions/fieldTypes';
+import type { ParamError } from '../actions/types';
+
+type Container = Record<string | number, unknown> | undefined;
+
+export function getParam(params: ActionParams, path: ParamPath): unknown {
+  return path.reduce<unknown>((container, key) => (container as Container)?.[key], params);
+}
+
+function setNestedValue(container: unknown, [key, ...rest]: ParamPath, value: unknown): unknown {
+  if (key === undefined) return value;
+  const child = setNestedValue((container as Container)?.[key], rest, value);
+  if (typeof key === 'string') return { ...(container as Container), [key]: child };
+  const items: unknown[] = Array.isArray(container) ? [...container] : [];
+  items[key] = child;
+  return items;
+}
+
+/** Returns a copy of `params` with `value` at `path`. Missing containers on the way are created. */
+export function setParam(params: ActionParams, path: ParamPath, value: unknown): ActionParams {
+  return setNestedValue(params, path, value) as ActionParams;
+}
+
+function hasPrefix(path: ParamPath, prefix: ParamPath): boolean {
+  return prefix.every((key, index) => path[index] === key);
+}
+
+/** Returns the message of the first error at or below `path`. */
+export function findErrorBelow(errors: readonly ParamError[], path: ParamPath): string | undefined {
+  return errors.find((error) => hasPrefix(error.path, path))?.message;
+}
+
+/** Returns the message of the first error exactly at `path`. */
+export function findErrorAt(errors: readonly ParamError[], path: ParamPath): string | undefined {
+  const errorsAtDepth = errors.filter((error) => error.path.length === path.length);
+  return findErrorBelow(errorsAtDepth, path);
+}
+
+/** Returns the top-level params that `field` edits. */
+export function getFieldParamNames(field: ActionField): ParamPath {
+  if (field.kind !== 'points') return [field.name];
+  return field.handles.flatMap(({ xPath, yPath }) => [...xPath.slice(0, 1), ...yPath.slice(0, 1)]);
+}
