@@ -12,7 +12,7 @@ import type {
   ParamError,
 } from './types';
 
-const MIN_SUPPORTED_API = 26;
+export const MIN_SUPPORTED_API = 26;
 
 /** The parts of a catalogue entry that read parsed params. */
 type ActionBehavior<Values> = {
@@ -76,13 +76,13 @@ function describeParams(params: ParamMap, values: ActionParams, names: NameLooku
   return joinSummary(...parts);
 }
 
+function collectValues(params: ParamMap, property: 'defaultValue' | 'initialValue'): ActionParams {
+  const entries = Object.entries(params).map(([name, param]) => [name, param[property]]);
+  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+}
+
 function createDefinition(category: ActionCategory, entry: UntypedEntry): ActionDefinition {
   const { params = {}, access, checkOnPhone, getExtraAccesses, summarize } = entry;
-  const paramEntries = Object.entries(params);
-  const initialValues = paramEntries.map(([name, param]) => [
-    name,
-    param.initialValue ?? param.defaultValue,
-  ]);
   let cachedSchema: z.ZodType<ActionParams> | undefined;
   const getSchema = () => (cachedSchema ??= createParamsSchema(entry));
 
@@ -96,8 +96,11 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
     minApi: entry.minApi ?? MIN_SUPPORTED_API,
     maxApi: entry.maxApi,
     isDeviceDependent: entry.isDeviceDependent ?? false,
-    fields: paramEntries.flatMap(([name, { field }]) => (field ? [{ ...field, name }] : [])),
-    initialParams: Object.fromEntries(initialValues.filter(([, value]) => value !== undefined)),
+    fields: Object.entries(params).flatMap(([name, { field }]) =>
+      field ? [{ ...field, name }] : [],
+    ),
+    defaultParams: collectValues(params, 'defaultValue'),
+    initialParams: collectValues(params, 'initialValue'),
     get paramsSchema() {
       return getSchema();
     },

@@ -61,7 +61,8 @@ export function getActionDefinition(type: ActionType): RegisteredAction {
 
 /** Returns the params that a new form starts with. Those that the user must supply are absent. */
 export function getDefaultParams(type: ActionType): ActionParams {
-  return { ...getActionDefinition(type).initialParams };
+  const { defaultParams, initialParams } = getActionDefinition(type);
+  return { ...defaultParams, ...initialParams };
 }
 
 export function isActionSupported(type: ActionType, apiLevel: number): boolean {

@@ -3,6 +3,9 @@ import MiniSearch, { type SearchOptions } from 'minisearch';
 import { ACTION_DEFINITIONS, getActionDefinition, type RegisteredAction } from './registry';
 import type { ActionCategory } from './types';
 
+/** Words of a sentence that say nothing about which action is meant. */
+const STOP_WORDS = new Set(['a', 'my', 'of', 'off', 'on', 'the', 'to', 'turn']);
+
 function getMaxEditDistance(term: string): number {
   if (term.length < 4) return 0;
   // Swapping two letters takes two edits.
@@ -13,7 +16,7 @@ function getMaxEditDistance(term: string): number {
 const SEARCH_STRATEGIES: SearchOptions[] = [
   { combineWith: 'AND' },
   { combineWith: 'AND', fuzzy: getMaxEditDistance },
-  { combineWith: 'OR', prefix: false },
+  { combineWith: 'OR', prefix: false, processTerm: (term) => (STOP_WORDS.has(term) ? null : term) },
 ];
 
 let cachedIndex: MiniSearch<RegisteredAction> | undefined;

@@ -48,7 +48,9 @@ export type ActionDefinition = {
   /** The result depends on the phone's maker or on the receiving app. */
   isDeviceDependent: boolean;
   fields: ActionField[];
-  /** The values that a new form starts with. */
+  /** The values that replace absent params. */
+  defaultParams: ActionParams;
+  /** The values that a new form starts with for params that have no default. */
   initialParams: ActionParams;
   paramsSchema: z.ZodType<ActionParams>;
   /** Accepts incomplete params. The remaining methods require params that passed it. */

@@ -19,6 +19,7 @@ function createNumberSchema({ min, max, step = 1 }: NumberRules) {
 function formatQuantity(value: number, { min, unit = '' }: NumberRules): string {
   if (unit === 'ms') return formatDuration(value);
   const sign = min < 0 && value > 0 ? '+' : '';
+  if (unit === 's' && value !== 0 && value % 60 === 0) return `${sign}${value / 60} min`;
   const separator = /^[a-z]/.test(unit) ? ' ' : '';
   return `${sign}${value}${separator}${unit}`;
 }
@@ -72,8 +73,8 @@ export function defineGestureDuration(defaultValue: number) {
   });
 }
 
-export function defineMinutes(options: ParamOptions<number>) {
-  return defineNumber({ ...options, min: 1, max: 1440, unit: 'min' });
+export function defineMinutes(options: ParamOptions<number> & { max?: number }) {
+  return defineNumber({ min: 1, max: 1440, unit: 'min', ...options });
 }
 
 export function convertMinutesToMs(minutes: number | undefined): number | undefined {
