@@ -15,6 +15,13 @@ module.exports = {
       preset: 'jest-expo/android',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // Lucide, Immer and uuid resolve to ES modules, which the preset does not transform.
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|immer|uuid))',
+        '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+      ],
     },
   ],
 };
