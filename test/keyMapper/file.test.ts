@@ -80,6 +80,16 @@ describe('a whole file', () => {
     ]);
   });
 
+  test('key maps that expand beyond the storage limit are refused', () => {
+    const actionList = [
+      buildSourceAction('TEXT_BLOCK', 'a'.repeat(10_000), { extra_multiplier: '20' }),
+    ];
+    const importCopies = (count) =>
+      importFile({ keymap_list: Array(count).fill(buildSourceKeyMap({ actionList })) });
+    expect(importCopies(8).ok).toBe(true);
+    expect(importCopies(9).cause).toContain('1.8 MB');
+  });
+
   test('a disabled key map stays disabled without a note', () => {
     expect(importFile({ keymap_list: [buildSourceKeyMap({ isEnabled: false })] })).toMatchObject({
       keyMaps: [{ enabled: false }],

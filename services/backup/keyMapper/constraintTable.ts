@@ -36,9 +36,9 @@ function markUnsupported(missingFeature: string): ConstraintConverter {
   return () => ({ missingFeature });
 }
 
-/** Key Mapper pads neither part of a time: "9:5" is 09:05. */
-function padTime(time: string | undefined): string | undefined {
-  return time?.replace(/\d+/g, (digits) => digits.padStart(2, '0'));
+/** Key Mapper pads neither part of a time: "9:5" is 09:05. The schema pads the hour. */
+function padMinutes(time: string | undefined): string | undefined {
+  return time?.replace(/^(\d{1,2}):(\d)$/, '$1:0$2');
 }
 
 export const CONSTRAINT_CONVERTERS: Record<string, ConstraintConverter> = {
@@ -73,8 +73,8 @@ export const CONSTRAINT_CONVERTERS: Record<string, ConstraintConverter> = {
   time: (extras) => ({
     rule: {
       type: 'TIME_IN_RANGE',
-      startTime: padTime(extras.get('extra_start_time')),
-      endTime: padTime(extras.get('extra_end_time')),
+      startTime: padMinutes(extras.get('extra_start_time')),
+      endTime: padMinutes(extras.get('extra_end_time')),
     },
   }),
 

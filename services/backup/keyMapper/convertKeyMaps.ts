@@ -1,6 +1,8 @@
 import { abbreviateText } from '../../actions/params/textParams';
 import { createId } from '../../common/createId';
 import { getKeyMapTitle, type KeyMap } from '../../model/keyMap';
+import { getKeyMapsSizeBytes } from '../../model/keyMapJson';
+import { LIMITS } from '../../model/limits';
 import { createTimestamp } from '../../model/timestamp';
 import { findUnusableReason } from '../../model/unusableKeyMaps';
 import { describeTrigger } from '../../triggers/describeTrigger';
@@ -97,15 +99,24 @@ function convertKeyMap(source: SourceKeyMap, uid: number, scope: KeyMapScope): K
   return scope.findings.hasDifferences ? { ...keyMap, enabled: false } : keyMap;
 }
 
-/** Converts the file's key maps, and appends what changed or was left out to `notes`. */
-export function convertKeyMaps(fileScope: FileScope, notes: ImportNote[]): KeyMap[] {
+/**
+ * Converts the file's key maps, and appends what changed or was left out to `notes`. Returns
+ * `undefined` as soon as they exceed the storage limit, since groups and multipliers can make them
+ * far larger than the file.
+ */
+export function convertKeyMaps(fileScope: FileScope, notes: ImportNote[]): KeyMap[] | undefined {
   const { backup, buttons } = fileScope;
   const sources = [...readCompleteKeyMaps(backup, notes), ...readFingerprintMaps(backup, notes)];
-  return sources.map((source, uid) => {
+  const keyMaps: KeyMap[] = [];
+  let sizeBytes = 0;
+  for (const source of sources) {
     const findings = new Findings();
-    const keyMap = convertKeyMap(source, uid, { ...fileScope, findings });
+    const keyMap = convertKeyMap(source, keyMaps.length, { ...fileScope, findings });
+    sizeBytes += getKeyMapsSizeBytes([keyMap]);
+    if (sizeBytes > LIMITS.storedKeyMapsBytes) return undefined;
     const subject = `${getKeyMapTitle(keyMap)} (${describeTrigger(keyMap.trigger, buttons)})`;
     notes.push(...findings.createNotes({ subject, keyMapId: keyMap.id }));
-    return keyMap;
-  });
+    keyMaps.push(keyMap);
+  }
+  return keyMaps;
 }

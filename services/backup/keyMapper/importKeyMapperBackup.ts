@@ -1,5 +1,6 @@
 import type { ActionContext } from '../../actions/types';
 import { formatCount, formatNumber } from '../../common/format';
+import { formatMegabytes } from '../../common/formatMegabytes';
 import type { KeyMap } from '../../model/keyMap';
 import type { FloatingLayout } from '../../model/layout';
 import { LIMITS } from '../../model/limits';
@@ -73,6 +74,10 @@ export function importKeyMapperBackup(json: unknown, context: ActionContext): Ke
     { backup, groups, buttons: indexButtons(layouts), phone: context },
     notes,
   );
+  if (!keyMaps) {
+    const maxSize = formatMegabytes(LIMITS.storedKeyMapsBytes);
+    return { ok: false, cause: `All key maps together may take ${maxSize}, and these need more.` };
+  }
 
   const limitViolation = findLimitViolation({ keyMaps, layouts });
   return limitViolation

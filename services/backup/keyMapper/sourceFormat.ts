@@ -5,11 +5,25 @@ import { createIntegerSchema, idSchema, makeOptional } from '../../common/schema
 import { RANGES } from '../../model/limits';
 
 /** Key Mapper omits empty lists, and old files hold null entries. */
-function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
-  return z
-    .array(itemSchema.nullable())
-    .nullish()
-    .transform((items) => (items ?? []).filter((item) => item !== null));
+const recordListSchema = z
+  .array(z.unknown())
+  .nullish()
+  .transform((items) => (items ?? []).filter((item) => item !== null));
+
+/** Stops at the first invalid item. `z.array` would build an error for each, which is slow. */
+function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
+  return recordListSchema.transform((inputs, context) => {
+    const items: Item[] = [];
+    for (const input of inputs) {
+      const result = itemSchema.safeParse(input);
+      if (!result.success) {
+        context.addIssue({ code: 'custom', path: result.error.issues[0]?.path });
+        return z.NEVER;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
 }
 
 /** Old files have no uid on key maps, keys, actions and constraints. */
@@ -24,7 +38,6 @@ const flagsSchema = z
 const optionalTextSchema = makeOptional(z.string());
 const optionalNumberSchema = makeOptional(z.number());
 const inputCodeSchema = makeOptional(createIntegerSchema(RANGES.inputCode));
-const recordListSchema = createListSchema(z.unknown());
 
 const extrasSchema = createListSchema(
   z.object({ id: z.string(), data: z.union([z.string(), z.number()]).transform(String) }),
