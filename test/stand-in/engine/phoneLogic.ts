@@ -24,7 +24,6 @@ type KeyRoute =
 type FailureName =
   | 'APP_NOT_INSTALLED'
   | 'NO_INTENT_RECEIVER'
-  | 'NOTHING_PLAYING'
   | 'PLAYER_NOT_RUNNING'
   | 'NO_TEXT_FIELD'
   | 'ITEM_NOT_FOUND'

@@ -40,6 +40,13 @@ fun callPhoneLogic(functionName: String, argumentsJson: String): String = try {
     stringifyJson(mapOf("failureReason" to failure.reason))
 }
 
+/** Decodes a native call and, if it is a device call, encodes it again. */
+@JsExport
+fun roundTripCall(callJson: String): String? {
+    val call = decodeNativeCall(parseJsonObject(callJson))
+    return if (call is DeviceCall) stringifyJson(encodeDeviceCall(call)) else null
+}
+
 private fun callFunction(functionName: String, args: TreeNode): Any? = when (functionName) {
     "checkRequirements" -> callCheckRequirements(args)
     "getKeyRoute" -> callGetKeyRoute(args)
@@ -104,7 +111,6 @@ private fun decodeStreamVolume(node: TreeNode) = StreamVolume(
 private fun encodeFailureReasons() = mapOf(
     "APP_NOT_INSTALLED" to FailureReasons.APP_NOT_INSTALLED,
     "NO_INTENT_RECEIVER" to FailureReasons.NO_INTENT_RECEIVER,
-    "NOTHING_PLAYING" to FailureReasons.NOTHING_PLAYING,
     "PLAYER_NOT_RUNNING" to FailureReasons.PLAYER_NOT_RUNNING,
     "NO_TEXT_FIELD" to FailureReasons.NO_TEXT_FIELD,
     "ITEM_NOT_FOUND" to FailureReasons.ITEM_NOT_FOUND,
