@@ -9,6 +9,7 @@ const IMPORT_LAYERS = [
   ['components'],
   ['hooks'],
   ['contexts'],
+  ['services/state'],
   ['services/storage', 'services/backup', 'services/input'],
   ['services/model'],
   ['services/actions'],

@@ -7,6 +7,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/', '<rootDir>/build/'],
       testMatch: ['**/*.test.ts'],
     },
     {

@@ -40,14 +40,15 @@ type ActionFields = RunFields & { action: string; offsetMs: number };
 
 /**
  * One decision of the engine. `t` is the service's monotonic clock in milliseconds. `keyMap`,
- * `action`, `rival` and `constraints` are ids. No entry holds an unmapped key or typed text.
+ * `action`, `rival` and `constraints` are ids. `downTimes` and `downMs` say when the presses
+ * concerned began. No entry holds an unmapped key or typed text.
  */
 export type LogEntry = { t: number } & (
-  | ({ event: 'fired' } & RunFields)
+  | ({ event: 'fired'; downTimes: number[] } & RunFields)
   // The run was started by `runMacro`, not by a trigger.
   | ({ event: 'tested' } & RunFields)
   // The trigger ended its own running macro (rule 16).
-  | ({ event: 'stopped' } & RunFields)
+  | ({ event: 'stopped'; downTimes: number[] } & RunFields)
   | ({ event: 'ended'; cause: EndCause | 'CONDITION_NOT_MET' } & RunFields)
   | ({ event: 'ran' } & ActionFields)
   | ({ event: 'failed'; reason: string } & ActionFields)
@@ -55,6 +56,13 @@ export type LogEntry = { t: number } & (
   | ({ event: 'interrupted' } & ActionFields)
   // `press` is shared by all key maps that missed the same press.
   | { event: 'missed'; keyMap: string; press: number; outcome: PressOutcome; reason: MissReason }
-  | { event: 'gaveBack'; press: number; keyCode: number; scanCode: number; isHeld: boolean }
+  | {
+      event: 'gaveBack';
+      press: number;
+      keyCode: number;
+      scanCode: number;
+      downMs: number;
+      isHeld: boolean;
+    }
   | { event: 'giveBackFailed'; press: number; keyCode: number; scanCode: number; reason: string }
 );
