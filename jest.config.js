@@ -17,6 +17,10 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // Jest ignores this package's "react-native" entry, and its "main" has outdated worklets.
+      moduleNameMapper: {
+        '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      },
       // Lucide, Immer and uuid resolve to ES modules, which the preset does not transform.
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [

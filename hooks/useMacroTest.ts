@@ -4,7 +4,7 @@ import { getActionDefinition } from '../services/actions/registry';
 import { getErrorMessage } from '../services/common/errorMessage';
 import { compileAction, compileMacro } from '../services/input/compile';
 import type { RunCard } from '../services/log/logCard';
-import { isTouchAction } from '../services/macros/floatingTouch';
+import { chooseTestTarget, type TestTarget } from '../services/macros/testTarget';
 import type { KeyMap } from '../services/model/keyMap';
 import { useActionContext } from './useActionContext';
 import { useLog } from './useLog';
@@ -21,7 +21,7 @@ export function useMacroTest(keyMap: KeyMap) {
   const isRunning = useServiceState((state) => state.isTestRunning);
   const setTestedDraft = useLog((state) => state.setTestedDraft);
   const [wasRequested, setWasRequested] = useState(false);
-  const [isTouchScreenOpen, setIsTouchScreenOpen] = useState(false);
+  const [target, setTarget] = useState<TestTarget>();
   const [testedKeyMap, setTestedKeyMap] = useState<KeyMap>();
   const resultCard = useLog(
     ({ cards }) =>
@@ -60,7 +60,7 @@ export function useMacroTest(keyMap: KeyMap) {
     }
   }
 
-  /** With touch actions this only opens the touch screen, which calls `runTest` once it shows. */
+  /** If the macro needs a `target`, the caller shows that first and then calls `runTest`. */
   function requestTest() {
     setWasRequested(true);
     if (!isServiceRunning) return;
@@ -69,26 +69,28 @@ export function useMacroTest(keyMap: KeyMap) {
     );
     if (invalidAction) {
       showToast({ title: `Check “${getActionDefinition(invalidAction.type).label}” first` });
-    } else if (keyMap.actions.some((action) => isTouchAction(action, context))) {
-      setIsTouchScreenOpen(true);
-    } else {
-      void runTest();
+      return;
     }
+    const newTarget = chooseTestTarget(
+      compileMacro(keyMap, context).actions.map(({ call }) => call),
+    );
+    if (newTarget) setTarget(newTarget);
+    else void runTest();
   }
 
-  function closeTouchScreen() {
+  function closeTarget() {
     stopTest();
-    setIsTouchScreenOpen(false);
+    setTarget(undefined);
   }
 
   return {
     isRunning,
     needsService: wasRequested && !isServiceRunning,
-    isTouchScreenOpen,
+    target,
     resultCard,
     requestTest,
     runTest,
     stopTest,
-    closeTouchScreen,
+    closeTarget,
   };
 }

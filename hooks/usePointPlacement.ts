@@ -9,7 +9,6 @@ import { getParam } from '../services/macros/paramPaths';
 import { isLandscape, rotateScreen } from '../services/macros/pointPlacement';
 import { useActionContext } from './useActionContext';
 import type { ActionForm } from './useActionForm';
-import { useServiceState } from './useServiceState';
 
 function getPosition(params: ActionParams, { xPath, yPath }: PointHandle): Point | undefined {
   const position = { x: Number(getParam(params, xPath)), y: Number(getParam(params, yPath)) };
@@ -33,7 +32,6 @@ export function useReferenceScreen(
 
 export function usePointPlacement(form: ActionForm, handles: readonly PointHandle[]) {
   const context = useActionContext();
-  const density = useServiceState((state) => state.screen.density);
   const { screenshot, setScreenshot } = useRequiredContext(ScreenshotContext);
   const screen = useReferenceScreen(form, handles);
   const setLandscape = (toLandscape: boolean) =>
@@ -44,7 +42,7 @@ export function usePointPlacement(form: ActionForm, handles: readonly PointHandl
     screenshot:
       screenshot && isLandscape(screenshot) === isLandscape(screen) ? screenshot : undefined,
     positions: handles.map((handle) => getPosition(form.params, handle)),
-    fingerPaths: getFingerPaths(form.definition, form.params, context, density),
+    fingerPaths: getFingerPaths(form.definition, form.params, context),
 
     movePoint(index: number, { x, y }: Point) {
       const handle = handles[index];

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, type FlatList } from 'react-native';
 
 import { useAppData } from '../../hooks/useAppData';
 import { useDraft } from '../../hooks/useDraft';
@@ -33,6 +33,11 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
     () => searchActions(listFilter.query, listFilter.category),
     [listFilter],
   );
+
+  const listRef = useRef<FlatList<RegisteredAction>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listFilter]);
 
   const handleSelect = useCallback(
     (definition: RegisteredAction) => {
@@ -78,6 +83,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
         </>
       }
       list={{
+        ref: listRef,
         data: definitions,
         keyExtractor: ({ type }) => type,
         renderItem: ({ item }) => (

@@ -54,7 +54,7 @@ export const ActionRow = memo(function ActionRow(props: ActionRowProps) {
 
   return (
     <Cell>
-      <Surface $isDragged={props.isDragged}>
+      <Surface testID={props.isDragged ? 'dragged-action' : undefined} $isDragged={props.isDragged}>
         <Row $gap="none">
           <Summary
             role="button"

@@ -9,7 +9,7 @@ import type { NameLookup } from '../../services/actions/types';
 import type { KeyMap } from '../../services/model/keyMap';
 import { RunSteps } from '../log/RunSteps';
 import { Banner, Button, Column, Text } from '../ui';
-import { TouchTestScreen } from './TouchTestScreen';
+import { TestScreen } from './TestScreen';
 
 const SERVICE_OFF_MESSAGE = 'Turn on the service to test actions';
 
@@ -58,11 +58,12 @@ export function TestPanel({ label, keyMap, names, isDisabled }: TestPanelProps) 
           )}
         </Result>
       )}
-      {test.isTouchScreenOpen && (
-        <TouchTestScreen
+      {test.target && (
+        <TestScreen
+          target={test.target}
           isRunning={test.isRunning}
-          onShow={test.runTest}
-          onClose={test.closeTouchScreen}
+          onReady={test.runTest}
+          onClose={test.closeTarget}
         />
       )}
     </Column>

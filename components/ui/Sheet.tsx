@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -122,7 +122,9 @@ export function Sheet({ isOpen = true, children, ...frameProps }: PropsWithChild
   );
 }
 
-type ListSheetProps<Item> = PropsWithChildren<SheetProps & { list: FlatListProps<Item> }>;
+type ListSheetProps<Item> = PropsWithChildren<
+  SheetProps & { list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> } }
+>;
 
 /** A full-height sheet around a virtualised list. `children` is for sheets stacked on it. */
 export function ListSheet<Item>({

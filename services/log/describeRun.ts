@@ -30,7 +30,8 @@ export function describeStepAction({ action }: RunStep, names: NameLookup): stri
   const { label, fields, summarize } = getActionDefinition(action.type);
   const isPrivate = fields.some((field) => field.kind === 'text' || field.kind === 'keyCode');
   const summary = isPrivate ? '' : summarize(action.params, names);
-  return summary ? `${label} · ${summary}` : label;
+  const isRedundant = label.toLowerCase().endsWith(summary.toLowerCase());
+  return isRedundant ? label : `${label} · ${summary}`;
 }
 
 /** Returns "10 times in 900 ms", or an empty string for one uninterrupted execution. */

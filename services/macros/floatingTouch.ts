@@ -12,7 +12,7 @@ export function hasFloatingButton(trigger: Trigger): boolean {
   return trigger.keys.some((key) => key.source === 'FLOATING_BUTTON');
 }
 
-export function isTouchAction({ type, params }: Action, context: ActionContext): boolean {
+function isTouchAction({ type, params }: Action, context: ActionContext): boolean {
   return findGestureCall(getActionDefinition(type), params, context) !== undefined;
 }
 

@@ -13,7 +13,7 @@ export function NumberListField({ field, form }: ParamFieldProps<'numberList'>) 
     <Field label={label} isLabelHidden hint={hint} error={findErrorAt(form.errors, [field.name])}>
       <Column $gap="small">
         {numbers.map((number, index) => {
-          const itemLabel = hasSeveral ? `${label} ${index + 1}` : label;
+          const itemLabel = hasSeveral ? `${label}, value ${index + 1}` : label;
           return (
             // The length in the key discards an input's text when its row shifts.
             <FieldRow

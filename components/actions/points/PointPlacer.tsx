@@ -65,7 +65,7 @@ export function PointPlacer({ form, handles, getSymbol }: PointPlacerProps) {
         </Column>
       </Row>
       <Text variant="caption" color="muted">
-        Touch the picture, or type pixels of a {screen.width} × {screen.height} screen.
+        Touch the picture, or type pixels ({screen.width} × {screen.height}).
       </Text>
       {screenshot && !hasSameShape(screenshot, screen) && (
         <Banner
