@@ -2,6 +2,7 @@ import { produce } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceCall } from '../../../services/actions/nativeCall';
+import type { InputDevice } from '../../../services/input/serviceState';
 import type { Clock } from '../engine/clock';
 import { CallFailure } from '../engine/phoneLogic';
 import type { TouchStroke, WallTime } from '../engine/protocol';
@@ -13,6 +14,7 @@ import { applyDefaultEffect } from './defaultKeyEffect';
 import type { PhysicalKey } from './keys';
 import { PhoneEffects } from './PhoneEffects';
 import type { PhoneState } from './phoneState';
+import { isDeviceConnected } from './selectors';
 import { getShiftMs, type LocalTimeChange } from './wallClock';
 
 /** Bounds the memory of a simulator in which a fast repeat is left running. */
@@ -66,6 +68,12 @@ export class SimulatedPhone {
     });
     this.store.setState(nextState, true);
     return result;
+  }
+
+  setDeviceConnected(device: InputDevice, isConnected: boolean): void {
+    if (isDeviceConnected(this.state, device.id) === isConnected) return;
+    const otherDevices = this.state.inputDevices.filter(({ id }) => id !== device.id);
+    this.setState({ inputDevices: isConnected ? [...otherDevices, device] : otherDevices });
   }
 
   getWallTime(): WallTime {

@@ -81,5 +81,5 @@ export function sendKeyToApp(
   if (textEdit) return performEditText(context, textEdit);
   const pageOffset = state.foregroundApp === PACKAGES.reader && PAGE_OFFSETS[androidName];
   if (pageOffset) return turnReaderPage(state, pageOffset);
-  return `${name} reached ${getAppLabel(state, state.foregroundApp)}`;
+  return `${name} passed on to ${getAppLabel(state, state.foregroundApp)}`;
 }

@@ -9,7 +9,10 @@ export const TRACKS = [
 export const READER_PAGE_COUNT = 120;
 export const BATTERY_PERCENT = 82;
 
-export const STOCK_KEYBOARD = { id: 'com.example.keyboard/.Keyboard', label: 'Phone keyboard' };
+export const STOCK_KEYBOARD = {
+  id: 'com.example.keyboard/.KeyboardService',
+  label: 'Phone keyboard',
+};
 export const KNURL_KEYBOARD = { id: 'app.knurl/.KnurlKeyboard', label: 'Knurl keyboard' };
 
 export const SOUNDS = [

@@ -7,3 +7,7 @@ export const DEVICES = {
   headset: { id: 'headset', name: 'Headset', isExternal: true },
   mouse: { id: 'mouse', name: 'Mouse', isExternal: true },
 } satisfies Record<string, InputDevice>;
+
+export function createExternalDevice(id: string): InputDevice {
+  return { id, name: id, isExternal: true };
+}

@@ -77,6 +77,7 @@ export type PhoneState = {
   isBatterySaverOn: boolean;
   isWifiOn: boolean;
   isBluetoothOn: boolean;
+  isHotspotOn: boolean;
   isInCall: boolean;
   isRinging: boolean;
   /** How far the phone's date and time have been moved from their starting point. */
@@ -141,6 +142,7 @@ export const FRESH_INSTALL_STATE: PhoneState = {
   isBatterySaverOn: false,
   isWifiOn: false,
   isBluetoothOn: true,
+  isHotspotOn: false,
   isInCall: false,
   isRinging: false,
   clockShiftMs: 0,

@@ -5,4 +5,6 @@ export const QUICK_SETTINGS_TILES = [
   { label: 'Do Not Disturb', field: 'isDndOn' },
   { label: 'Auto-rotate', field: 'isAutoRotateOn' },
   { label: 'Battery saver', field: 'isBatterySaverOn' },
+  { label: 'Hotspot', field: 'isHotspotOn' },
+  { label: 'Mute microphone', field: 'isMicrophoneMuted' },
 ] as const;

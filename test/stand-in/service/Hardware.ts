@@ -9,6 +9,7 @@ import { PACKAGES } from '../phone/apps';
 import { openApp } from '../phone/calls/launchApp';
 import { isAutoRepeated } from '../phone/defaultKeyEffect';
 import { getKeyId, type PhysicalKey } from '../phone/keys';
+import { isDeviceConnected } from '../phone/selectors';
 import type { SimulatedPhone } from '../phone/SimulatedPhone';
 import { findDeliveryObstacle, isHatKey } from './keyDelivery';
 import type { ServiceProcess } from './ServiceProcess';
@@ -34,6 +35,12 @@ export class Hardware {
     service.events.on('recordEnded', () => {
       this.motionClassifier = new kotlinFacade.JsMotionClassifier();
     });
+    phone.store.subscribe((state, previousState) => {
+      for (const key of Object.values(this.heldKeys.getState())) {
+        const wasConnected = isDeviceConnected(previousState, key.deviceId);
+        if (wasConnected && !isDeviceConnected(state, key.deviceId)) this.releaseKey(key);
+      }
+    });
   }
 
   /**
@@ -53,7 +60,7 @@ export class Hardware {
     const obstacle = this.findObstacle(key);
     if (obstacle) {
       const keyName = getKeyName(key.keyCode, key.scanCode);
-      this.phone.effects.addFeedItem('KEY', `${keyName} didn't reach Knurl. ${obstacle}`);
+      this.phone.effects.addFeedItem('KEY', `${keyName} can't be remapped. ${obstacle}`);
       if (isHatKey(this.phone.state, key)) this.moveGamepad({ hat: 1 });
     }
     const isConsumed = !obstacle && this.service.sendKey({ ...key, edge: 'down' });

@@ -61,7 +61,8 @@ export class ServiceProcess {
     this.files.setState({ config });
   }
 
-  setPause(pause: Pause | undefined): void {
+  setPaused(isPaused: boolean): void {
+    const pause = isPaused ? { isStartedByAction: false } : undefined;
     this.files.setState({ pause });
     this.sendCommand({ command: 'setPause', pause });
   }
@@ -81,7 +82,7 @@ export class ServiceProcess {
     const facts = getPhoneFacts(phone.state);
     this.engine = new EngineHost(phone.clock, this.createPorts(), facts, phone.getWallTime());
     if (config) this.setConfig(config);
-    this.setPause(pause);
+    this.sendCommand({ command: 'setPause', pause });
     this.sendCommand({ command: 'setHiddenLayouts', layoutIds: hiddenLayoutIds });
   }
 

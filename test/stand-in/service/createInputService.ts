@@ -48,8 +48,7 @@ export function createInputService(
     getState: async () => getServiceState(phone, service),
     openSettings: async (page) => phone.runOperation(({ state }) => openSettingsPage(state, page)),
     setKeyMaps: async (json) => service.setConfig(JSON.parse(json)),
-    setPaused: async (isPaused) =>
-      service.setPause(isPaused ? { isStartedByAction: false } : undefined),
+    setPaused: async (isPaused) => service.setPaused(isPaused),
 
     async startRecord(durationMs) {
       requireService();
