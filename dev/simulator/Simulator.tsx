@@ -3,6 +3,7 @@ import './page.css';
 import { ServicesProvider } from '../../contexts/ServicesContext';
 import type { Services } from '../../services/Services';
 import { useComputerKeyboard } from './inputs/useComputerKeyboard';
+import { Panel } from './panel/Panel';
 import { PhoneFrame } from './phone/PhoneFrame';
 import { ThemeVariables } from './ThemeVariables';
 
@@ -13,6 +14,7 @@ export function Simulator({ services }: { services: Services }) {
       <ThemeVariables />
       <div className="simulator">
         <PhoneFrame />
+        <Panel />
       </div>
     </ServicesProvider>
   );

@@ -13,6 +13,14 @@
   opacity: 0.5;
 }
 
+.compact {
+  display: flex;
+  align-items: center;
+  min-height: 24px;
+  margin-left: 4px;
+  font-size: 10px;
+}
+
 .track {
   flex: none;
   width: 2.6em;
@@ -30,11 +38,11 @@
   background: var(--muted);
 }
 
-.row[aria-checked='true'] .track {
+[aria-checked='true'] > .track {
   background: var(--accent);
 }
 
-.row[aria-checked='true'] .track::before {
+[aria-checked='true'] > .track::before {
   background: var(--onAccent);
   translate: 1.05em;
 }

@@ -65,7 +65,7 @@ body:has([data-testid='knurl-app'][inert]) > div:not(#root):has([aria-modal]) {
 @media (width >= 900px) {
   .simulator:not(:has([data-landscape='true'])) {
     --panel-overflow: auto;
-    grid-template: 100dvh / minmax(max-content, 1fr) minmax(0, min(64vw, 1080px));
+    grid-template: 100dvh / minmax(max-content, 1fr) minmax(0, min(round(64vw, 2px), 1080px));
   }
 }
 

@@ -11,7 +11,7 @@
 
 .clock {
   display: grid;
-  margin: 20px 8px auto;
+  margin: 40px 8px auto;
 }
 
 .clock span {

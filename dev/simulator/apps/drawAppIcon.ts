@@ -10,10 +10,6 @@ const DEFAULT_DESIGN: IconDesign = [
 ];
 
 const DESIGNS = new Map<string, IconDesign>([
-  [
-    PACKAGES.knurl,
-    ['#B93D0B', 'M7 2h10q5 0 5 5v10q0 5-5 5H7q-5 0-5-5V7q0-5 5-5M8 8v7M12 8v7M16 8v7M4 20.5h16'],
-  ],
   [PACKAGES.music, ['#C0296B', 'M10 17V4l9 3v4l-9-3M4 17a3 3 0 1 0 6 0a3 3 0 1 0-6 0']],
   [PACKAGES.reader, ['#1B7F56', 'M12 7Q8 4 3 5v13q5-1 9 2q4-3 9-2V5q-5-1-9 2v13']],
   [PACKAGES.notes, ['#B87A1B', 'M5 3h14v13l-5 5H5zM9 8h6M9 12h4M14 21v-5h5']],
@@ -30,12 +26,20 @@ const DESIGNS = new Map<string, IconDesign>([
   [PACKAGES.settings, ['#655F55', 'M4 7h16M4 17h16M9 4v6M15 14v6']],
 ]);
 
-export function drawAppIcon(packageName: string): string {
-  const [color, path] = DESIGNS.get(packageName) ?? DEFAULT_DESIGN;
+const KNURL_ARTWORK =
+  '<rect x="-1" y="0" width="26" height="25" rx="8" fill="#D9D2C5"/>' +
+  '<rect x="-1" y="-1" width="26" height="22.5" rx="8" fill="#F5F2EC"/>' +
+  '<path d="M7 6v9M12 6v9M17 6v9" stroke="#B93D0B" stroke-width="2.3"/>';
+
+function drawTile(color: string, artwork: string): string {
   const svg =
-    '<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96" viewBox="-10 -10 44 44">' +
-    `<rect x="-10" y="-10" width="44" height="44" rx="13" fill="${color}"/>` +
-    `<path d="${path}" fill="none" stroke="#fff" stroke-width="1.8" stroke-linecap="round" stroke-linejoin="round"/>` +
-    '</svg>';
+    '<svg xmlns="http://www.w3.org/2000/svg" width="96" height="96" viewBox="-10 -10 44 44" stroke-linecap="round" stroke-linejoin="round">' +
+    `<rect x="-10" y="-10" width="44" height="44" rx="13" fill="${color}"/>${artwork}</svg>`;
   return `data:image/svg+xml;base64,${btoa(svg)}`;
+}
+
+export function drawAppIcon(packageName: string): string {
+  if (packageName === PACKAGES.knurl) return drawTile('#B93D0B', KNURL_ARTWORK);
+  const [color, path] = DESIGNS.get(packageName) ?? DEFAULT_DESIGN;
+  return drawTile(color, `<path d="${path}" fill="none" stroke="#fff" stroke-width="1.8"/>`);
 }

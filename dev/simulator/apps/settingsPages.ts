@@ -45,7 +45,7 @@ export function getSetting(state: PhoneState, page: Exclude<SettingsPage, 'APP_I
       };
     case 'ASSISTANT':
       return {
-        title: 'Assistant app',
+        title: 'Knurl as assistant',
         switchLabel: 'Use Knurl',
         note: 'Holding the side key opens the assistant. Knurl can be chosen once its own side key setting is on.',
         isOn: state.sideKey === 'SELECTED',
@@ -54,7 +54,7 @@ export function getSetting(state: PhoneState, page: Exclude<SettingsPage, 'APP_I
       };
     case 'KEYBOARDS':
       return {
-        title: 'On-screen keyboards',
+        title: 'Allow Knurl keyboard',
         switchLabel: 'Knurl keyboard',
         note: 'A keyboard that is turned on here can be chosen for typing.',
         isOn: state.keyboard !== 'DISABLED',
@@ -62,7 +62,7 @@ export function getSetting(state: PhoneState, page: Exclude<SettingsPage, 'APP_I
       };
     case 'KEYBOARD_PICKER':
       return {
-        title: 'Current keyboard',
+        title: 'Use Knurl keyboard',
         switchLabel: 'Knurl keyboard',
         note: 'Only a keyboard that is turned on can be chosen.',
         isOn: state.keyboard === 'SELECTED',

@@ -11,7 +11,7 @@ export const useClickMode = create<{ mode: ClickMode; selectedKeys: PhysicalKey[
   selectedKeys: [],
 }));
 
-export function releaseAllKeys(): void {
+function releaseAllKeys(): void {
   for (const key of Object.values(hardware.heldKeys.getState())) hardware.releaseKey(key);
 }
 

@@ -13,12 +13,13 @@
 .torchLight {
   position: absolute;
   inset: 0;
-  background: radial-gradient(
-    ellipse 85% 62% at 50% 14%,
-    #fffdf2 34%,
-    var(--torch) 58%,
-    transparent
-  );
+  background:
+    radial-gradient(ellipse 60% 34% at 50% 12%, #fffbe8 45%, transparent),
+    linear-gradient(
+      var(--torch),
+      color-mix(in srgb, var(--torch) 35%, transparent) 45%,
+      transparent 95%
+    );
   opacity: var(--torch-strength);
   pointer-events: none;
   transition: opacity 160ms;
@@ -48,10 +49,10 @@
   --ridge-angle: 0deg;
   display: flex;
   flex-direction: column;
-  gap: 6px;
   align-items: center;
+  justify-content: space-between;
   inline-size: 72px;
-  block-size: var(--key-depth);
+  block-size: calc(var(--key-depth) - 3px);
   color: var(--ink);
   font: 12px var(--font-mono);
   touch-action: none;
@@ -65,6 +66,31 @@
   background:
     repeating-linear-gradient(var(--ridge-angle), transparent 0 3px, rgb(0 0 0 / 28%) 3px 4px),
     var(--key-color, var(--phone-rim));
+}
+
+.key span {
+  padding-block: 2px;
+  padding-inline: 7px;
+  border-radius: 7px;
+  background: var(--surface);
+  box-shadow: 0 0 0 1px var(--line);
+}
+
+.rotate {
+  position: absolute;
+  top: calc(100% - 96px);
+  left: calc(100% + 4px);
+  display: flex;
+  padding: 7px;
+  border-radius: 50%;
+  background: var(--surface);
+  box-shadow: 0 0 0 1px var(--line);
+}
+
+.rotate:hover,
+.key:hover span,
+.key[aria-pressed='true'] span {
+  color: var(--accent);
 }
 
 .key:last-child {
@@ -84,6 +110,10 @@
 
 .body[data-landscape='true'] {
   margin-block: var(--key-depth);
+}
+
+.body[data-landscape='true'] .rotate {
+  inset: auto 64px calc(100% + 6px) auto;
 }
 
 .body[data-landscape='true'] .keys {
@@ -118,7 +148,6 @@
 
 @media (width < 520px) {
   .stage {
-    --key-depth: 32px;
     --side-margin: 2px;
   }
 }

@@ -1,3 +1,4 @@
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import type { CSSProperties } from 'react';
 
 import { DEVICES } from '../../../test/stand-in/phone/devices';
@@ -8,7 +9,11 @@ import { usePhoneEffect, useWholePhoneState } from '../standIn';
 import styles from './PhoneFrame.module.css';
 import { PhoneScreen } from './PhoneScreen';
 
-const BUILT_IN = { deviceId: DEVICES.builtIn.id };
+const BUILT_IN_KEYS = [
+  { androidName: 'VOLUME_UP', label: 'Volume up', text: 'Vol +' },
+  { androidName: 'VOLUME_DOWN', label: 'Volume down', text: 'Vol -' },
+  { androidName: 'POWER', label: 'Side key', text: 'Side' },
+];
 
 export function PhoneFrame() {
   const state = useWholePhoneState();
@@ -26,16 +31,27 @@ export function PhoneFrame() {
       <div className={styles.body} data-landscape={isLandscape(state)}>
         {vibration && <div key={vibration.id} className={styles.vibration} />}
         <PhoneScreen />
-        <section aria-label="Phone buttons" className={styles.keys}>
-          <KeyButton physicalKey={createKey('VOLUME_UP', BUILT_IN)} className={styles.key} />
-          <KeyButton physicalKey={createKey('VOLUME_DOWN', BUILT_IN)} className={styles.key} />
-          <KeyButton
-            physicalKey={createKey('POWER', BUILT_IN)}
-            label="Side key"
-            className={styles.key}
+        <section aria-label="Phone buttons">
+          <div className={styles.keys}>
+            {BUILT_IN_KEYS.map(({ androidName, label, text }) => (
+              <KeyButton
+                key={androidName}
+                physicalKey={createKey(androidName, { deviceId: DEVICES.builtIn.id })}
+                label={label}
+                className={styles.key}
+              >
+                <span>{text}</span>
+              </KeyButton>
+            ))}
+          </div>
+          <button
+            aria-label="Rotate phone"
+            title="Rotate phone"
+            className={styles.rotate}
+            onClick={() => phone.setState({ rotationDegrees: isLandscape(state) ? 0 : 90 })}
           >
-            Side
-          </KeyButton>
+            <RotateCwSquare size={16} />
+          </button>
         </section>
       </div>
     </div>

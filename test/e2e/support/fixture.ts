@@ -27,6 +27,8 @@ function collectProblems(page: Page, baseURL: string): string[] {
 export const test = base.extend<{ phone: PhoneDriver; app: Locator }>({
   page: async ({ page, baseURL }, provide) => {
     const problems = collectProblems(page, baseURL);
+    // On the development server, an edit to any file would otherwise reload the page mid-test.
+    await page.routeWebSocket('**/hot', () => {});
     await provide(page);
     expect(problems, 'console messages, page errors and external requests').toEqual([]);
   },

@@ -1,0 +1,110 @@
+import { findComputerKey } from '../../dev/simulator/inputs/computerKeys';
+import { PACKAGES } from '../stand-in/phone/apps';
+import { DEVICES } from '../stand-in/phone/devices';
+import { createKey } from '../stand-in/phone/keys';
+import { buildKey, buildKeyMap } from '../support/builders';
+import { startStandIn } from './startStandIn';
+
+/** Maps `triggerKey` to the flashlight, presses a key, and returns whether the map fired. */
+async function checkFires(state, triggerKey, ...pressArguments) {
+  const { phone, pushKeyMaps, pressKey } = startStandIn(state);
+  await pushKeyMaps([buildKeyMap({ keys: [triggerKey] })]);
+  pressKey(...pressArguments);
+  return phone.state.isFlashlightOn;
+}
+
+test('a held volume key steps at once, after 400 ms, and then every 50 ms until its release', () => {
+  const { phone, clock, pressKey } = startStandIn();
+  pressKey('VOLUME_UP', { holdMs: 460 });
+  clock.advanceBy(1000);
+  expect(phone.state.volumes.MEDIA).toBe(8 + 3);
+});
+
+test('a press that is given back lowers the volume once', async () => {
+  const { phone, pushKeyMaps, pressKey } = startStandIn();
+  await pushKeyMaps([buildKeyMap({ keys: [buildKey('VOLUME_DOWN', { clickType: 'LONG' })] })]);
+  pressKey('VOLUME_DOWN');
+  expect(phone.state.volumes.MEDIA).toBe(7);
+});
+
+test('a letter that is given back is typed before the letter that ended its attempt', async () => {
+  const { phone, pushKeyMaps, pressKey } = startStandIn({ foregroundApp: PACKAGES.notes });
+  await pushKeyMaps([buildKeyMap({ keys: ['J', 'K'] })]);
+  for (const letter of 'JAM') pressKey(letter);
+  expect(phone.state.textField.text).toBe('jam');
+});
+
+test('the headset button answers a ringing call', () => {
+  const { phone, pressKey } = startStandIn({ isRinging: true, accesses: [] });
+  pressKey('HEADSETHOOK');
+  expect(phone.state).toMatchObject({ isRinging: false, isInCall: true });
+});
+
+test('a short press of the side key turns the screen off and locks it', () => {
+  const { phone, pressKey } = startStandIn();
+  pressKey('POWER');
+  expect(phone.state).toMatchObject({ isScreenOn: false, isLocked: true });
+});
+
+test('the side key triggers only once Knurl is the assistant', async () => {
+  const press = ['POWER', { holdMs: 500 }];
+  expect(await checkFires({ sideKey: 'ENABLED' }, 'ASSIST', ...press)).toBe(false);
+  expect(await checkFires({ sideKey: 'SELECTED' }, 'ASSIST', ...press)).toBe(true);
+});
+
+test('a mouse click triggers only with mouse capture on Android 14', async () => {
+  const press = [0, { scanCode: 272 }];
+  expect(await checkFires({ apiLevel: 34 }, 'scan:272', ...press)).toBe(false);
+  expect(await checkFires({ apiLevel: 33, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(false);
+  expect(await checkFires({ apiLevel: 34, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(true);
+});
+
+test("a hat-axis D-pad triggers only through Knurl's keyboard", async () => {
+  const press = ['DPAD_UP', { deviceId: DEVICES.gamepad.id }];
+  expect(await checkFires({ hasHatDpad: true }, 'DPAD_UP', ...press)).toBe(false);
+  expect(await checkFires({ hasHatDpad: true, keyboard: 'SELECTED' }, 'DPAD_UP', ...press)).toBe(
+    true,
+  );
+});
+
+test.each([
+  ['VOLUME_UP', true],
+  ['MEDIA_NEXT', true],
+  ['BUTTON_A', false],
+])('with the screen off, whether %s triggers is %s', async (key, expected) => {
+  expect(await checkFires({ isScreenOn: false }, key, key)).toBe(expected);
+});
+
+test('disconnecting a device releases its held keys', () => {
+  const { phone, clock, hardware } = startStandIn({ foregroundApp: PACKAGES.notes });
+  hardware.pressKey(createKey('A'));
+  phone.setDeviceConnected(DEVICES.keyboard, false);
+  clock.advanceBy(1000);
+  expect(phone.state.textField.text).toBe('a');
+});
+
+test('a stick is reported only during a recording', async () => {
+  const { input, hardware, collectEvents } = startStandIn();
+  const reports = collectEvents('unsupportedInput');
+  hardware.moveGamepad({ stickX: 1 });
+  await input.startRecord(5000);
+  hardware.moveGamepad({ stickX: 1 });
+  await Promise.resolve();
+  expect(reports).toEqual([{ kind: 'JOYSTICK' }]);
+});
+
+test.each([
+  ['KeyA', 29],
+  ['Digit0', 7],
+  ['F12', 142],
+  ['Numpad1', 145],
+  ['ArrowLeft', 21],
+  ['ControlRight', 114],
+  ['PageDown', 93],
+  ['Backspace', 67],
+  ['Home', 122],
+  ['AudioVolumeUp', 24],
+  ['Unidentified', undefined],
+])("the computer's key %s has the Android key code %s", (code, keyCode) => {
+  expect(findComputerKey(code)?.keyCode).toBe(keyCode);
+});
