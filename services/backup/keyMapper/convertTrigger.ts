@@ -35,7 +35,7 @@ const DROPPED_OPTIONS = [
   [TRIGGER_FLAGS.secondVibration, 'A long press no longer vibrates a second time.'],
   [
     TRIGGER_FLAGS.screenOff,
-    'To use it with the screen off, copy it and add the Screen off constraint.',
+    'With the screen off, only volume and headset keys reach Knurl, and only on some phones.',
   ],
   [TRIGGER_FLAGS.otherApps, 'Other apps can no longer run it.'],
   [
