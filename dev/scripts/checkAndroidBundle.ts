@@ -1,0 +1,77 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { FONTS } from '../../contexts/theme';
+
+/** Checks the output of `expo export --source-maps --dump-assetmap` in the directory that it is given. */
+
+type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
+type Metadata = { fileMetadata: { android: { bundle: string } } };
+type AssetMap = Record<string, { name: string; type: string }>;
+
+const MAX_BUNDLE_BYTES = 5_500_000;
+const LISTED_CONTRIBUTOR_COUNT = 10;
+
+const DEV_SOURCE_PATTERN = /^\/(dev|test|build)\//;
+/** Each of these modules brings in a whole icon set. */
+const ICON_SET_PATTERN = /\/(lucide-react-native\.[cm]?js$|expo-symbols\/|[\w-]*vector-icons\/)/;
+
+const exportDirectory = path.resolve(process.argv[2] ?? 'dist');
+
+function readJson<Value>(relativePath: string): Value {
+  return JSON.parse(readFileSync(path.join(exportDirectory, relativePath), 'utf8')) as Value;
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+function getPackageName(sourcePath: string): string {
+  return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1] ?? 'knurl';
+}
+
+function printLargestContributors({ sources, sourcesContent }: SourceMap): void {
+  const sizesByPackage = new Map<string, number>();
+  for (const [index, sourcePath] of sources.entries()) {
+    const packageName = getPackageName(sourcePath);
+    const size = Buffer.byteLength(sourcesContent[index] ?? '');
+    sizesByPackage.set(packageName, (sizesByPackage.get(packageName) ?? 0) + size);
+  }
+  const contributors = [...sizesByPackage].sort(([, first], [, second]) => second - first);
+  console.log('Largest contributors, by source size:');
+  for (const [packageName, size] of contributors.slice(0, LISTED_CONTRIBUTOR_COUNT)) {
+    console.log(`  ${formatMegabytes(size)}  ${packageName}`);
+  }
+}
+
+function listUnusedFonts(assetMap: AssetMap): string[] {
+  const usedFonts: string[] = Object.values(FONTS);
+  return Object.values(assetMap)
+    .filter(({ name, type }) => ['ttf', 'otf'].includes(type) && !usedFonts.includes(name))
+    .map(({ name }) => name);
+}
+
+const bundlePath = readJson<Metadata>('metadata.json').fileMetadata.android.bundle;
+const bundleBytes = statSync(path.join(exportDirectory, bundlePath)).size;
+const sourceMap = readJson<SourceMap>(`${bundlePath}.map`);
+
+console.log(
+  `Hermes bundle: ${formatMegabytes(bundleBytes)} (limit ${formatMegabytes(MAX_BUNDLE_BYTES)})`,
+);
+printLargestContributors(sourceMap);
+
+const violations = {
+  'Bundle over the size limit': bundleBytes < MAX_BUNDLE_BYTES ? [] : [bundlePath],
+  'Development code in the bundle': sourceMap.sources.filter((source) =>
+    DEV_SOURCE_PATTERN.test(source),
+  ),
+  'Whole icon set in the bundle': sourceMap.sources.filter((source) =>
+    ICON_SET_PATTERN.test(source),
+  ),
+  'Unused font in the assets': listUnusedFonts(readJson('assetmap.json')),
+};
+for (const [description, names] of Object.entries(violations)) {
+  if (names.length === 0) continue;
+  console.error(`${description}: ${names.join(', ')}`);
+  process.exitCode = 1;
+}
