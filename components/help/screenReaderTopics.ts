@@ -14,7 +14,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     title: 'Make a key map',
     paragraphs: [
       'On the Key maps tab, choose Create. The editor has three tabs at the top: Trigger, Actions and Constraints.',
-      'On Trigger, choose Record and press your button within 5 seconds. Knurl announces each key as it arrives. If that is too quick, choose the key from the list instead.',
+      'On Trigger, choose Record and press your button within 5 seconds. Knurl announces each key as it arrives. If that is too quick, use “Choose a key” instead.',
       'On Actions, choose Add action and search by name. Then choose Save, at the top right.',
     ],
   },

@@ -18,14 +18,14 @@ const HEADSET_TOPICS: readonly HelpTopic[] = [
     title: 'Bluetooth headsets',
     paragraphs: [
       'Android gives their buttons to the app that last played audio, so a music app can get them first.',
-      'If Record sees nothing, choose the key from the list instead.',
+      'If Record sees nothing, use “Choose a key” instead.',
     ],
   },
   {
     icon: Moon,
     title: 'With the screen off',
     paragraphs: [
-      'Only volume and headset buttons can arrive, and not during a call. Give the key map the constraint Screen off.',
+      'Only volume and headset buttons can arrive, and not during a call. For a key map that runs only then, add the constraint Screen off.',
     ],
   },
   {

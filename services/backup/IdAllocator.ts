@@ -1,6 +1,6 @@
 import { createId } from '../common/createId';
 
-type IdentifiedRecord = { id: string };
+export type IdentifiedRecord = { id: string };
 
 /** Keeps the ids of one kind of record unique. */
 export class IdAllocator {

@@ -1,7 +1,11 @@
 import type { AppData } from '../model/appData';
 import { getNextUid } from '../model/factories';
 import { replaceReferences } from '../model/references';
-import { assignUniqueChildIds, assignUniqueRecordIds } from './assignUniqueIds';
+import {
+  assignUniqueChildIds,
+  assignUniqueRecordIds,
+  type ExistingRecords,
+} from './assignUniqueIds';
 import type { Backup } from './backup';
 
 export type RestoreMode = 'MERGE' | 'REPLACE';
@@ -9,25 +13,35 @@ export type RestoreMode = 'MERGE' | 'REPLACE';
 /** `imported` is the backup with the ids that its records have in `data`. */
 export type AppliedBackup = { data: AppData; imported: Backup };
 
+/** Gives a new id to each record whose id is in `existing`, and rewrites every reference to it. */
+export function replaceClashingIds(backup: Backup, existing: ExistingRecords): Backup {
+  const { replacements, keyMaps, layouts } = assignUniqueRecordIds(backup, existing);
+  return {
+    ...backup,
+    keyMaps: keyMaps.map((keyMap) => replaceReferences(keyMap, replacements)),
+    layouts,
+    notes: backup.notes.map((note) => ({
+      ...note,
+      keyMapId: replacements.keyMapIds.get(note.keyMapId ?? '') ?? note.keyMapId,
+    })),
+  };
+}
+
 /** Appends the backup's records and keeps the current settings. */
 function mergeBackup(data: AppData, backup: Backup): AppliedBackup {
-  const { replacements, layouts, ...records } = assignUniqueRecordIds(backup, data);
+  const imported = replaceClashingIds(backup, data);
   const firstUid = getNextUid(data.keyMaps);
-  const keyMaps = assignUniqueChildIds(records.keyMaps, data.keyMaps).map((keyMap, index) => ({
-    ...replaceReferences(keyMap, replacements),
+  const keyMaps = assignUniqueChildIds(imported.keyMaps, data.keyMaps).map((keyMap, index) => ({
+    ...keyMap,
     uid: firstUid + index,
-  }));
-  const notes = backup.notes.map((note) => ({
-    ...note,
-    keyMapId: replacements.keyMapIds.get(note.keyMapId ?? '') ?? note.keyMapId,
   }));
   return {
     data: {
       ...data,
       keyMaps: [...data.keyMaps, ...keyMaps],
-      layouts: [...data.layouts, ...layouts],
+      layouts: [...data.layouts, ...imported.layouts],
     },
-    imported: { ...backup, keyMaps, layouts, notes },
+    imported: { ...imported, keyMaps },
   };
 }
 

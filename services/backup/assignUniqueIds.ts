@@ -1,9 +1,14 @@
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 import type { IdReplacements } from '../model/references';
-import { IdAllocator } from './IdAllocator';
+import { IdAllocator, type IdentifiedRecord } from './IdAllocator';
 
-export type Records = Pick<AppData, 'keyMaps' | 'layouts'>;
+type Records = Pick<AppData, 'keyMaps' | 'layouts'>;
+
+export type ExistingRecords = {
+  keyMaps: IdentifiedRecord[];
+  layouts: (IdentifiedRecord & { buttons: IdentifiedRecord[] })[];
+};
 
 /** Gives a new id to each key, action and constraint whose id occurs earlier or in `existing`. */
 export function assignUniqueChildIds(
@@ -27,7 +32,7 @@ export function assignUniqueChildIds(
  */
 export function assignUniqueRecordIds(
   records: Records,
-  existing: Records = { keyMaps: [], layouts: [] },
+  existing: ExistingRecords = { keyMaps: [], layouts: [] },
 ): Records & { replacements: IdReplacements } {
   const keyMapIds = new IdAllocator(existing.keyMaps);
   const layoutIds = new IdAllocator(existing.layouts);

@@ -17,6 +17,10 @@ function getKeyMapJson(keyMap: KeyMap): KeyMapJson {
   return keyMapJson;
 }
 
+export function cacheKeyMapJson(keyMaps: readonly KeyMap[]): void {
+  keyMaps.forEach(getKeyMapJson);
+}
+
 /** Equals `JSON.stringify(keyMaps)`. */
 export function serializeKeyMaps(keyMaps: readonly KeyMap[]): string {
   return `[${keyMaps.map((keyMap) => getKeyMapJson(keyMap).json).join(',')}]`;

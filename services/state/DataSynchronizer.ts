@@ -1,6 +1,7 @@
 import type { InputService, JournalEntry } from '../input/InputService';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
+import { cacheKeyMapJson } from '../model/keyMapJson';
 import type { StoredDataWriter } from '../storage/StoredDataWriter';
 import { applyJournal } from './applyJournal';
 import { updateData, type DataStore, type SyncFailure } from './dataStore';
@@ -50,7 +51,8 @@ export class DataSynchronizer {
       if (state.data !== previousState.data) void this.synchronizeData();
     });
     const subscription = input.addListener('journalChanged', () => void this.synchronizeData());
-    void this.synchronizeData();
+    // Filling the cache now keeps the user's first change as fast as the later ones.
+    void this.synchronizeData().then(() => cacheKeyMapJson(this.launchData.keyMaps));
     return () => {
       unsubscribeFromStore();
       subscription.remove();

@@ -1,4 +1,4 @@
-import { applyBackup, type RestoreMode } from '../backup/applyBackup';
+import { applyBackup, replaceClashingIds, type RestoreMode } from '../backup/applyBackup';
 import type { Backup } from '../backup/backup';
 import { getBackupFileName, serializeBackup } from '../backup/writeBackup';
 import type { AppData } from '../model/appData';
@@ -14,8 +14,11 @@ import type { AppState } from './loadAppState';
 
 type Failure = { ok: false; cause: string };
 
-export type RestoreRequest = { backup: Backup; fileName: string; mode: RestoreMode };
+type RestoreRequest = { backup: Backup; fileName: string; mode: RestoreMode };
 export type RestoreReceipt = { imported: Backup; restorePoint: RestorePoint };
+
+/** The editors' routes use the id "new" to create a record, so a record with it could not be opened. */
+const RESERVED_RECORDS = { keyMaps: [{ id: 'new' }], layouts: [{ id: 'new', buttons: [] }] };
 
 const STORAGE_FAILURE: Failure = {
   ok: false,
@@ -63,7 +66,8 @@ export async function restoreBackup(
 ): Promise<({ ok: true } & RestoreReceipt) | Failure> {
   // Drains the journal, whose entries would otherwise change restored key maps with the same ids.
   await appState.synchronizer.synchronizeData();
-  const { data, imported } = applyBackup(appState.dataStore.getState().data, backup, mode);
+  const openableBackup = replaceClashingIds(backup, RESERVED_RECORDS);
+  const { data, imported } = applyBackup(appState.dataStore.getState().data, openableBackup, mode);
   const result = await replaceAllData(appState, data, { backupFileName: fileName });
   return result.ok ? { ...result, imported } : result;
 }

@@ -8,7 +8,7 @@ import type { PrivateFiles } from '../Services';
 import { parseStoredValue, serializeStoredValue } from './storedFormat';
 
 /** More than one, so that trying several files in a row does not discard the user's own data. */
-export const MAX_RESTORE_POINT_COUNT = 10;
+const MAX_RESTORE_POINT_COUNT = 10;
 
 const INDEX_FILE_NAME = 'restore-points.json';
 

@@ -1,6 +1,6 @@
 import { restoreBackup, revertToRestorePoint } from '../../services/state/backupCommands';
 import { listRestorePoints } from '../../services/storage/restorePoints';
-import { buildAppData, buildKeyMap } from '../support/builders';
+import { buildAction, buildAppData, buildKeyMap } from '../support/builders';
 import { createTestDevice, launchApp, readDataAfterRestart } from '../support/launchApp';
 
 const ownData = buildAppData([buildKeyMap({ name: 'Mine' })]);
@@ -58,6 +58,17 @@ test('the newest 10 restore points are kept, and the files of older ones are del
   const fileNames = [...device.disk.fileContents.keys()];
   expect(points.at(-1).backupFileName).toBe('2.json');
   expect(fileNames.filter((name) => name.startsWith('restore-point-'))).toHaveLength(10);
+});
+
+test('the id "new", which the routes reserve, is replaced along with its references', async () => {
+  const app = await launchApp(createTestDevice());
+  const actions = [buildAction('KEYMAP_ENABLE', { keyMapId: 'new' })];
+
+  await restoreKeyMaps(app, [buildKeyMap({ id: 'new', actions })], 'REPLACE');
+
+  const [keyMap] = app.getData().keyMaps;
+  expect(keyMap.id).not.toBe('new');
+  expect(keyMap.actions[0].params.keyMapId).toBe(keyMap.id);
 });
 
 test('a merge that exceeds a limit is refused and writes nothing', async () => {
