@@ -4,7 +4,6 @@ import { useAppData } from '../../hooks/useAppData';
 import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { describeActions } from '../../services/keyMaps/describeKeyMaps';
 import { findKeyMapsUsingButtons } from '../../services/layouts/layoutList';
-import { getKeyMapTitle } from '../../services/model/keyMap';
 import { ActionIcon } from '../actions/ActionIcon';
 import { Badge, Button, Column, ListRow, Text } from '../ui';
 
@@ -29,8 +28,8 @@ export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCrea
       {keyMaps.slice(0, MAX_ROW_COUNT).map((keyMap) => (
         <ListRow
           key={keyMap.id}
-          title={getKeyMapTitle(keyMap)}
-          subtitle={describeActions(keyMap)}
+          title={describeActions(keyMap)}
+          subtitle={keyMap.name}
           leading={keyMap.actions[0] && <ActionIcon type={keyMap.actions[0].type} />}
           trailing={!keyMap.enabled && <Badge label="Off" />}
           hasChevron

@@ -92,7 +92,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
     <Screen
       title={getLayoutTitle(layout)}
       isScrollable={false}
-      hasBottomInset={false}
+      isFullBleed
       onBack={goBack}
       actions={
         <>
@@ -117,7 +117,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
           onMove={updateButton}
           onNudge={handleNudge}
         />
-        <Toolbar>
+        <Toolbar persistentScrollbar>
           <ToolButton icon={Plus} label="Add" accessibilityLabel="Add button" onPress={handleAdd} />
           <PreviewToggle layout={layout} />
           <ToolButton

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useBottomSheetProps, useContentStyle } from '../ui';
+import { SHEET_HANDLE_HEIGHT_DP, useBottomSheetProps, useContentStyle } from '../ui';
 
 const SIDE_BY_SIDE_MIN_WIDTH_DP = 540;
-const COLLAPSED_PANEL_HEIGHT_DP = 76;
+const COLLAPSED_CONTENT_HEIGHT_DP = 56;
 const EXPANDED_PANEL_FRACTION = 0.47;
 
 type LayoutWorkspaceProps = PropsWithChildren<{ panel: ReactNode }>;
@@ -24,19 +24,24 @@ export function LayoutWorkspace({ panel, children }: LayoutWorkspaceProps) {
   const contentStyle = useContentStyle();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const snapPoints = useMemo(() => {
-    const collapsedHeight = COLLAPSED_PANEL_HEIGHT_DP + bottomInset;
+    const collapsedHeight = SHEET_HANDLE_HEIGHT_DP + COLLAPSED_CONTENT_HEIGHT_DP + bottomInset;
     return [
       collapsedHeight,
       Math.max(collapsedHeight + 1, Math.round(height * EXPANDED_PANEL_FRACTION)),
     ];
   }, [height, bottomInset]);
   const isSideBySide = width >= SIDE_BY_SIDE_MIN_WIDTH_DP;
+  const isCollapsed = !isSideBySide && snapIndex === 0;
 
   const scrollingPanel = (
     <ScrollView
-      style={{ marginBottom: bottomInset }}
+      style={{
+        marginBottom: bottomInset,
+        maxHeight: isCollapsed ? COLLAPSED_CONTENT_HEIGHT_DP : undefined,
+      }}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
+      persistentScrollbar
     >
       {panel}
     </ScrollView>
@@ -54,7 +59,6 @@ export function LayoutWorkspace({ panel, children }: LayoutWorkspaceProps) {
           index={snapIndex}
           snapPoints={snapPoints}
           enableDynamicSizing={false}
-          animateOnMount={false}
           onChange={(index) => setSnapIndex(Math.max(index, 0))}
         >
           {scrollingPanel}
@@ -71,7 +75,7 @@ const Container = styled(View)`
 
 const Stage = styled(Container)`
   gap: ${({ theme }) => theme.space.tiny}px;
-  padding: 4px 4px 12px 16px;
+  padding: 4px 8px 12px 16px;
 `;
 
 const SidePanel = styled(View)`

@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
-import { styled } from 'styled-components/native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSettings } from '../../hooks/useSettings';
@@ -10,11 +10,14 @@ import { CrashHelp } from './CrashHelp';
 import { PermissionList } from './PermissionList';
 import { RestrictedSettingHelp } from './RestrictedSettingHelp';
 
+const SHORT_SCREEN_HEIGHT_DP = 700;
+
 /** The welcome at first launch, and the service's status page afterwards. */
 export function OnboardingScreen() {
   const { settings, updateSettings } = useSettings();
   const [isFirstLaunch] = useState(!settings.onboardingDone);
   const goBack = useGoBack();
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT_DP;
 
   function handleContinue() {
     updateSettings({ onboardingDone: true });
@@ -42,11 +45,11 @@ export function OnboardingScreen() {
   }
   return (
     <Screen footer={<Button label="Continue" onPress={handleContinue} />}>
-      <Illustration aria-hidden $wrap $justify="center">
+      <Row aria-hidden $wrap $justify="center" style={{ paddingVertical: isShortScreen ? 12 : 56 }}>
         <KeyCap label="Vol -" detail="hold" size="large" />
         <Icon icon={ArrowRight} color="muted" size={24} />
         <IconTile icon={Flashlight} size={58} />
-      </Illustration>
+      </Row>
       <Text role="heading" variant="title">
         {'Give every button\na second job'}
       </Text>
@@ -54,7 +57,3 @@ export function OnboardingScreen() {
     </Screen>
   );
 }
-
-const Illustration = styled(Row)`
-  padding: 64px 0px 48px;
-`;

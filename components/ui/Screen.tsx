@@ -22,8 +22,8 @@ type ScreenProps = PropsWithChildren<{
   isScrollable?: boolean;
   /** The tab bar already covers the bottom inset. */
   isTab?: boolean;
-  /** Pass false for a body that draws under the navigation bar and applies the inset itself. */
-  hasBottomInset?: boolean;
+  /** The body takes the whole width, draws under the navigation bar and applies that inset itself. */
+  isFullBleed?: boolean;
 }>;
 
 /** The `contentContainerStyle` of a screen's or sheet's scrolling body. */
@@ -40,17 +40,24 @@ export function Screen({
   footer,
   isScrollable = true,
   isTab,
-  hasBottomInset = !isTab,
+  isFullBleed,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const { size } = useTheme();
   const contentStyle = useContentStyle();
   return (
     <Background
       behavior="padding"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <Content role="main" style={{ paddingBottom: hasBottomInset ? insets.bottom : 0 }}>
+      <Content
+        role="main"
+        style={{
+          maxWidth: isFullBleed ? undefined : size.maxContentWidth,
+          paddingBottom: isTab || isFullBleed ? 0 : insets.bottom,
+        }}
+      >
         {title !== undefined && (
           <TitleRow $gap="tiny" $hasBackButton={onBack !== undefined}>
             {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
@@ -96,7 +103,6 @@ const Content = styled(View)`
   flex: 1;
   align-self: center;
   width: 100%;
-  max-width: ${({ theme }) => theme.size.maxContentWidth}px;
 `;
 
 const TitleRow = styled(Row)<{ $hasBackButton: boolean }>`

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -45,12 +45,15 @@ function SheetFrame({
   const sheetProps = useBottomSheetProps();
   const insets = useSafeAreaInsets();
   const { size } = useTheme();
-  const [windowSize, handleLayout] = useLayoutSize();
-  const maxHeight = (windowSize.height - insets.top) * MAX_HEIGHT_FRACTION - SHEET_HANDLE_HEIGHT_DP;
+  const frame = useSafeAreaFrame();
+  // The measured height excludes the keyboard. It is 0 until the first layout.
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const availableHeight = measuredSize.height || frame.height;
+  const maxHeight = (availableHeight - insets.top) * MAX_HEIGHT_FRACTION - SHEET_HANDLE_HEIGHT_DP;
   const marginHorizontal = Math.max(
     insets.left,
     insets.right,
-    (windowSize.width - size.maxContentWidth) / 2,
+    (frame.width - size.maxContentWidth) / 2,
   );
 
   function handleSwipeClose() {
@@ -70,35 +73,33 @@ function SheetFrame({
           enablePanDownToClose
           onClose={handleSwipeClose}
         >
-          {maxHeight > 0 && (
-            <BottomSheetView>
-              <View
-                style={{
-                  maxHeight,
-                  height: isTall ? maxHeight : undefined,
-                  paddingBottom: insets.bottom,
-                }}
-              >
-                <TitleRow $gap="none">
-                  <Column $fill>
-                    <Text
-                      role="heading"
-                      variant="heading"
-                      numberOfLines={2}
-                      maxFontSizeMultiplier={1.4}
-                    >
-                      {title}
-                    </Text>
-                  </Column>
-                  {actions}
-                  <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
-                </TitleRow>
-                {header ? <FixedHeader>{header}</FixedHeader> : null}
-                {children}
-                {footer ? <FixedFooter>{footer}</FixedFooter> : null}
-              </View>
-            </BottomSheetView>
-          )}
+          <BottomSheetView>
+            <View
+              style={{
+                maxHeight,
+                height: isTall ? maxHeight : undefined,
+                paddingBottom: insets.bottom,
+              }}
+            >
+              <TitleRow $gap="none">
+                <Column $fill>
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}
+                  >
+                    {title}
+                  </Text>
+                </Column>
+                {actions}
+                <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+              </TitleRow>
+              {header ? <FixedHeader>{header}</FixedHeader> : null}
+              {children}
+              {footer ? <FixedFooter>{footer}</FixedFooter> : null}
+            </View>
+          </BottomSheetView>
         </BottomSheet>
       </View>
     </ModalWindow>

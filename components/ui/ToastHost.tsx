@@ -1,7 +1,8 @@
+import { useSegments } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { useToastState } from '../../contexts/ToastContext';
@@ -10,24 +11,32 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_WIDTH_DP = 480;
 const TOAST_DURATION_MS = 5000;
 /** Long enough to reach the action with a screen reader or a D-pad. */
 const ACTION_TOAST_DURATION_MS = 15_000;
 /** Clears the tab bar and the Create button above it. */
-const SCREEN_BOTTOM_OFFSET_DP = 144;
+const TAB_SCREEN_OFFSET_DP = 144;
+/** Clears a footer button. */
+const PUSHED_SCREEN_OFFSET_DP = 72;
 
 /** Draws the current toast `offsetDp` inside the safe area's `edge`. */
 export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp: number }) {
   const toast = useToastState((state) => state.toast);
   const hideToast = useToastState((state) => state.hideToast);
   const insets = useSafeAreaInsets();
+  const sideOffset = Math.max(
+    insets.left,
+    insets.right,
+    (useSafeAreaFrame().width - MAX_WIDTH_DP) / 2,
+  );
   if (!toast) return null;
 
   const { title, message, action } = toast;
   return (
     <Container
       role="status"
-      style={{ [edge]: insets[edge] + offsetDp, left: insets.left, right: insets.right }}
+      style={{ [edge]: insets[edge] + offsetDp, left: sideOffset, right: sideOffset }}
     >
       <Texts>
         <Text variant="label" color="background">
@@ -69,6 +78,8 @@ export function ToastHost() {
   const toast = useToastState((state) => state.toast);
   const hideToast = useToastState((state) => state.hideToast);
   const hasOpenModal = useToastState((state) => state.modalIds.length > 0);
+  const [rootSegment] = useSegments();
+  const offsetDp = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET_DP : PUSHED_SCREEN_OFFSET_DP;
 
   useAnnouncement(
     [toast?.title, toast?.message, toast?.action && `${toast.action.label} available`]
@@ -85,7 +96,7 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
-  return hasOpenModal ? null : <ToastView edge="bottom" offsetDp={SCREEN_BOTTOM_OFFSET_DP} />;
+  return hasOpenModal ? null : <ToastView edge="bottom" offsetDp={offsetDp} />;
 }
 
 const Container = styled(View)`

@@ -26,7 +26,7 @@ export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
 export { ListSheet, Sheet } from './Sheet';
-export { useBottomSheetProps } from './SheetHandle';
+export { SHEET_HANDLE_HEIGHT_DP, useBottomSheetProps } from './SheetHandle';
 export { Slider } from './Slider';
 export { Switch, SwitchRow } from './Switch';
 export { Text } from './Text';

@@ -11,7 +11,16 @@ test.each([
   expect(getLabelColor(color)).toBe(expected);
 });
 
-test('a longer label gets a smaller font', () => {
-  const getSize = (label) => getLabelSizeDp({ label, sizeDp: 56 });
-  expect(getSize('Collect every reward')).toBeLessThan(getSize('Up'));
+const getSize = (label) => getLabelSizeDp({ label, sizeDp: 100 });
+
+test.each(['', 'A', '🎮'])('the label %j gets the largest font, 40%% of the button', (label) => {
+  expect(getSize(label)).toBe(40);
+});
+
+test('a short word shrinks to one line although two would allow a larger font', () => {
+  expect(getSize('Rewards')).toBeLessThan(getSize('Rew ards'));
+});
+
+test('wide letters get a smaller font than narrow ones', () => {
+  expect(getSize('WWWW')).toBeLessThan(getSize('nnnn'));
 });

@@ -1,0 +1,36 @@
+import {
+  buildAction,
+  buildAppData,
+  buildButton,
+  buildKeyMap,
+  buildLayout,
+} from '../support/builders';
+import { expectNothingClipped } from './support/clipping';
+import { expect, test } from './support/fixture';
+
+const LONG_NAME = 'Collect every daily reward and then return to the main menu of the game';
+
+const data = buildAppData(
+  [
+    buildKeyMap({
+      name: LONG_NAME,
+      keys: ['button:collect', 'MEDIA_PLAY_PAUSE', 'BUTTON_L1', 'VOLUME_UP', 'ASSIST'],
+      actions: Array.from({ length: 100 }, () => buildAction('MEDIA_NEXT')),
+      loop: { stopOnRelease: false },
+    }),
+  ],
+  [buildLayout('game', [buildButton('collect', { label: 'Collect every reward' })], LONG_NAME)],
+);
+
+for (const [description, options] of [
+  ['at 320 dp', { sizeDp: { width: 320, height: 568 } }],
+  ['in landscape', { state: { rotationDegrees: 90 } }],
+]) {
+  for (const path of ['/onboarding', '/', '/floating', '/layout/game']) {
+    test(`nothing on ${path} is clipped ${description}`, async ({ phone, app, page }) => {
+      await phone.open({ path, data, ...options });
+      await expect(app.getByRole('heading', { level: 1 })).toBeVisible();
+      await expectNothingClipped(page);
+    });
+  }
+}
