@@ -28,6 +28,7 @@ const DEFAULT_FACTS = {
   isBatterySaverOn: false,
   isWifiOn: false,
   isScreenReaderOn: false,
+  apiLevel: 36,
 };
 
 const DEFAULT_LAYOUTS = [buildLayout('layout', [buildButton('one'), buildButton('two')])];

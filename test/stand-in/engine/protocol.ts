@@ -28,6 +28,7 @@ export type PhoneFacts = {
   isBatterySaverOn: boolean;
   isWifiOn: boolean;
   isScreenReaderOn: boolean;
+  apiLevel: number;
 };
 
 /** Mirrors the Kotlin class `TouchStroke`. */

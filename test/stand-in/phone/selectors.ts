@@ -72,5 +72,6 @@ export function getPhoneFacts(state: PhoneState): PhoneFacts {
     isBatterySaverOn: state.isBatterySaverOn,
     isWifiOn: state.isWifiOn,
     isScreenReaderOn: state.isScreenReaderOn,
+    apiLevel: state.apiLevel,
   };
 }
