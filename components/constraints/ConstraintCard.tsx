@@ -24,6 +24,12 @@ type ConstraintCardProps = {
   onRemove(): void;
 };
 
+function describeFields(rule: ConstraintRule, getAppName: GetAppName): string {
+  const isForAnyApp =
+    getConstraintFieldNames(rule.type).includes('packageName') && !rule.packageName;
+  return isForAnyApp ? 'Any app' : summarizeConstraints([rule], 'AND', getAppName);
+}
+
 export function ConstraintCard({
   rule,
   problems,
@@ -53,7 +59,7 @@ export function ConstraintCard({
           )
         }
         title={label}
-        subtitle={hasFields && !error ? summarizeConstraints([rule], 'AND', getAppName) : undefined}
+        subtitle={hasFields && !error ? describeFields(rule, getAppName) : undefined}
         onPress={hasFields ? openSheet : undefined}
         onRemove={onRemove}
       />

@@ -54,7 +54,7 @@ export function ConstraintsTab() {
           message="Add a constraint to run this key map only in one app, while media plays, on the lock screen and more."
         />
       ) : (
-        <Field label="Constraint mode" isLabelHidden hint={MODE_HINTS[mode]}>
+        <Field label="Constraint mode" hint={MODE_HINTS[mode]}>
           <SegmentedControl
             label="Constraint mode"
             options={MODE_OPTIONS}

@@ -1,22 +1,24 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 
 import { DraftProvider } from '../../contexts/DraftContext';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useGoBack } from '../../hooks/useGoBack';
-import { type DraftRequest, openDraft } from '../../services/editor/openDraft';
+import { formatCount } from '../../services/common/format';
+import { type DraftRequest, NEW_KEY_MAP_ID, openDraft } from '../../services/editor/openDraft';
+import { LIMITS } from '../../services/model/limits';
 import { Button, EmptyState, Screen } from '../ui';
 import { parseEditorTab } from './EditorTabs';
 import { KeyMapEditor } from './KeyMapEditor';
 
 export type EditorParams = DraftRequest & { tab?: string };
 
-function KeyMapNotFound() {
+function EditorRefusal({ title, message }: { title: string; message: string }) {
   const goBack = useGoBack();
   return (
     <Screen title="Key map" onBack={goBack}>
-      <EmptyState icon={SearchX} title="Key map not found" message="It may have been deleted.">
+      <EmptyState icon={CircleAlert} title={title} message={message}>
         <Button label="Go back" onPress={goBack} />
       </EmptyState>
     </Screen>
@@ -26,9 +28,16 @@ function KeyMapNotFound() {
 export function KeyMapEditorScreen({ params }: { params: EditorParams }) {
   const { dataStore } = useAppState();
   const { screen } = useActionContext();
-  const [initialDraft] = useState(() => openDraft(params, dataStore.getState().data, screen));
+  const [initialData] = useState(() => dataStore.getState().data);
+  const [initialDraft] = useState(() => openDraft(params, initialData, screen));
 
-  if (!initialDraft) return <KeyMapNotFound />;
+  if (params.id === NEW_KEY_MAP_ID && initialData.keyMaps.length >= LIMITS.keyMapCount) {
+    const message = `Knurl holds at most ${formatCount(LIMITS.keyMapCount, 'key map')}. Delete one to make room.`;
+    return <EditorRefusal title="Limit reached" message={message} />;
+  }
+  if (!initialDraft) {
+    return <EditorRefusal title="Key map not found" message="It may have been deleted." />;
+  }
   return (
     <DraftProvider initialDraft={initialDraft}>
       <KeyMapEditor initialTab={parseEditorTab(params.tab)} ideaId={params.idea} />

@@ -5,7 +5,7 @@ import { Banner } from '../ui';
 
 const FIX_LABELS: Record<ProblemFix['type'], string> = {
   EDIT: 'Change',
-  GRANT_ACCESS: 'Grant access',
+  GRANT_ACCESS: 'Grant',
   SET_UP_INPUT: 'Set up',
 };
 

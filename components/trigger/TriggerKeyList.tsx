@@ -58,7 +58,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
   return (
     <>
       {trigger.keys.length > 1 && (
-        <Field label="Trigger mode" isLabelHidden hint={getModeHint(trigger)}>
+        <Field label="Trigger mode" hint={getModeHint(trigger)}>
           <SegmentedControl
             label="Trigger mode"
             options={[

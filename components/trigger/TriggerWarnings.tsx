@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
@@ -10,7 +10,8 @@ import { findTriggerWarnings } from '../../services/triggers/triggerWarnings';
 import { Banner } from '../ui';
 
 export function TriggerWarnings() {
-  const draft = useDraft((keyMap) => keyMap);
+  // Deferred, so that an edit is drawn before it is compared with every other key map.
+  const draft = useDeferredValue(useDraft((keyMap) => keyMap));
   const keyMaps = useAppData((data) => data.keyMaps);
   const updateTrigger = useUpdateTrigger();
   const warnings = useMemo(() => findTriggerWarnings(draft, keyMaps), [draft, keyMaps]);

@@ -4,7 +4,7 @@ import type { AppData } from '../model/appData';
 import { createKeyMap, createTriggerKey, getNextUid } from '../model/factories';
 import type { KeyMap } from '../model/keyMap';
 
-const NEW_KEY_MAP_ID = 'new';
+export const NEW_KEY_MAP_ID = 'new';
 
 /** `idea` and `button` fill in a new key map from an idea or with a floating button. */
 export type DraftRequest = { id: string; idea?: string; button?: string };

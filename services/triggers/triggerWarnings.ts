@@ -1,7 +1,7 @@
 import { formatCount, formatDuration } from '../common/format';
 import { KEY_CODES } from '../keys/keyCodes';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
-import type { Trigger } from '../model/trigger';
+import { getKeyIdentity, type Trigger } from '../model/trigger';
 import { canCompete } from './competingKeyMaps';
 import { areDuplicateTriggers, findWait, type Wait } from './rivalry';
 import { isParallelTrigger } from './triggerShape';
@@ -63,9 +63,17 @@ function findAccessibilityShortcutWarning(trigger: Trigger): string | undefined 
   return "Holding both volume keys for 3 seconds is Android's accessibility shortcut, which can turn the screen reader on or off.";
 }
 
+function findKeyMapsSharingKey(draft: KeyMap, keyMaps: readonly KeyMap[]): KeyMap[] {
+  const identities = new Set(draft.trigger.keys.map(getKeyIdentity));
+  return keyMaps.filter(
+    ({ id, trigger }) =>
+      id !== draft.id && trigger.keys.some((key) => identities.has(getKeyIdentity(key))),
+  );
+}
+
 /** Returns at most one warning of each kind. `keyMaps` may include the draft's stored version. */
 export function findTriggerWarnings(draft: KeyMap, keyMaps: readonly KeyMap[]): string[] {
-  const otherKeyMaps = keyMaps.filter(({ id }) => id !== draft.id);
+  const otherKeyMaps = findKeyMapsSharingKey(draft, keyMaps);
   const competitors = otherKeyMaps.filter((other) => canCompete(draft, other));
   const rival = findLongestWait(competitors, (trigger) => findWait(draft.trigger, trigger));
   const delayed = findLongestWait(competitors, (trigger) => findWait(trigger, draft.trigger));

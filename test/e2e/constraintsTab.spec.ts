@@ -1,3 +1,4 @@
+import { CONSTRAINT_GROUPS } from '../../services/constraints/defineFact';
 import { CONSTRAINT_DEFINITIONS } from '../../services/constraints/registry';
 import { PACKAGES } from '../stand-in/phone/apps';
 import { buildKeyMap } from '../support/builders';
@@ -24,24 +25,26 @@ test('acceptance 7: a key map limited to an app fires only inside it', async ({ 
   expect((await phone.getState()).isFlashlightOn).toBe(true);
 });
 
-test('every constraint can be added and saved', async ({ app, phone }) => {
-  test.slow();
-  await openConstraintsTab(phone);
-  for (const { label, requiredFields, optionalFields } of CONSTRAINT_DEFINITIONS) {
-    await pickConstraint(app, label);
-    if (requiredFields.includes('packageName')) {
-      await app.getByText('Camera', { exact: true }).click();
-    } else if (requiredFields.length + optionalFields.length > 0) {
-      if (requiredFields.includes('deviceId')) await getRadio(app, 'Wireless gamepad').click();
-      if (requiredFields.includes('layer'))
-        await app.getByRole('textbox', { name: 'Layer' }).fill('Media');
-      await getButton(app, 'Done').click();
+for (const group of CONSTRAINT_GROUPS) {
+  test(`every constraint of "${group}" can be added and saved`, async ({ app, phone }) => {
+    const definitions = CONSTRAINT_DEFINITIONS.filter((definition) => definition.group === group);
+    await openConstraintsTab(phone);
+    for (const { label, requiredFields, optionalFields } of definitions) {
+      await pickConstraint(app, label);
+      if (requiredFields.includes('packageName')) {
+        await app.getByText('Camera', { exact: true }).click();
+      } else if (requiredFields.length + optionalFields.length > 0) {
+        if (requiredFields.includes('deviceId')) await getRadio(app, 'Wireless gamepad').click();
+        if (requiredFields.includes('layer'))
+          await app.getByRole('textbox', { name: 'Layer' }).fill('Media');
+        await getButton(app, 'Done').click();
+      }
     }
-  }
 
-  const [{ constraints }] = await saveKeyMap(app, phone);
-  expect(constraints).toMatchObject(CONSTRAINT_DEFINITIONS.map(({ type }) => ({ type })));
-});
+    const [{ constraints }] = await saveKeyMap(app, phone);
+    expect(constraints).toMatchObject(definitions.map(({ type }) => ({ type })));
+  });
+}
 
 test('in Any mode one constraint that holds is enough', async ({ app, phone }) => {
   await openConstraintsTab(phone, [{ type: 'CHARGING' }, { type: 'UNLOCKED' }], {
@@ -93,7 +96,7 @@ test('a media constraint without notification access offers to grant it', async 
 }) => {
   await openConstraintsTab(phone, [{ type: 'MEDIA_PLAYING' }], { accesses: [] });
   await expect(app.getByText('Notification access')).toBeVisible();
-  await getButton(app, 'Grant access').click();
+  await getButton(app, 'Grant').click();
 
   await expect.poll(async () => (await phone.getState()).settingsPage).toBe('LISTENER');
 });

@@ -33,12 +33,19 @@ async function createLongPressFlashlight(app, phone) {
   await saveKeyMap(app, phone);
 }
 
-/** Reaches `control` with the Tab key and activates it with Enter. */
+/** Runs in the page. Returns the key that moves the focus towards `element`, if it is elsewhere. */
+function getNavigationKey(element: Element): string | undefined {
+  if (element === document.activeElement) return undefined;
+  const position = document.activeElement.compareDocumentPosition(element);
+  return position & Node.DOCUMENT_POSITION_FOLLOWING ? 'Tab' : 'Shift+Tab';
+}
+
 async function activateByKeyboard(control) {
   const { keyboard } = control.page();
-  const isFocused = () => control.evaluate((element) => element === document.activeElement);
-  for (let count = 0; count < MAX_TAB_PRESSES && !(await isFocused()); count++) {
-    await keyboard.press('Tab');
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount++) {
+    const navigationKey = await control.evaluate(getNavigationKey);
+    if (!navigationKey) break;
+    await keyboard.press(navigationKey);
   }
   await expect(control).toBeFocused();
   await keyboard.press('Enter');
@@ -160,6 +167,20 @@ test('an unknown id says so and leads to Home', async ({ app, phone }) => {
   await getButton(app, 'Go back').click();
 
   await expect(app.getByText('No key maps yet')).toBeVisible();
+});
+
+test('a 1,001st key map is refused before any work goes into it', async ({ app, phone }) => {
+  const keyMaps = Array.from({ length: 1000 }, (_, uid) => buildKeyMap({ uid }));
+  await phone.open({ path: '/keymap/new', data: { keyMaps } });
+
+  await expect(app.getByText('Knurl holds at most 1,000 key maps.')).toBeVisible();
+});
+
+test('a key map whose id holds URL syntax opens from Home', async ({ app, phone }) => {
+  await phone.open({ data: { keyMaps: [buildKeyMap({ id: 'a/b?c=%41 #d', name: 'Torch' })] } });
+  await getButton(app, /^Torch\./).click();
+
+  await expect(getButton(app, 'Remove Volume down')).toBeVisible();
 });
 
 test('an idea that needs an app is not saved until one is chosen', async ({ app, phone }) => {
