@@ -10,8 +10,8 @@ function buildVersion(name, defaultDelayMs) {
 }
 
 // The versions differ in all three sections, so any mixture of two equals neither.
-const oldData = buildVersion('old', 100);
-const newData = buildVersion('new', 200);
+const oldData = buildVersion('before', 100);
+const newData = buildVersion('after', 200);
 
 function replaceWithNewData(app) {
   const backup = { source: 'KNURL', ...newData, notes: [] };
