@@ -1,4 +1,5 @@
 import type { ActionContext } from '../actions/types';
+import { getErrorMessage } from '../common/errorMessage';
 import { formatMegabytes } from '../common/formatMegabytes';
 import { LIMITS } from '../model/limits';
 import { findLimitViolation } from '../model/limitViolation';
@@ -33,7 +34,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new BackupError(`The file isn't valid JSON: ${(error as Error).message}`);
+    const detail = getErrorMessage(error).replace(/\s+/g, ' ');
+    throw new BackupError(`The file isn't valid JSON: ${detail}`);
   }
 }
 

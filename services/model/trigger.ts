@@ -9,6 +9,11 @@ export const DEFAULT_PARALLEL_WINDOW_MS = 200;
 export const CLICK_TYPES = ['SHORT', 'LONG', 'DOUBLE'] as const;
 export const FINGERPRINT_GESTURES = ['UP', 'DOWN', 'LEFT', 'RIGHT'] as const;
 
+/** A hand-typed "any" would otherwise be a descriptor that no device has. */
+const deviceIdSchema = idSchema.overwrite((id) =>
+  id.trim().toUpperCase() === ANY_DEVICE ? ANY_DEVICE : id,
+);
+
 export const triggerKeySchema = z.object({
   id: idSchema,
   source: z.enum(['KEY', 'FLOATING_BUTTON', 'FINGERPRINT']),
@@ -16,7 +21,7 @@ export const triggerKeySchema = z.object({
   scanCode: makeOptional(createIntegerSchema(RANGES.inputCode)),
   floatingButtonId: makeOptional(idSchema),
   fingerprintGesture: makeOptional(z.enum(FINGERPRINT_GESTURES)),
-  deviceId: idSchema,
+  deviceId: deviceIdSchema,
   deviceName: makeOptional(z.string()),
   clickType: z.enum(CLICK_TYPES),
   consumeEvent: z.boolean(),

@@ -21,6 +21,8 @@ test.each([
   ['reversed key order', rewriteObjects((entries) => entries.reverse())],
   ['unknown fields', rewriteObjects((entries) => [...entries, ['comment', 'mine']])],
   ['a "__proto__" field', text.replace('{', '{"__proto__":{"version":2},')],
+  ['"any" typed for a device', text.replaceAll('"ANY"', '" any "')],
+  ['a space between date and time', text.replaceAll('04T09', '04 09')],
   ['a zip around it', zipSync({ 'backups/knurl.json': strToU8(text) })],
   [
     'macOS metadata in its zip',
@@ -47,6 +49,14 @@ test('an export date in another form does not refuse the file', () => {
   expect(readEditedBackup((json) => (json.exportedAt = 1799236800000)).backup.keyMaps).toEqual(
     keyMaps,
   );
+});
+
+test('a UTC offset with no colon is stored in the ISO form', () => {
+  const { backup } = readEditedBackup(
+    (json) => (json.keyMaps[0].createdAt = '2027-01-04T14:30:00+0530'),
+  );
+
+  expect(backup.keyMaps[0].createdAt).toBe('2027-01-04T14:30:00+05:30');
 });
 
 describe('order', () => {
