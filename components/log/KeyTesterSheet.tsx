@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useInputEvent } from '../../hooks/useInputEvent';
 import { useKeyCapture } from '../../hooks/useKeyCapture';
 import { formatDuration } from '../../services/common/format';
-import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/editor/keySetup';
+import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/triggers/unsupportedInput';
 import { applyKeyEvent, type KeyReading } from '../../services/log/keyReadings';
 import { getTriggerKeyName } from '../../services/triggers/describeTrigger';
 import { getRecordedKeyIdentity } from '../../services/triggers/recording';

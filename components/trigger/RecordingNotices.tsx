@@ -7,7 +7,7 @@ import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenInputSetup } from '../../hooks/useOpenInputSetup';
 import type { TriggerRecorder } from '../../hooks/useTriggerRecorder';
-import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/editor/keySetup';
+import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/triggers/unsupportedInput';
 import { Banner, ListCard, ListRow } from '../ui';
 
 const SERVICE_OFF_MESSAGE = 'Turn on the service to record keys';
