@@ -66,6 +66,13 @@ describe('the catalogue', () => {
     ['VOLUME_MUTE', undefined, []],
     ['VOLUME_MUTE', { stream: 'MEDIA' }, []],
     ['VOLUME_MUTE', { stream: 'RING' }, ['POLICY']],
+    [
+      'APP_SHORTCUT',
+      { intent: { uri: '#Intent;action=android.intent.action.CALL;end' } },
+      ['CALL'],
+    ],
+    ['APP_SHORTCUT', { intent: { uri: '#Intent;action=android.intent.action.DIAL;end' } }, []],
+    ['SEND_INTENT', { target: 'ACTIVITY', action: 'android.intent.action.CALL' }, ['CALL']],
   ])('%s with %j needs the accesses %j', (type, params, accesses) => {
     expect(getActionDefinition(type).getAccesses(params)).toEqual(accesses);
   });

@@ -1,6 +1,7 @@
 import { createActionFactory, joinSummary, reportIf } from '../defineAction';
 import { createIntent } from '../intents/createIntent';
 import { compileExtra, defineExtras, splitCommaList } from '../intents/extras';
+import { getIntentAccesses } from '../intents/intentAccesses';
 import { defineChoice } from '../params/choiceParams';
 import { defineNumber } from '../params/numberParams';
 import { allowEmpty, preprocessParam } from '../params/param';
@@ -110,6 +111,7 @@ export const SEND_INTENT_ACTION = defineAction({
       'packageName',
       'Android starts a service only if you name its package',
     ),
+  getExtraAccesses: ({ action }) => getIntentAccesses(action),
   summarize: (params) =>
     joinSummary(TARGET_LABELS[params.target], abbreviateText(params.action ?? params.class ?? '')),
   run: (params) =>

@@ -5,6 +5,8 @@ import app.knurl.engine.calls.AudioStream
 import app.knurl.engine.calls.DeviceCall
 import app.knurl.engine.calls.GlobalAction
 import app.knurl.engine.calls.GlobalActionCall
+import app.knurl.engine.calls.IntentCall
+import app.knurl.engine.calls.IntentTarget
 import app.knurl.engine.calls.Radio
 import app.knurl.engine.calls.RadioCall
 import app.knurl.engine.calls.RingerCall
@@ -57,5 +59,18 @@ class RequirementsTest {
     @Test
     fun `a refused volume change points to Do Not Disturb access`() {
         assertContains(describeRefusal(VolumeCall.Step(AudioStream.RING, -1, showUi = true)), "Do Not Disturb access")
+    }
+
+    @Test
+    fun `a shortcut that calls a contact needs the permission to make calls`() {
+        val call =
+            IntentCall(IntentTarget.ACTIVITY, baseUri = "tel:5550100#Intent;action=android.intent.action.CALL;end")
+        assertContains(findReason(call).orEmpty(), "Make phone calls")
+    }
+
+    @Test
+    fun `a shortcut that only opens the dialler needs no access`() {
+        val call = IntentCall(IntentTarget.ACTIVITY, baseUri = "#Intent;action=android.intent.action.CALL_BUTTON;end")
+        assertNull(findReason(call))
     }
 }
