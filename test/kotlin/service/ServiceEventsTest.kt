@@ -98,6 +98,15 @@ class FailureToastsTest {
     }
 
     @Test
+    fun `a key that cannot be given back for a minute shows one toast`() {
+        repeat(60) {
+            toasts.reportGiveBackFailure("No keyboard.")
+            runner.advanceBy(1_000)
+        }
+        assertEquals(listOf("Knurl couldn't pass that key on. No keyboard."), shownTexts)
+    }
+
+    @Test
     fun `an action that fails every 10 ms for 3 s shows two toasts`() {
         repeat(300) {
             toasts.reportFailure("Tap", "Off screen.")
