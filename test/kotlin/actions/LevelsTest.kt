@@ -43,7 +43,12 @@ class LevelsTest {
 
     @Test
     fun `rotation cycles in quarter turns`() {
-        assertEquals(3, getNextRotation(listOf(0, 270), rotation = 0))
+        assertEquals(3, getNextRotation(listOf(0, 270), displayRotation = 0, lockedRotation = null))
+    }
+
+    @Test
+    fun `rotation keeps cycling in an app that stays upright`() {
+        assertEquals(0, getNextRotation(listOf(0, 90), displayRotation = 0, lockedRotation = 1))
     }
 
     @Test

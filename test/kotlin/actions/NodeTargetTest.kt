@@ -128,4 +128,12 @@ class NodeTargetTest {
     fun `a button of an app is not a tile`() {
         assertNull(findTile(sequenceOf(FakeNode("Bluetooth", packageName = "com.example.settings")), "Bluetooth"))
     }
+
+    @Test
+    fun `a node that is its own parent fails instead of looping`() {
+        val node = object : ScreenNode by FakeNode(commands = emptySet()) {
+            override val parent: ScreenNode get() = this
+        }
+        assertCallFails("doesn't take") { getClickTarget(node, isLong = false) }
+    }
 }

@@ -1,6 +1,7 @@
 package app.knurl.engine.actions
 
 import app.knurl.engine.KeyCodes
+import app.knurl.engine.calls.DeviceControlCall
 import app.knurl.engine.calls.KeyEdge
 import app.knurl.engine.calls.KeyEventCall
 import app.knurl.engine.calls.NodeActionCall
@@ -35,5 +36,10 @@ class PendingCallsTest {
     fun `a key is never refused`() {
         val keyUp = KeyEventCall(KeyCodes.VOLUME_UP, 0, KeyEdge.UP)
         assertNull(findFailureReason { repeat(100) { pendingCalls.addCall(keyUp) } })
+    }
+
+    @Test
+    fun `a call that polls for its effect counts as slow`() {
+        assertCallFails("can't keep up") { repeat(11) { pendingCalls.addCall(DeviceControlCall.WakeScreen) } }
     }
 }

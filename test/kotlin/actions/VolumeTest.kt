@@ -68,4 +68,15 @@ class VolumeTest {
         assertEquals(AudioStream.CALL, resolveStream(AudioStream.ACTIVE, inCall))
         assertEquals(AudioStream.ALARM, resolveStream(AudioStream.ALARM, inCall))
     }
+
+    @Test
+    fun `an ignored mute of a stream that cannot be silent suggests setting its volume`() {
+        assertCallFails("Set volume") { checkVolumeChanged(volume, volume.copy(isMuted = true), after = volume) }
+    }
+
+    @Test
+    fun `an ignored mute of a stream that can be silent is reported as ignored`() {
+        val media = volume.copy(minIndex = 0)
+        assertCallFails("ignored") { checkVolumeChanged(media, media.copy(isMuted = true), after = media) }
+    }
 }
