@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import {
@@ -33,7 +34,7 @@ export type ButtonDragOptions = {
  */
 export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: ButtonDragOptions) {
   const { size } = useTheme();
-  const startRef = useRef<{ button: FloatingButton; touch: PointDp }>(undefined);
+  const origin = useSharedValue<{ button: FloatingButton; touch: PointDp } | undefined>(undefined);
   const [drag, setDrag] = useState<SnapResult & { buttonId: string }>();
 
   function handleBegin({ x, y }: PointDp) {
@@ -43,13 +44,14 @@ export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: Butt
       screen,
       size.touchTarget / scale,
     );
-    startRef.current = button && { button, touch: { x, y } };
+    origin.set(button && { button, touch: { x, y } });
     if (button) onSelect(button.id);
   }
 
   function getDrag({ x, y }: PointDp) {
-    if (!startRef.current) return undefined;
-    const { button, touch } = startRef.current;
+    const dragOrigin = origin.get();
+    if (!dragOrigin) return undefined;
+    const { button, touch } = dragOrigin;
     const start = getButtonCenter(button, screen);
     const center = { x: start.x + (x - touch.x) / scale, y: start.y + (y - touch.y) / scale };
     const otherButtons = buttons.filter(({ id }) => id !== button.id);

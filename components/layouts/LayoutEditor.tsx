@@ -11,6 +11,7 @@ import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { useLayoutDraft } from '../../hooks/useLayoutDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceState } from '../../hooks/useServiceState';
+import type { ScreenSize } from '../../services/common/screen';
 import type { Screenshot } from '../../services/input/InputService';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
 import { getScreenSizeDp, nudgeButton } from '../../services/layouts/placement';
@@ -32,6 +33,10 @@ import { LayoutWorkspace } from './LayoutWorkspace';
 import { PreviewToggle } from './PreviewToggle';
 import { RenameLayoutDialog } from './RenameLayoutDialog';
 
+function isLandscape({ width, height }: ScreenSize): boolean {
+  return width > height;
+}
+
 export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout }) {
   const { layout, selectedButton, selectButton, updateButton, ...draft } =
     useLayoutDraft(initialLayout);
@@ -40,7 +45,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
   const [openModal, setOpenModal] = useState<'rename' | 'screenshot'>();
   const closeModal = () => setOpenModal(undefined);
   const [screenshot, setScreenshot] = useState<Screenshot>();
-  const isPhoneLandscape = useServiceState((state) => state.screen.width > state.screen.height);
+  const isPhoneLandscape = useServiceState((state) => isLandscape(state.screen));
   const [isCanvasLandscape, setIsCanvasLandscape] = useState(isPhoneLandscape);
   const screen = useServiceState((state) => getScreenSizeDp(state.screen, isCanvasLandscape));
 
@@ -61,7 +66,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
 
   function handleScreenshot(newScreenshot: Screenshot | undefined) {
     setScreenshot(newScreenshot);
-    if (newScreenshot) setIsCanvasLandscape(newScreenshot.width > newScreenshot.height);
+    if (newScreenshot) setIsCanvasLandscape(isLandscape(newScreenshot));
   }
 
   function handleSave() {
@@ -112,7 +117,9 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
           buttons={layout.buttons}
           screen={screen}
           selectedId={selectedButton?.id}
-          screenshotUri={screenshot?.uri}
+          screenshotUri={
+            screenshot && isLandscape(screenshot) === isCanvasLandscape ? screenshot.uri : undefined
+          }
           onSelect={selectButton}
           onMove={updateButton}
           onNudge={handleNudge}

@@ -70,6 +70,8 @@ function SheetFrame({
           ref={sheetRef}
           containerStyle={{ marginHorizontal }}
           animationConfigs={ANIMATION_CONFIG}
+          // An attached sheet's container clips, and focus can scroll it while the sheet slides in.
+          detached
           enablePanDownToClose
           onClose={handleSwipeClose}
         >

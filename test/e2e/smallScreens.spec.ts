@@ -34,3 +34,11 @@ for (const [description, options] of [
     });
   }
 }
+
+test('a tap above a sheet of maximum height closes it', async ({ phone, app, page }) => {
+  await phone.openFreshInstall({ sizeDp: { width: 320, height: 568 } });
+  await app.getByRole('button', { name: 'Accessibility service' }).click();
+  await app.getByRole('button', { name: 'Not now' }).hover();
+  await page.getByRole('dialog').click({ position: { x: 160, y: 48 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
