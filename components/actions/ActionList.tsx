@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -12,7 +12,7 @@ import { useContentStyle } from '../ui';
 import { ActionRow, type ActionSheetRequest } from './ActionRow';
 
 /** Above Android's touch slop of 8 dp, so that the list scrolls before the drag gesture starts. */
-const DRAG_ACTIVATION_DISTANCE_DP = 16;
+const DRAG_ACTIVATION_DISTANCE_DP = 10;
 const CONTAINER_STYLE = { flex: 1 };
 
 type ActionListProps = {
@@ -25,6 +25,7 @@ type ActionListProps = {
 
 export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: ActionListProps) {
   const contentStyle = useContentStyle();
+  const [isDragging, setIsDragging] = useState(false);
   const { actions, trigger } = keyMap;
   const firstId = actions[0]?.id;
   const lastId = actions.at(-1)?.id;
@@ -49,15 +50,21 @@ export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: A
   );
 
   function handleDragEnd({ from, to }: DragEndParams<Action>) {
+    setIsDragging(false);
     const action = actions[from];
     if (action && from !== to) commands.moveActionBy(action, to - from);
   }
 
+  // Left enabled, the scroll gesture would win against a drag that starts fast.
+  const scrollGestureProps = { enabled: !isDragging };
+
   return (
     <DraggableFlatList
+      {...scrollGestureProps}
       data={actions}
       keyExtractor={(action) => action.id}
       renderItem={renderItem}
+      onDragBegin={() => setIsDragging(true)}
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE_DP}
       initialNumToRender={8}

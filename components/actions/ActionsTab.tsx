@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { ScreenshotProvider } from '../../contexts/ScreenshotContext';
 import { useActionCommands } from '../../hooks/useActionCommands';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useDraft } from '../../hooks/useDraft';
@@ -41,7 +40,7 @@ export function ActionsTab() {
   }
 
   return (
-    <ScreenshotProvider>
+    <>
       <ActionList
         keyMap={keyMap}
         lookups={lookups}
@@ -75,6 +74,6 @@ export function ActionsTab() {
           onClose={closeSheet}
         />
       )}
-    </ScreenshotProvider>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { styled } from 'styled-components/native';
 
+import { useTouchPosition } from '../../hooks/useTouchPosition';
 import type { Point } from '../../services/actions/nativeGesture';
 import type { TestTarget } from '../../services/macros/testTarget';
 import { Button, DotGrid, Text, TextField } from '../ui';
@@ -13,20 +14,17 @@ import { FingerPath } from './points/FingerPath';
 const START_DELAY_MS = 500;
 const MAX_TRAIL_COUNT = 20;
 
-function getTouchPosition({ nativeEvent }: GestureResponderEvent): Point {
-  return { x: nativeEvent.locationX, y: nativeEvent.locationY };
-}
-
 function TouchTrails() {
+  const { locateStart, locateMove } = useTouchPosition();
   const [trails, setTrails] = useState<Point[][]>([]);
 
   function startTrail(event: GestureResponderEvent) {
-    const position = getTouchPosition(event);
+    const position = locateStart(event);
     setTrails((olderTrails) => [[position], ...olderTrails].slice(0, MAX_TRAIL_COUNT));
   }
 
   function extendTrail(event: GestureResponderEvent) {
-    const position = getTouchPosition(event);
+    const position = locateMove(event);
     setTrails(([trail = [], ...olderTrails]) => [[...trail, position], ...olderTrails]);
   }
 

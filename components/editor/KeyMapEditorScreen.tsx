@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 
 import { DraftProvider } from '../../contexts/DraftContext';
+import { ScreenshotProvider } from '../../contexts/ScreenshotContext';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -40,7 +41,9 @@ export function KeyMapEditorScreen({ params }: { params: EditorParams }) {
   }
   return (
     <DraftProvider initialDraft={initialDraft}>
-      <KeyMapEditor initialTab={parseEditorTab(params.tab)} ideaId={params.idea} />
+      <ScreenshotProvider>
+        <KeyMapEditor initialTab={parseEditorTab(params.tab)} ideaId={params.idea} />
+      </ScreenshotProvider>
     </DraftProvider>
   );
 }

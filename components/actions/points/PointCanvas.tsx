@@ -4,6 +4,7 @@ import Svg, { Circle, G, Text as SvgText } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useTouchPosition } from '../../../hooks/useTouchPosition';
 import type { Point } from '../../../services/actions/nativeGesture';
 import type { ScreenSize } from '../../../services/common/screen';
 import { choosePointIndex, clampToScreen } from '../../../services/macros/pointPlacement';
@@ -50,20 +51,16 @@ export function PointCanvas({
   onMoveMarker,
 }: PointCanvasProps) {
   const [area, handleLayout] = useLayoutSize();
+  const { locateStart, locateMove } = useTouchPosition();
   const draggedIndexRef = useRef(0);
   const scale = Math.min(area.width / screen.width, area.height / screen.height);
   const size = { width: screen.width * scale, height: screen.height * scale };
   const convertToDp = ({ x, y }: Point) => ({ x: x * scale, y: y * scale });
-
-  function getTouchPosition({ nativeEvent }: GestureResponderEvent): Point {
-    return clampToScreen(
-      { x: nativeEvent.locationX / scale, y: nativeEvent.locationY / scale },
-      screen,
-    );
-  }
+  const convertToPixels = ({ x, y }: Point) =>
+    clampToScreen({ x: x / scale, y: y / scale }, screen);
 
   function handleTouchStart(event: GestureResponderEvent) {
-    const position = getTouchPosition(event);
+    const position = convertToPixels(locateStart(event));
     const positions = markers.map((marker) => marker.position);
     draggedIndexRef.current = choosePointIndex(positions, position, GRAB_RADIUS_DP / scale);
     onMoveMarker(draggedIndexRef.current, position);
@@ -82,7 +79,7 @@ export function PointCanvas({
           onResponderTerminationRequest={() => false}
           onResponderGrant={handleTouchStart}
           onResponderMove={(event) =>
-            onMoveMarker(draggedIndexRef.current, getTouchPosition(event))
+            onMoveMarker(draggedIndexRef.current, convertToPixels(locateMove(event)))
           }
         >
           <Drawing style={StyleSheet.absoluteFill}>
