@@ -58,6 +58,11 @@ body > div:not(#root):has([aria-modal]) {
   contain: strict;
 }
 
+/* A browser scrolls a hidden overflow to reveal a focused child, which would displace a sheet. */
+[aria-modal] :is([style*='overflow: hidden'], [style*='overflow-y: hidden']) {
+  overflow: clip !important;
+}
+
 body:has([data-testid='knurl-app'][inert]) > div:not(#root):has([aria-modal]) {
   visibility: hidden;
 }

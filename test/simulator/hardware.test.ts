@@ -2,7 +2,7 @@ import { findComputerKey } from '../../dev/simulator/inputs/computerKeys';
 import { PACKAGES } from '../stand-in/phone/apps';
 import { DEVICES } from '../stand-in/phone/devices';
 import { createKey } from '../stand-in/phone/keys';
-import { buildKey, buildKeyMap } from '../support/builders';
+import { buildAction, buildButton, buildKey, buildKeyMap, buildLayout } from '../support/builders';
 import { startStandIn } from './startStandIn';
 
 /** Maps `triggerKey` to the flashlight, presses a key, and returns whether the map fired. */
@@ -81,6 +81,27 @@ test('disconnecting a device releases its held keys', () => {
   phone.setDeviceConnected(DEVICES.keyboard, false);
   clock.advanceBy(1000);
   expect(phone.state.textField.text).toBe('a');
+});
+
+test('a touch of a floating button cancels the tap under way and ends its repeat', async () => {
+  const { phone, clock, service, pushKeyMaps } = startStandIn({ foregroundApp: PACKAGES.game });
+  const tap = buildAction(
+    'TAP',
+    { x: 9, y: 9 },
+    { repeat: true, repeatIntervalMs: 100, stopRepeatOnRelease: false },
+  );
+  await pushKeyMaps(
+    [buildKeyMap({ keys: ['button:mine'], actions: [tap] })],
+    [buildLayout('layout', [buildButton('mine')])],
+  );
+  for (const waitMs of [201, 1000]) {
+    phone.cancelGesture();
+    service.sendCommand({ command: 'button', edge: 'down', buttonId: 'mine' });
+    service.sendCommand({ command: 'button', edge: 'up', buttonId: 'mine' });
+    clock.advanceBy(waitMs);
+  }
+  expect(phone.gestures.map(({ timeMs }) => timeMs)).toEqual([0, 100, 200]);
+  expect(phone.state.gameScore).toBe(2);
 });
 
 test('a stick is reported only during a recording', async () => {

@@ -90,6 +90,6 @@ test('the feed counts equal consecutive lines', async () => {
   await runAction('TAP', { x: 10, y: 20 });
   await runAction('TAP', { x: 10, y: 20 });
   expect(phone.effects.store.getState().feed).toMatchObject([
-    { text: 'Touch at 10, 20', count: 2 },
+    { text: 'Touch at (10, 20)', count: 2 },
   ]);
 });

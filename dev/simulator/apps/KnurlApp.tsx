@@ -1,14 +1,16 @@
+import './backButton';
+import './modalFocus';
+
 import { ExpoRoot } from 'expo-router';
-import { createContext, memo, useContext, useEffect, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import * as rootLayoutModule from '../../../app/_layout';
 import type { ScreenSize } from '../../../services/common/screen';
 import { isLandscape } from '../../../test/stand-in/phone/selectors';
 import { SYSTEM_BAR_HEIGHT } from '../phone/SystemBars';
-import { phone, usePhoneEffect, usePhoneState } from '../standIn';
+import { usePhoneState } from '../standIn';
 import styles from './App.module.css';
-import { handleBack } from './handleBack';
 
 const PORTRAIT_INSETS = { top: SYSTEM_BAR_HEIGHT, bottom: SYSTEM_BAR_HEIGHT, left: 0, right: 0 };
 const LANDSCAPE_INSETS = { ...PORTRAIT_INSETS, left: SYSTEM_BAR_HEIGHT };
@@ -41,11 +43,6 @@ type KnurlAppProps = { size: ScreenSize; isVisible: boolean };
 
 /** Stays mounted in the background, as the app's activity does. */
 export const KnurlApp = memo(function KnurlApp({ size, isVisible }: KnurlAppProps) {
-  const appBack = usePhoneEffect((effects) => effects.appBack);
-  useEffect(() => {
-    if (appBack) handleBack();
-  }, [appBack]);
-
   return (
     <div data-testid="knurl-app" inert={!isVisible} className={styles.knurl}>
       <ScreenSizeContext value={size}>{appElement}</ScreenSizeContext>

@@ -59,12 +59,14 @@
 .switches {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
-  column-gap: 14px;
+  column-gap: 4px;
   font-size: 12.5px;
 }
 
 .switches > button {
-  gap: 0;
+  flex-direction: row-reverse;
+  gap: 6px;
+  justify-content: start;
   min-height: 27px;
 }
 

@@ -5,7 +5,7 @@ import { DEVICES } from '../../../test/stand-in/phone/devices';
 import { createKey } from '../../../test/stand-in/phone/keys';
 import { getScreen, isLandscape } from '../../../test/stand-in/phone/selectors';
 import { KeyButton } from '../inputs/KeyButton';
-import { usePhoneEffect, useWholePhoneState } from '../standIn';
+import { phone, usePhoneEffect, useWholePhoneState } from '../standIn';
 import styles from './PhoneFrame.module.css';
 import { PhoneScreen } from './PhoneScreen';
 

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Point } from '../../../services/actions/nativeGesture';
 import { getScreen } from '../../../test/stand-in/phone/selectors';
 import { usePhoneEffect, useWholePhoneState } from '../standIn';
@@ -10,7 +12,9 @@ function formatPath(points: Point[]): string {
 
 /** Marks each injected touch. A finger that stays down keeps its mark until the next gesture. */
 export function TouchMarks() {
-  const touches = usePhoneEffect((effects) => effects.touches);
+  const allTouches = usePhoneEffect((effects) => effects.touches);
+  const [touchesBeforeMount] = useState(allTouches);
+  const touches = allTouches.filter((touch) => !touchesBeforeMount.includes(touch));
   const { width, height } = getScreen(useWholePhoneState());
   return (
     <svg

@@ -126,10 +126,6 @@ export class PhoneDriver {
     return this.evaluate(() => window.knurlSimulator.hardware.moveGamepad({ stickX: 1 }));
   }
 
-  pullAnalogTrigger() {
-    return this.evaluate(() => window.knurlSimulator.hardware.moveGamepad({ trigger: 1 }));
-  }
-
   setState(changes: Partial<PhoneState>) {
     return this.evaluate((changes) => window.knurlSimulator.phone.setState(changes), changes);
   }

@@ -26,7 +26,7 @@ function appendRecord<Item>(records: Item[], record: Item): void {
 
 function describeGesture(strokes: TouchStroke[]): string {
   const descriptions = strokes.map(({ points, willContinue }) => {
-    const [start, end] = [points[0], points.at(-1)].map((point) => `${point?.x}, ${point?.y}`);
+    const [start, end] = [points[0], points.at(-1)].map((point) => `(${point?.x}, ${point?.y})`);
     if (start !== end) return `from ${start} to ${end}`;
     return willContinue ? `held at ${start}` : `at ${start}`;
   });
@@ -124,7 +124,9 @@ export class SimulatedPhone {
     const endGesture = (wasCancelled: boolean) => {
       cancelTimer();
       this.cancelRunningGesture = undefined;
-      if (!wasCancelled) {
+      if (wasCancelled) {
+        this.effects.showTouches([]);
+      } else {
         this.runOperation(({ state }) =>
           strokes.forEach((stroke) => sendTouchToApp(state, stroke)),
         );

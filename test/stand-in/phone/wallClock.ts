@@ -25,7 +25,7 @@ export function formatWallTime({ epochMs, utcOffsetMs }: WallTime, pattern: stri
 }
 
 /** Monday is 0. */
-export function getWeekdayIndex({ epochMs, utcOffsetMs }: WallTime): number {
+function getWeekdayIndex({ epochMs, utcOffsetMs }: WallTime): number {
   return (new Date(epochMs + utcOffsetMs).getUTCDay() + 6) % WEEKDAYS.length;
 }
 

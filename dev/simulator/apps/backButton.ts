@@ -19,7 +19,7 @@ BackHandler.addEventListener = (_eventName, listener) => {
 };
 
 /** Offers Back to the top modal, to the listeners and to the navigator, and else leaves the app. */
-export function handleBack(): void {
+function handleBack(): void {
   if (document.querySelector('[aria-modal]')) {
     document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
     return;
@@ -29,3 +29,8 @@ export function handleBack(): void {
   if (router.canGoBack()) router.back();
   else phone.pressNavigationButton('HOME');
 }
+
+// Deferred, because the effect is raised while the phone's state is being changed.
+phone.effects.store.subscribe(({ appBack }, previousEffects) => {
+  if (appBack !== previousEffects.appBack) setTimeout(handleBack);
+});
