@@ -115,6 +115,26 @@ describe('RUN_KEYMAP', () => {
     expect(result).toMatchObject({ stopped: ['A@150'], pendingTimerCount: 0 });
   });
 
+  test("the calling trigger stops the macro before the other map's repeat has begun", () => {
+    const keyMaps = [
+      defineMacro('A', defineAction('WAIT', { ms: 1000 }), defineRun('B')),
+      defineMacro('B', tick),
+    ];
+    expect(playTimeline(keyMaps, 'A+0 A+200')).toMatchObject({ stopped: ['A@200'], calls: [] });
+  });
+
+  test.each([
+    ['loop', { actions: [defineRun('B')], loop: { stopOnRelease: true } }],
+    ['repeat', { actions: [{ ...defineRun('B'), ...repeatWhileHeld(10) }] }],
+  ])("a %s waits for the other map's gesture", (_, fields) => {
+    const longTap = defineAction('LONG_TAP', { x: 1, y: 2, ms: 600 });
+    const { gestures } = playTimeline(
+      [defineMap('A', fields), defineMacro('B', longTap)],
+      'A+0 A-1000',
+    );
+    expect(gestures.map(({ t }) => t)).toEqual([0, 600]);
+  });
+
   test('a cycle fails at a depth of 8', () => {
     const result = playTimeline([defineMacro('A', defineRun('A'))], 'A+0');
     expect([result.ran.length, result.failed.length]).toEqual([8, 1]);

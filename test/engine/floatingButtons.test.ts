@@ -98,3 +98,25 @@ test.each([
     playTimeline(keyMaps, [sendCommandAt(0, 'clickButton', { buttonId: 'one', clickType })]).fired,
   ).toEqual([expected]);
 });
+
+describe('a macro that hides its own layout', () => {
+  const hideLayouts = defineAction('LAYOUT_VISIBLE', { mode: 'OFF' });
+  const keyMaps = [
+    defineMacro('button:one', hideLayouts, defineTap(repeatAfterRelease(1000))),
+    defineMap('button:two'),
+  ];
+
+  test('keeps its stop button visible', () => {
+    expect(getVisibleButtonIds(keyMaps, 'button:one+0 button:one-10')).toEqual(['one']);
+  });
+
+  test('can be stopped by that button', () => {
+    expect(playTimeline(keyMaps, 'button:one+0 button:one+250').stopped).toEqual([
+      'button:one@250',
+    ]);
+  });
+
+  test('makes the other buttons inert', () => {
+    expect(playTimeline(keyMaps, 'button:one+0 button:two+250').fired).toEqual(['button:one@0']);
+  });
+});

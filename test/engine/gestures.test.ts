@@ -1,5 +1,5 @@
 import { defineAction, defineMacro, defineTap, repeatWhileHeld } from './support/keyMaps';
-import { playTimeline } from './support/timeline';
+import { playTimeline, sendCommandAt } from './support/timeline';
 
 const START = { x: 100, y: 200 };
 const END = { x: 500, y: 900 };
@@ -21,6 +21,31 @@ describe('the gesture queue', () => {
       playTimeline([defineMacro('A', defineSwipe(250, repeatWhileHeld(100)))], 'A+0 A-850')
         .runTimes,
     ).toEqual([0, 300, 600]);
+  });
+
+  test('the next action counts its delay from the start of a queued gesture', () => {
+    const keyMap = defineMacro(
+      'A',
+      defineSwipe(300),
+      defineTap({ delayAfterMs: 100 }),
+      defineAction('BACK'),
+    );
+    expect(playTimeline([keyMap], 'A+0').ran).toEqual(['SWIPE@0', 'TAP@300', 'BACK@400']);
+  });
+
+  test('a queued tick is dropped at the release', () => {
+    const keyMaps = [
+      defineMacro('A', defineTap(repeatWhileHeld(100))),
+      defineMacro('B', defineSwipe(3000)),
+    ];
+    expect(playTimeline(keyMaps, 'A+0 B+50 A-250').ran).toEqual(['TAP@0', 'SWIPE@50']);
+  });
+
+  test("an ended macro's running gesture does not delay the next", () => {
+    const keyMaps = [defineMacro('A', defineSwipe(8000)), defineMacro('B', defineTap())];
+    expect(playTimeline(keyMaps, ['A+0', sendCommandAt(100, 'stopMacros'), 'B+300']).ran).toContain(
+      'TAP@300',
+    );
   });
 
   test('a skipped tick does not count towards the limit', () => {
@@ -151,5 +176,24 @@ describe('resolving points', () => {
       failureReasons: ['The screen reader is off.'],
       gestures: [],
     });
+  });
+
+  test('a two-finger screen reader gesture fails on Android 10', () => {
+    const facts = { isScreenReaderOn: true, apiLevel: 29 };
+    expect(playAction(defineAction('SR_PAUSE'), { facts })).toMatchObject({
+      failureReasons: ['This needs Android 11 or later.'],
+      gestures: [],
+    });
+  });
+
+  test('a two-finger screen reader gesture runs on Android 11', () => {
+    const facts = { isScreenReaderOn: true, apiLevel: 30 };
+    expect(playAction(defineAction('SR_PAUSE'), { facts }).ran).toEqual(['SR_PAUSE@0']);
+  });
+
+  test('a one-finger double tap for the screen reader runs on Android 10', () => {
+    const doubleTap = defineAction('SR_GESTURE', { fingers: 1, directions: [], taps: 2 });
+    const facts = { isScreenReaderOn: true, apiLevel: 29 };
+    expect(playAction(doubleTap, { facts }).gestures[0].strokes).toHaveLength(2);
   });
 });

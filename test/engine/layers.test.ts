@@ -63,6 +63,13 @@ test.each([
   ['pausing', pauseAt(100)],
   ['stopping the service', sendCommandAt(100, 'stop')],
   ['deleting the only map that switches it', setKeyMapsAt(100, defineLayerMaps('TOGGLE').slice(1))],
+  [
+    'disabling the maps',
+    setKeyMapsAt(
+      100,
+      defineLayerMaps('TOGGLE').map((keyMap) => ({ ...keyMap, enabled: false })),
+    ),
+  ],
 ])('%s clears the layer', (_, step) => {
   expect(playTimeline(defineLayerMaps('TOGGLE'), ['F1+0 F1-5', step]).status.activeLayers).toEqual(
     [],

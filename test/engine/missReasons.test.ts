@@ -74,3 +74,7 @@ test.each([
   const { events } = playTimeline(defineMaps('CTRL_LEFT & A'), timeline);
   expect(events.map(({ event }) => event)).toEqual(['verdict', 'verdict']);
 });
+
+test('a press count that fires logs no miss for its later presses', () => {
+  expect(playTimeline(defineMaps('A x3'), 'A+0 A-10 A+20 A-30 A+40').missReasons).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import {
   defineMacro,
   defineMap,
+  defineTap,
   defineToast,
   IN_READER,
   READER_CLOSED,
@@ -114,5 +115,29 @@ describe('rule 16: the trigger of a running repeat is its stop button', () => {
   test('one press stops every running macro on that trigger', () => {
     const keyMaps = ['first', 'second'].map((id) => defineMap('A', { id, actions: [tick] }));
     expect(playTimeline(keyMaps, 'A+0 A+500').stopped).toEqual(['first@500', 'second@500']);
+  });
+});
+
+describe('rule 16: stop buttons share their presses with each other', () => {
+  test.each([
+    ['double A', 'A+0 A-10 A+20 A-30', 'A+2000 A-2050 A+2100 A-2150', 2100],
+    ['long A', 'A+0 A-600', 'A+2000 A-3000', 2500],
+    ['B, A', 'B+0 B-10 A+20 A-30', 'B+1900 B-1950 A+2000', 2000],
+  ])('a short press of A and %s both stop', (notation, startInput, stopInput, stopMs) => {
+    const keyMaps = [defineMacro('A', tick), defineMacro(notation, tick)];
+    const result = playTimeline(keyMaps, [startInput, 'A+1000 A-1010', stopInput]);
+    expect(new Set(result.stopped)).toEqual(new Set(['A@2000', `${notation}@${stopMs}`]));
+    expect(result.pendingTimerCount).toBe(0);
+  });
+
+  test('a touch that stops repeating taps also stops another macro of that button', () => {
+    const keyMaps = [
+      defineMap('button:one', { id: 'taps', actions: [defineTap(repeatAfterRelease(100))] }),
+      defineMap('button:one', { id: 'ticks', actions: [tick] }),
+    ];
+    expect(playTimeline(keyMaps, 'button:one+0 button:one+250').stopped).toEqual([
+      'taps@250',
+      'ticks@250',
+    ]);
   });
 });
