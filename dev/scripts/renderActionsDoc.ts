@@ -1,6 +1,6 @@
 import { MIN_SUPPORTED_API } from '../../services/actions/defineAction';
 import type { ActionField, ChoiceOption } from '../../services/actions/fieldTypes';
-import { PARAM_ALIASES } from '../../services/actions/params/param';
+import { GENERIC_CHOICE_NAMES, PARAM_ALIASES } from '../../services/actions/params/spellings';
 import { ACTION_DEFINITIONS } from '../../services/actions/registry';
 import {
   ACTION_CATEGORIES,
@@ -30,9 +30,16 @@ const FIXED_VALUE_FORMATS = {
   constraint: 'a constraint without its `id`',
 };
 
-const ALIAS_LIST = formatList(
-  Object.entries(PARAM_ALIASES).map(([name, alias]) => `\`${alias}\` for \`${name}\``),
-);
+function formatAlternatives(values: (string | number)[]): string {
+  return formatList(
+    values.map((value) => `\`${value}\``),
+    'or',
+  );
+}
+
+const ALIAS_ROWS = Object.entries(PARAM_ALIASES)
+  .map(([name, aliases]) => `| \`${name}\` | ${formatAlternatives(aliases)} |`)
+  .join('\n');
 
 const INTRODUCTION = `# Actions
 
@@ -46,14 +53,40 @@ Knurl has ${ACTION_DEFINITIONS.length} actions in ${ACTION_CATEGORIES.length} ca
 
 - Every action needs the accessibility service. **Needs** lists any further access, and the API levels where they are narrower than 26 and up.
 - † marks an action whose result depends on the phone's maker or on the receiving app. No action has run on a phone: the tests check the native call that each produces.
-- A param is required unless it is optional or has a default. An absent value, \`null\` and \`""\` mean the same. Choices are read in any letter case.
-- Unknown params are ignored, except for these alternative names: ${ALIAS_LIST}.
+- A param is required unless it is optional or has a default. An absent value, \`null\` and \`""\` mean the same.
 - A list of levels, modes, angles, speeds or ids is a cycle: each run moves to the next entry.
 - Where \`SET_ALARM\` has \`minutesFromNow\`, \`MEDIA_SEEK_TO\` has \`percent\` or \`FLASHLIGHT_LEVEL\` has \`step\`, it replaces the param listed before it.
 - \`SEND_INTENT\` needs an \`action\`, or a \`packageName\` and a \`class\`. Its \`categories\` are comma-separated text or a list.
 - A point is \`{ x, y }\` in whole-display pixels. An action with points also takes an optional \`screen\`, the \`{ width, height }\` that they were picked on. With it, points scale to another screen size and fail in the other orientation. Without it, they are pixels of the current screen.
 - A selector is \`{ text?, description?, viewId?, className?, packageName?, index? }\` with at least one of the first four. Every given field must match, and \`index\` picks among the matches from 0.
 - Android has no API for commanding a screen reader, so the \`SR_\` actions other than \`SR_ACTIVATE\` draw TalkBack's default gestures, and only while touch exploration is on. With \`custom\`, they draw the swipe in \`directions\`, or \`taps\` taps if that is empty.
+
+## Hand-written params
+
+The action tables give the form that Knurl stores and exports. An import also reads these forms:
+
+<!-- prettier-ignore -->
+| Form | Example | Stored as |
+| --- | --- | --- |
+| A name or a choice in any letter case, with or without separators | \`show_UI: false\` | \`showUi: false\` |
+| A choice by its label in the app | \`modes: ["Ring"]\` | \`modes: ["NORMAL"]\` |
+| An otherwise absent choice under the name ${formatAlternatives(GENERIC_CHOICE_NAMES)} | \`level: "ALARMS"\` | \`filter: "ALARMS"\` |
+| A choice as a boolean | \`long: true\` | \`click: "LONG"\` |
+| A boolean as a mode | \`mode: "WHILE_HELD"\` | \`whileHeld: true\` |
+| One value for a list | \`percents: 30\` | \`percents: [30]\` |
+| A point or \`screen\` as two params | \`startX: 5, startY: 9\` | \`start: { x: 5, y: 9 }\` |
+| The text in brackets after an optional app or layout, or its first word, unless a layout in the file has that id | \`packageName: "CURRENT"\`, \`layoutId: "ALL"\` | absent |
+| Android's meta state of Ctrl, Shift, left Alt and Meta | \`modifiers: 4096\` | \`modifiers: ["CTRL"]\` |
+| A list of numeric intent flags | \`flags: [1, 2]\` | \`flags: 3\` |
+| A vibration pattern that starts with a delay of 0 | \`pattern: [0, 100]\` | \`pattern: [100]\` |
+| A shortcut as its URI | \`intent: "intent:…"\` | \`intent: { uri: "intent:…" }\` |
+
+An invalid value refuses the file, and the cause gives the param's stored name. An unknown param is ignored: the key map stays enabled, and the import report names the param and those that the action takes, for up to 5 params in each of a key map's first 3 such actions. If a param has both its stored name and another, the stored name wins and the other is reported.
+
+<!-- prettier-ignore -->
+| Stored name | Also read as |
+| --- | --- |
+${ALIAS_ROWS}
 
 ## Adding an action
 
@@ -64,10 +97,7 @@ Knurl has ${ACTION_DEFINITIONS.length} actions in ${ACTION_CATEGORIES.length} ca
 Kotlin changes only for a new kind of native call.`;
 
 function formatOptions(options: ChoiceOption[]): string {
-  return formatList(
-    options.map(({ value }) => `\`${value}\``),
-    'or',
-  );
+  return formatAlternatives(options.map(({ value }) => value));
 }
 
 function formatRange({ min, max, unit = '' }: { min: number; max: number; unit?: string }): string {

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Access } from '../common/access';
 import type { ActionParams } from './fieldTypes';
 import type { NativeCall } from './nativeCall';
+import { normalizeParams } from './params/normalizeParams';
 import { createObjectSchema, type ParamMap, type ParamValues } from './params/param';
 import type {
   ActionCategory,
@@ -83,6 +84,7 @@ function collectValues(params: ParamMap, property: 'defaultValue' | 'initialValu
 
 function createDefinition(category: ActionCategory, entry: UntypedEntry): ActionDefinition {
   const { params = {}, access, checkOnPhone, getExtraAccesses, summarize } = entry;
+  const paramNames = Object.keys(params);
   let cachedSchema: z.ZodType<ActionParams> | undefined;
   const getSchema = () => (cachedSchema ??= createParamsSchema(entry));
 
@@ -101,9 +103,11 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
     ),
     defaultParams: collectValues(params, 'defaultValue'),
     initialParams: collectValues(params, 'initialValue'),
+    paramNames,
     get paramsSchema() {
       return getSchema();
     },
+    normalizeParams: (input) => normalizeParams(input, paramNames, params),
     validate(input, context) {
       const result = getSchema().safeParse(input);
       if (result.success) return checkOnPhone?.(result.data, context) ?? [];

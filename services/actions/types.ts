@@ -52,7 +52,10 @@ export type ActionDefinition = {
   defaultParams: ActionParams;
   /** The values that a new form starts with for params that have no default. */
   initialParams: ActionParams;
+  paramNames: string[];
   paramsSchema: z.ZodType<ActionParams>;
+  /** Returns the values that `paramsSchema` validates, and the unknown params that it drops. */
+  normalizeParams(params: ActionParams): ActionParams;
   /** Accepts incomplete params. The remaining methods require params that passed it. */
   validate(params: ActionParams, context: ActionContext): ParamError[];
   /** Without `params`, returns the accesses that the action needs whatever its params. */

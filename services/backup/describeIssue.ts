@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 
+import { getActionDefinition } from '../actions/registry';
 import { capitalizeFirstLetter, formatCount, formatList, formatNumber } from '../common/format';
 import type { Range } from '../common/schema';
+import type { Action } from '../model/action';
 import { ELEMENT_NAMES, FIELD_DESCRIPTIONS } from './fieldNames';
 
 type Issue = z.core.$ZodIssue;
@@ -19,8 +21,17 @@ const TYPE_NAMES: Record<string, string> = {
   array: 'a list',
 };
 
-function getValue(json: unknown, path: Path): unknown {
+export function getValue(json: unknown, path: Path): unknown {
   return path.reduce((value, key) => (value as Record<PropertyKey, unknown> | null)?.[key], json);
+}
+
+/** A path inside `params` refers to the normalized params, whose names and shapes may differ. */
+function getInvalidValue(json: unknown, path: Path): unknown {
+  const paramsIndex = path.slice(0, -1).indexOf('params');
+  if (paramsIndex === -1) return getValue(json, path);
+  const { type, params } = getValue(json, path.slice(0, paramsIndex)) as Action;
+  const normalizedParams = getActionDefinition(type).normalizeParams(params ?? {});
+  return getValue(normalizedParams, path.slice(paramsIndex + 1));
 }
 
 /** Describes a JSON value in a few words, however large it is. */
@@ -93,7 +104,7 @@ function describeFault(issue: Issue, value: unknown, range?: Range): string {
 export function describeIssue(json: unknown, issue: Issue): string {
   const location = describeLocation(json, issue.path);
   const { label, range } = describeField(issue.path);
-  const fault = describeFault(issue, getValue(json, issue.path), range);
+  const fault = describeFault(issue, getInvalidValue(json, issue.path), range);
   const isAboutRecord = ELEMENT_NAMES.has(issue.path.at(-2));
   const subject = isAboutRecord ? location : [location, label].filter(Boolean).join(': ');
   return capitalizeFirstLetter(`${subject} ${fault}.`);

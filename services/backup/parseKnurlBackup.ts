@@ -7,6 +7,8 @@ import { settingsSchema } from '../model/settings';
 import { timestampSchema } from '../model/timestamp';
 import { BACKUP_VERSION, BackupError, type Backup } from './backup';
 import { describeIssue, describeValue } from './describeIssue';
+import { createIgnoredParamNotes } from './ignoredParamNotes';
+import { resolveAllLayouts } from './resolveAllLayouts';
 
 /** Checks only the length, so that an oversized array is refused before its elements are parsed. */
 function createLengthSchema(maxLength: number) {
@@ -61,5 +63,6 @@ export function parseKnurlBackup(json: unknown): Backup {
     parseValue(layoutLengthsSchema, layout, ['layouts', index]);
     return parseValue(floatingLayoutSchema, layout, ['layouts', index]);
   });
-  return { ...file, source: 'KNURL', keyMaps, layouts, notes: [] };
+  const notes = createIgnoredParamNotes(keyMaps, file.keyMaps);
+  return { ...file, source: 'KNURL', keyMaps: resolveAllLayouts(keyMaps, layouts), layouts, notes };
 }

@@ -1,7 +1,7 @@
 import { createActionFactory, joinSummary } from '../defineAction';
 import { defineChoice, defineSwitch, defineSwitchMode } from '../params/choiceParams';
 import { defineNumber, defineNumberList } from '../params/numberParams';
-import { allowEmpty } from '../params/param';
+import { allowEmpty, preprocessParam } from '../params/param';
 import { defineApp } from '../params/pickerParams';
 import { defineText } from '../params/textParams';
 
@@ -36,6 +36,11 @@ function defineStrength() {
     unit: '%',
     defaultValue: 100,
   });
+}
+
+/** Android's patterns start with a delay, usually 0. The stored one starts with a vibration. */
+function removeZeroDelay(pattern: unknown): unknown {
+  return Array.isArray(pattern) && pattern[0] === 0 ? pattern.slice(1) : pattern;
 }
 
 export const DEVICE_ACTIONS = [
@@ -90,16 +95,19 @@ export const DEVICE_ACTIONS = [
     icon: 'vibrate',
     searchWords: 'buzz haptic feedback vibration',
     params: {
-      pattern: defineNumberList({
-        label: 'Pattern',
-        hint: 'Vibration and pause take turns, starting with a vibration.',
-        min: 1,
-        max: 10_000,
-        step: 50,
-        unit: 'ms',
-        maxCount: 20,
-        defaultValue: [200],
-      }),
+      pattern: preprocessParam(
+        defineNumberList({
+          label: 'Pattern',
+          hint: 'Vibration and pause take turns, starting with a vibration.',
+          min: 1,
+          max: 10_000,
+          step: 50,
+          unit: 'ms',
+          maxCount: 20,
+          defaultValue: [200],
+        }),
+        removeZeroDelay,
+      ),
       strength: defineStrength(),
     },
     run: ({ pattern, strength }) => ({

@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { getKeyName } from '../../keys/catalogue';
 import { createActionFactory } from '../defineAction';
 import type { TextDirection } from '../nativeCall';
-import { defineChoice, defineMultiChoice, defineSwitchMode } from '../params/choiceParams';
+import { defineChoice, defineSwitchMode } from '../params/choiceParams';
+import { defineModifiers, MODIFIER_LABELS } from '../params/modifiers';
 import { defineParam } from '../params/param';
 import { defineKeyboards } from '../params/pickerParams';
 
 const defineAction = createActionFactory('Keyboard input');
-
-const MODIFIER_LABELS = { CTRL: 'Ctrl', SHIFT: 'Shift', ALT: 'Alt', META: 'Meta' };
 
 /** `KeyEvent.META_*_ON` plus `META_*_LEFT_ON`, as a physical keyboard reports the left key. */
 const META_STATES = { CTRL: 0x3000, SHIFT: 0x41, ALT: 0x12, META: 0x30000 };
@@ -48,15 +47,7 @@ export const KEYBOARD_ACTIONS = [
     icon: 'keyboard',
     searchWords: 'event code keycode keystroke press button remap shortcut',
     isDeviceDependent: true,
-    params: {
-      keyCode: keyCodeParam,
-      modifiers: defineMultiChoice({
-        label: 'Modifiers',
-        choices: MODIFIER_LABELS,
-        minCount: 0,
-        defaultValue: [],
-      }),
-    },
+    params: { keyCode: keyCodeParam, modifiers: defineModifiers() },
     summarize: ({ keyCode, modifiers }) =>
       [...modifiers.map((modifier) => MODIFIER_LABELS[modifier]), getKeyName(keyCode)].join(' + '),
     run: ({ keyCode, modifiers }) => ({

@@ -9,6 +9,7 @@ import { abbreviateText, defineText, type TextOptions } from '../params/textPara
 
 const defineAction = createActionFactory('Intent');
 
+const MAX_FLAGS = 2 ** 31 - 1;
 const TARGET_LABELS = { ACTIVITY: 'Activity', SERVICE: 'Service', BROADCAST: 'Broadcast' };
 
 function defineCode(options: TextOptions) {
@@ -23,6 +24,15 @@ function createSuggestions(prefix: string, names: string[]) {
 function joinTextList(value: unknown): unknown {
   const isTextList = Array.isArray(value) && value.every((item) => typeof item === 'string');
   return isTextList ? value.join(', ').trim() : value;
+}
+
+function isFlag(value: unknown): value is number {
+  return typeof value === 'number' && (value & MAX_FLAGS) === value;
+}
+
+function combineFlagList(value: unknown): unknown {
+  const isFlagList = Array.isArray(value) && value.every(isFlag);
+  return isFlagList ? value.reduce((flags, flag) => flags | flag, 0) : value;
 }
 
 /** Accepts the class as "com.example.Main", ".Main", "Main" or "com.example/.Main". */
@@ -79,13 +89,16 @@ export const SEND_INTENT_ACTION = defineAction({
       }),
       joinTextList,
     ),
-    flags: defineNumber({
-      label: 'Flags',
-      hint: "The sum of Android's Intent flags.",
-      min: 0,
-      max: 2 ** 31 - 1,
-      defaultValue: 0,
-    }),
+    flags: preprocessParam(
+      defineNumber({
+        label: 'Flags',
+        hint: "The sum of Android's Intent flags.",
+        min: 0,
+        max: MAX_FLAGS,
+        defaultValue: 0,
+      }),
+      combineFlagList,
+    ),
     extras: defineExtras(),
   },
   checkParams(params) {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { formatList } from '../../common/format';
 import type { AudioStream, Direction, SwitchMode } from '../nativeCall';
 import { defineParam, type ParamOptions } from './param';
+import { findOption } from './spellings';
 
 type ChoiceValue = string | number;
 
@@ -35,13 +36,14 @@ export function listOptions<Value extends ChoiceValue>(labels: ChoiceLabels<Valu
   }));
 }
 
-/** Accepts a value in any letter case and yields it in upper case. */
+/** Accepts a value or its label in any letter case, and yields the stored value. */
 export function createChoiceSchema<Value extends ChoiceValue>(
   labels: ChoiceLabels<Value>,
 ): z.ZodType<Value> {
-  const values = listOptions(labels).map(({ value }) => value);
+  const options = listOptions(labels);
+  const values = options.map(({ value }) => value);
   return z.preprocess(
-    (value) => (typeof value === 'string' ? value.trim().toUpperCase() : value),
+    (input) => findOption(options, input)?.value ?? input,
     z.literal(values, `Choose ${formatList(values.map(String), 'or')}`),
   );
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import type { ActionParams, FieldControl, FieldPresentation } from '../fieldTypes';
+import type { FieldControl, FieldPresentation } from '../fieldTypes';
 import type { NameLookup } from '../types';
+import { isParamsObject, normalizeParams, type InputRulesByName } from './normalizeParams';
 
 /** The single declaration of a param. Its schema, form row and summary derive from it. */
 export type Param<Value> = {
@@ -13,6 +14,8 @@ export type Param<Value> = {
   initialValue?: Value;
   /** Set for ids and for text that is typed or sent verbatim. All other strings are trimmed. */
   keepsWhitespace?: boolean;
+  /** Converts other forms of a non-empty value to the stored one, before validation. */
+  convertValue?(value: unknown): unknown;
   /** Absent if the control of another param edits this one. */
   field?: FieldControl & FieldPresentation;
   /** Returns the param's part of the default summary, or '' to omit it. */
@@ -29,16 +32,6 @@ export type ParamValues<Params extends ParamMap> = {
 };
 
 export const CYCLE_HINT = 'With several, each press moves to the next one.';
-
-/** Alternative names that hand-written backups use. Ignoring them would drop a value silently. */
-export const PARAM_ALIASES: Record<string, string | undefined> = {
-  address: 'coordinates',
-  centre: 'center',
-  class: 'className',
-  colour: 'color',
-  mime: 'mimeType',
-  packageName: 'package',
-};
 
 export function defineParam<Value>(
   { defaultValue, initialValue, keepsWhitespace, ...presentation }: ParamOptions<NoInfer<Value>>,
@@ -67,17 +60,7 @@ export function preprocessParam<Value>(
   param: Param<Value>,
   convertValue: (value: unknown) => unknown,
 ): Param<Value> {
-  return { ...param, createSchema: () => z.preprocess(convertValue, param.createSchema()) };
-}
-
-type InputRules = Pick<Param<unknown>, 'defaultValue' | 'keepsWhitespace'>;
-
-function normalizeValue(
-  input: unknown,
-  { defaultValue, keepsWhitespace }: InputRules = {},
-): unknown {
-  const value = typeof input === 'string' && !keepsWhitespace ? input.trim() : input;
-  return value === '' ? defaultValue : (value ?? defaultValue);
+  return { ...param, convertValue };
 }
 
 /**
@@ -87,21 +70,11 @@ function normalizeValue(
 export function createObjectSchema<Shape extends z.ZodRawShape>(
   shape: Shape,
   typeMessage: string,
-  rulesByName: Record<string, InputRules> = {},
+  rulesByName: InputRulesByName = {},
 ) {
   const names = Object.keys(shape);
-
-  function normalizeObject(input: unknown): unknown {
-    if (typeof input !== 'object' || input === null || Array.isArray(input)) return input;
-    const inputValues = input as ActionParams;
-    const values: ActionParams = {};
-    for (const name of names) {
-      const inputValue = inputValues[name] ?? inputValues[PARAM_ALIASES[name] ?? name];
-      const value = normalizeValue(inputValue, rulesByName[name]);
-      if (value !== undefined) values[name] = value;
-    }
-    return values;
-  }
-
-  return z.preprocess(normalizeObject, z.object(shape, typeMessage));
+  return z.preprocess(
+    (input) => (isParamsObject(input) ? normalizeParams(input, names, rulesByName) : input),
+    z.object(shape, typeMessage),
+  );
 }

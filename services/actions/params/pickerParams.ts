@@ -9,7 +9,8 @@ import {
   MAX_LAYER_NAME_LENGTH,
 } from '../../constraints/schema';
 import type { NodeSelector } from '../nativeCall';
-import { createObjectSchema, CYCLE_HINT, defineParam } from './param';
+import { createObjectSchema, CYCLE_HINT, defineParam, preprocessParam } from './param';
+import { findOption } from './spellings';
 import { abbreviateText } from './textParams';
 
 const MAX_ID_COUNT = 100;
@@ -62,7 +63,7 @@ export function defineApp(label = 'App') {
 
 export function defineAppShortcut() {
   const message = 'Choose a shortcut';
-  return defineParam(
+  const param = defineParam(
     { label: 'Shortcut' },
     { kind: 'appShortcut' },
     () =>
@@ -77,6 +78,7 @@ export function defineAppShortcut() {
     ({ label, packageName }, names) =>
       abbreviateText(label ?? (packageName ? names.getAppName(packageName) : '')),
   );
+  return preprocessParam(param, (value) => (typeof value === 'string' ? { uri: value } : value));
 }
 
 export function defineSelector(label: string) {
@@ -105,7 +107,8 @@ export function defineColor(defaultValue: string) {
 
 export function defineSound() {
   const message = 'Choose a sound';
-  return defineParam<string>(
+  const options = [...DEFAULT_SOUND_LABELS].map(([value, label]) => ({ value, label }));
+  const param = defineParam<string>(
     { label: 'Sound', defaultValue: 'NOTIFICATION' },
     { kind: 'sound' },
     () =>
@@ -117,6 +120,7 @@ export function defineSound() {
         ),
     (sound) => DEFAULT_SOUND_LABELS.get(sound) ?? 'Chosen sound',
   );
+  return preprocessParam(param, (input) => findOption(options, input)?.value ?? input);
 }
 
 export function defineKeyboards() {

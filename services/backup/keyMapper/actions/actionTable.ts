@@ -1,3 +1,4 @@
+import { listModifiers } from '../../../actions/params/modifiers';
 import { describeValue } from '../../describeIssue';
 import type { ActionConverter, UnsupportedAction } from '../conversion';
 import { findEntry, parseSourceNumber } from '../sourceValues';
@@ -6,8 +7,6 @@ import { convertPinch, convertSwipe, convertTap } from './convertGestures';
 import { convertIntent } from './convertIntent';
 import { SYSTEM_CONVERTERS } from './systemTable';
 
-/** Each mask holds `KeyEvent.META_*_ON` and the bits of the left and the right key. */
-const MODIFIER_MASKS = { CTRL: 0x7000, SHIFT: 0xc1, ALT: 0x32, META: 0x70000 };
 /** Right Alt, which is AltGr, and Sym, Function, Caps Lock, Num Lock and Scroll Lock. */
 const UNSUPPORTED_META_MASK = 0x20 | 0x4 | 0x8 | 0x700000;
 
@@ -19,12 +18,9 @@ const convertKeyEvent: ActionConverter = ({ data, extras }) => {
   const metaState = parseSourceNumber(extras.get('extra_meta_state') ?? '0');
   if (!Number.isInteger(metaState))
     return { missingFeature: 'read the modifiers of a key that it sends' };
-  const modifiers = Object.entries(MODIFIER_MASKS)
-    .filter(([, mask]) => (metaState & mask) !== 0)
-    .map(([modifier]) => modifier);
   const conversion = {
     type: 'KEY_EVENT',
-    params: { keyCode: parseSourceNumber(data), modifiers },
+    params: { keyCode: parseSourceNumber(data), modifiers: listModifiers(metaState) },
   } as const;
   if ((metaState & UNSUPPORTED_META_MASK) !== 0) {
     return {
