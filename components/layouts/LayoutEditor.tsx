@@ -11,10 +11,10 @@ import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { useLayoutDraft } from '../../hooks/useLayoutDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceState } from '../../hooks/useServiceState';
-import type { ScreenSize } from '../../services/common/screen';
 import type { Screenshot } from '../../services/input/InputService';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
 import { getScreenSizeDp, nudgeButton } from '../../services/layouts/placement';
+import { isLandscape } from '../../services/macros/pointPlacement';
 import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
 import {
@@ -32,10 +32,6 @@ import { LayoutCanvas } from './LayoutCanvas';
 import { LayoutWorkspace } from './LayoutWorkspace';
 import { PreviewToggle } from './PreviewToggle';
 import { RenameLayoutDialog } from './RenameLayoutDialog';
-
-function isLandscape({ width, height }: ScreenSize): boolean {
-  return width > height;
-}
 
 export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout }) {
   const { layout, selectedButton, selectButton, updateButton, ...draft } =

@@ -1,17 +1,13 @@
-import { Redirect, useIsFocused } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
 
 import { useAppData } from '../../hooks/useAppData';
 import { TabBar } from './TabBar';
 
-/** An inactive tab keeps its state, but takes no keyboard focus. */
-function TabScene({ children }: PropsWithChildren) {
-  const isFocused = useIsFocused();
-  return <View style={{ flex: 1, display: isFocused ? 'flex' : 'none' }}>{children}</View>;
-}
+// Screens detach an inactive tab, so that its controls take no keyboard focus.
+enableScreens();
 
 export function TabNavigator() {
   const { colors } = useTheme();
@@ -20,7 +16,6 @@ export function TabNavigator() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
     />
   );
