@@ -18,6 +18,7 @@ const HEADSET_TOPICS: readonly HelpTopic[] = [
     title: 'Bluetooth headsets',
     paragraphs: [
       'Android gives their buttons to the app that last played audio, so a music app can get them first.',
+      'With notification access, Knurl can take the buttons back and pass on the presses that it does not use. Grant it under Settings, Permissions.',
       'If Record sees nothing, use “Choose a key” instead.',
     ],
   },
