@@ -1,5 +1,8 @@
 export type ActionParams = Record<string, unknown>;
 
+/** `params` has the stored names and shapes. `unknownNames` are the non-empty params left over. */
+export type NormalizedParams = { params: ActionParams; unknownNames: string[] };
+
 export type ChoiceOption = { value: string | number; label: string };
 
 type NumberRules = { min: number; max: number; step: number; unit?: string };

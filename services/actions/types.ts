@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { Access } from '../common/access';
 import type { ScreenSize } from '../common/screen';
-import type { ActionField, ActionParams, ParamPath } from './fieldTypes';
+import type { ActionField, ActionParams, NormalizedParams, ParamPath } from './fieldTypes';
 import type { NativeCall } from './nativeCall';
 
 export const ACTION_CATEGORIES = [
@@ -54,8 +54,8 @@ export type ActionDefinition = {
   initialParams: ActionParams;
   paramNames: string[];
   paramsSchema: z.ZodType<ActionParams>;
-  /** Returns the values that `paramsSchema` validates, and the unknown params that it drops. */
-  normalizeParams(params: ActionParams): ActionParams;
+  /** Returns the values that `paramsSchema` validates, and the names that it drops. */
+  normalizeParams(params: ActionParams): NormalizedParams;
   /** Accepts incomplete params. The remaining methods require params that passed it. */
   validate(params: ActionParams, context: ActionContext): ParamError[];
   /** Without `params`, returns the accesses that the action needs whatever its params. */

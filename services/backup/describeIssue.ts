@@ -30,7 +30,7 @@ function getInvalidValue(json: unknown, path: Path): unknown {
   const paramsIndex = path.slice(0, -1).indexOf('params');
   if (paramsIndex === -1) return getValue(json, path);
   const { type, params } = getValue(json, path.slice(0, paramsIndex)) as Action;
-  const normalizedParams = getActionDefinition(type).normalizeParams(params ?? {});
+  const normalizedParams = getActionDefinition(type).normalizeParams(params ?? {}).params;
   return getValue(normalizedParams, path.slice(paramsIndex + 1));
 }
 

@@ -1,32 +1,40 @@
-import type { ActionParams } from '../fieldTypes';
+import type { ActionParams, NormalizedParams } from '../fieldTypes';
 import type { ActionDefinition } from '../types';
 import { isParamsObject, normalizeParams } from './normalizeParams';
 
 /** A constraint copied from a key map has an id, which STOP_UNLESS has no use for. */
 const CONSTRAINT_ID_PATH = 'constraint.id';
 
-/** The recursion follows `stored`, so the depth of `input` does not affect it. */
-function findDroppedPaths(input: unknown, stored: unknown, prefix: string): string[] {
+/** The recursion follows `stored`, so the depth of the input does not affect it. */
+function findUnknownPaths(
+  { params, unknownNames }: NormalizedParams,
+  stored: ActionParams,
+): string[] {
+  const nestedPaths = Object.keys(stored).flatMap((name) =>
+    findNestedUnknownPaths(params[name], stored[name]).map((path) => `${name}.${path}`),
+  );
+  return [...unknownNames, ...new Set(nestedPaths)];
+}
+
+function findNestedUnknownPaths(input: unknown, stored: unknown): string[] {
   if (Array.isArray(input) && Array.isArray(stored)) {
-    return stored.flatMap((element, index) => findDroppedPaths(input[index], element, prefix));
+    return stored.flatMap((element, index) => findNestedUnknownPaths(input[index], element));
   }
   if (!isParamsObject(input) || !isParamsObject(stored)) return [];
-  return Object.entries(normalizeParams(input, Object.keys(stored))).flatMap(([name, value]) =>
-    Object.hasOwn(stored, name)
-      ? findDroppedPaths(value, stored[name], `${prefix}${name}.`)
-      : [prefix + name],
-  );
+  return findUnknownPaths(normalizeParams(input, Object.keys(stored)), stored);
 }
 
 /** A screen reader command stores a gesture, but draws it only if `custom` is true. */
 function findInactiveOverrides(
-  { fields }: ActionDefinition,
+  { fields, paramNames }: ActionDefinition,
   input: ActionParams,
   stored: ActionParams,
-) {
-  if (stored.custom !== false || input.custom === false) return [];
+): string[] {
+  if (stored.custom !== false) return [];
+  const givenParams = normalizeParams(input, paramNames).params;
+  if ('custom' in givenParams) return [];
   return fields
-    .filter(({ name, isVisible }) => name in input && isVisible?.(stored) === false)
+    .filter(({ name, isVisible }) => name in givenParams && isVisible?.(stored) === false)
     .map(({ name }) => `${name} without custom`);
 }
 
@@ -36,8 +44,7 @@ export function findIgnoredParams(
   input: ActionParams,
   stored: ActionParams,
 ): string[] {
-  const paths = new Set(findDroppedPaths(definition.normalizeParams(input), stored, ''));
-  paths.delete(CONSTRAINT_ID_PATH);
-  const givenParams = normalizeParams(input, definition.paramNames);
-  return [...paths, ...findInactiveOverrides(definition, givenParams, stored)];
+  return findUnknownPaths(definition.normalizeParams(input), stored)
+    .filter((path) => path !== CONSTRAINT_ID_PATH)
+    .concat(findInactiveOverrides(definition, input, stored));
 }

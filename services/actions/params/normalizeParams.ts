@@ -1,4 +1,4 @@
-import type { ActionParams, FieldControl } from '../fieldTypes';
+import type { ActionParams, FieldControl, NormalizedParams } from '../fieldTypes';
 import type { Param } from './param';
 import {
   findOption,
@@ -39,7 +39,7 @@ export function isEmptyValue(value: unknown): boolean {
 /** Moves each value that has an alternative name to its param, unless that already has a value. */
 function resolveAliases(values: ValuesByName, names: string[]): void {
   const targets = indexSpellings(names);
-  for (const [alias, value] of [...values]) {
+  for (const [alias, value] of values) {
     const target = targets.get(normalizeSpelling(alias));
     if (!target || names.includes(alias)) continue;
     const { name, property } = target;
@@ -90,25 +90,27 @@ function normalizeValue(input: unknown, rules: InputRules = {}): unknown {
   return LIST_KINDS.has(field?.kind) && !Array.isArray(value) ? [value] : value;
 }
 
-/**
- * Converts params as people write them to the stored names and shapes, and fills in defaults. It
- * validates nothing and keeps the non-empty params that are not among `names`.
- */
+/** Converts params as people write them and fills in defaults. It validates nothing. */
 export function normalizeParams(
   input: ActionParams,
   names: string[],
   rulesByName: InputRulesByName = {},
-): ActionParams {
-  const values = new Map(Object.entries(input).filter(([, value]) => !isEmptyValue(value)));
-  if ([...values.keys()].some((name) => !names.includes(name))) {
+): NormalizedParams {
+  const values: ValuesByName = new Map();
+  for (const name of Object.keys(input)) {
+    if (!isEmptyValue(input[name])) values.set(name, input[name]);
+  }
+  const listUnknownNames = () => [...values.keys()].filter((name) => !names.includes(name));
+  if (listUnknownNames().length > 0) {
     resolveAliases(values, names);
     resolveUnnamedChoices(values, rulesByName);
   }
   if (values.has('mode')) resolveSwitchMode(values, rulesByName);
+
+  const params: ActionParams = {};
   for (const name of names) {
     const value = normalizeValue(values.get(name), rulesByName[name]);
-    if (value === undefined) values.delete(name);
-    else values.set(name, value);
+    if (value !== undefined) params[name] = value;
   }
-  return Object.fromEntries(values);
+  return { params, unknownNames: listUnknownNames() };
 }

@@ -74,7 +74,7 @@ export function createObjectSchema<Shape extends z.ZodRawShape>(
 ) {
   const names = Object.keys(shape);
   return z.preprocess(
-    (input) => (isParamsObject(input) ? normalizeParams(input, names, rulesByName) : input),
+    (input) => (isParamsObject(input) ? normalizeParams(input, names, rulesByName).params : input),
     z.object(shape, typeMessage),
   );
 }

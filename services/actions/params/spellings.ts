@@ -88,10 +88,12 @@ export function indexSpellings(names: string[]) {
 
 /** Finds the option that `input` denotes. A stored value takes precedence over a label. */
 export function findOption(options: ChoiceOption[], input: unknown): ChoiceOption | undefined {
+  const exactOption = options.find(({ value }) => value === input);
+  if (exactOption || typeof input !== 'string') return exactOption;
+  const spelling = normalizeSpelling(input);
   return (
-    options.find(({ value }) => value === input) ??
-    options.find(({ value }) => matchesSpelling(input, String(value))) ??
-    options.find(({ label }) => matchesSpelling(input, label))
+    options.find(({ value }) => normalizeSpelling(String(value)) === spelling) ??
+    options.find(({ label }) => normalizeSpelling(label) === spelling)
   );
 }
 
