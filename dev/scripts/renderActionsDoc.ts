@@ -86,15 +86,7 @@ An invalid value refuses the file, and the cause gives the param's stored name. 
 <!-- prettier-ignore -->
 | Stored name | Also read as |
 | --- | --- |
-${ALIAS_ROWS}
-
-## Adding an action
-
-1. Add a \`defineAction\` entry in \`services/actions/catalogue\`. Its \`params\` use the builders in \`services/actions/params\`, which give the schema, the default, the form row and the summary. \`run\` returns one native call as data.
-2. Add a new icon to \`components/actions/actionIcons.ts\`, and required params to \`test/support/sampleActions.ts\`.
-3. Assert the call in \`test/actions\`, and run \`npm run docs:actions\`.
-
-Kotlin changes only for a new kind of native call.`;
+${ALIAS_ROWS}`;
 
 function formatOptions(options: ChoiceOption[]): string {
   return formatAlternatives(options.map(({ value }) => value));
