@@ -29,6 +29,7 @@ internal fun decodePhoneState(node: TreeNode) = PhoneState(
     isBatterySaverOn = node.getBoolean("isBatterySaverOn"),
     isWifiOn = node.getBoolean("isWifiOn"),
     isScreenReaderOn = node.getBoolean("isScreenReaderOn"),
+    apiLevel = node.getInt("apiLevel"),
 )
 
 internal fun decodeWallTime(node: TreeNode) = WallTime(node.getLong("epochMs"), node.getInt("utcOffsetMs"))
