@@ -5,6 +5,7 @@ import app.knurl.engine.Screen
 import app.knurl.testing.Test
 import kotlin.test.assertEquals
 import kotlin.test.assertFalse
+import kotlin.test.assertNull
 import kotlin.test.assertTrue
 
 class ForegroundAppTest {
@@ -45,8 +46,12 @@ class ForegroundAppTest {
     }
 
     @Test
-    fun `a window whose app does not answer changes nothing`() =
-        assertEquals("reader", showWindows(createAppWindow(null, isFocused = true)).foregroundApp)
+    fun `a focused app of unknown name is not taken for the previous app`() =
+        assertNull(showWindows(createAppWindow(null, isFocused = true)).foregroundApp)
+
+    @Test
+    fun `an unfocused app of unknown name changes nothing`() =
+        assertEquals("reader", showWindows(createAppWindow(null)).foregroundApp)
 
     @Test
     fun `only the launcher is the home screen`() {
