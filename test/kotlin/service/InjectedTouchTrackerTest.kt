@@ -9,6 +9,7 @@ import kotlin.test.assertTrue
 
 private const val VIRTUAL_DEVICE_ID = -1
 private const val TOUCHSCREEN_DEVICE_ID = 4
+private const val STROKE_DURATION_MS = 50
 
 class InjectedTouchTrackerTest {
     private val runner = FakeTaskRunner()
@@ -17,7 +18,7 @@ class InjectedTouchTrackerTest {
     private val uncoveredPoint = PixelPoint(500, 500)
 
     private fun beginStroke(vararg points: PixelPoint, isContinuation: Boolean = false): Long {
-        val stroke = TouchStroke(0, points.toList(), 0, 50, isContinuation, willContinue = false)
+        val stroke = TouchStroke(0, points.toList(), 0, STROKE_DURATION_MS, isContinuation, willContinue = false)
         return tracker.beginGesture(listOf(stroke), listOf(ButtonBounds(0, 0, 100)))
     }
 
@@ -70,4 +71,20 @@ class InjectedTouchTrackerTest {
 
     @Test
     fun `a touch that another service injects presses the button`() = assertFalse(tracker.isOwnTouch(VIRTUAL_DEVICE_ID))
+
+    @Test
+    fun `a button returns although the end of a gesture is never reported`() {
+        beginStroke(coveredPoint)
+        runner.advanceBy(STROKE_DURATION_MS + GESTURE_END_TIMEOUT_MS + BUTTON_RETURN_DELAY_MS)
+        assertEquals(emptyList(), tracker.avoidedPoints)
+    }
+
+    @Test
+    fun `an end that is reported after its timeout does not hide the next gesture`() {
+        beginStroke(coveredPoint)
+        runner.advanceBy(STROKE_DURATION_MS + GESTURE_END_TIMEOUT_MS)
+        tracker.endGesture()
+        beginStroke(coveredPoint)
+        assertTrue(tracker.isOwnTouch(VIRTUAL_DEVICE_ID))
+    }
 }
