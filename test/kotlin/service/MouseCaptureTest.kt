@@ -1,7 +1,11 @@
 package app.knurl.engine.service
 
+import app.knurl.engine.EngineStatus
+import app.knurl.engine.Pause
 import app.knurl.testing.Test
 import kotlin.test.assertEquals
+import kotlin.test.assertFalse
+import kotlin.test.assertTrue
 
 class MouseCaptureTest {
     private val runner = FakeTaskRunner()
@@ -44,4 +48,28 @@ class MouseCaptureTest {
     @Test
     fun `capture cannot be enabled before Android 14`() =
         assertEquals(MouseCaptureState.UNSUPPORTED, enableCapture(apiLevel = 33).state)
+
+    @Test
+    fun `the mouse is captured while remapping runs`() =
+        assertTrue(shouldCaptureMouse(MouseCaptureState.ON, EngineStatus()))
+
+    @Test
+    fun `a pause by the user releases the mouse`() =
+        assertFalse(shouldCaptureMouse(MouseCaptureState.ON, EngineStatus(Pause())))
+
+    @Test
+    fun `a pause that an action began keeps the mouse`() =
+        assertTrue(shouldCaptureMouse(MouseCaptureState.ON, EngineStatus(Pause(isStartedByAction = true))))
+
+    @Test
+    fun `a mouse button can be recorded during a pause`() =
+        assertTrue(shouldCaptureMouse(MouseCaptureState.ON, EngineStatus(Pause(), isRecording = true)))
+
+    @Test
+    fun `a pause does not let the pointer confirm capture`() =
+        assertTrue(shouldCaptureMouse(MouseCaptureState.UNCONFIRMED, EngineStatus(Pause())))
+
+    @Test
+    fun `the mouse is released while no engine runs`() =
+        assertFalse(shouldCaptureMouse(MouseCaptureState.ON, status = null))
 }

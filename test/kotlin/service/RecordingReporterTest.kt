@@ -31,4 +31,13 @@ class RecordingReporterTest {
         repeat(2) { reporter.endRecording() }
         assertEquals(listOf(BridgeEvent.RECORD_ENDED), collectEvents().map { it.first })
     }
+
+    @Test
+    fun `the release of a recorded D-pad is not a joystick on a pad whose axes rest off centre`() {
+        val restingSample = MotionSample(listOf(-1.0), listOf(0.0), hatX = 0.0, hatY = 0.0)
+        reporter.beginRecording()
+        reporter.trackConsumedMotion(restingSample.copy(hatX = 1.0))
+        reporter.handleMotion(restingSample)
+        assertEquals(emptyList(), collectEvents())
+    }
 }
