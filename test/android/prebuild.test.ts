@@ -4,12 +4,14 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import appConfig from '../../app.config';
 import { PROJECT_ROOT } from '../../dev/scripts/kotlin/paths';
 import { MODULE_ROOT, readText } from './support/moduleFiles';
 
 const PREBUILD_TIMEOUT_MS = 300_000;
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
+const { getPermissions } = AndroidConfig.Permissions;
 
 function runNodeScript(...args) {
   return execFileSync(process.execPath, args, {
@@ -67,6 +69,12 @@ describe('expo prebuild', () => {
     expect(await listRemovedPermissions('release')).toEqual(['android.permission.INTERNET']);
   });
 
+  test('lets debug builds reach Metro', async () => {
+    const application = (await readManifest('debug')).manifest.application[0];
+    expect(getPermissions(await readManifest('main'))).toContain('android.permission.INTERNET');
+    expect(application.$['android:usesCleartextTraffic']).toBe('true');
+  });
+
   test('removes the storage permissions from every build', async () => {
     expect(await listRemovedPermissions('main')).toEqual([
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -98,6 +106,10 @@ describe('expo prebuild', () => {
       expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
     );
   });
+});
+
+test('the config keeps a scheme, without which expo-linking throws when a release build starts', () => {
+  expect(appConfig.scheme).toBe('knurl');
 });
 
 test('autolinking finds the module and its class', () => {

@@ -97,3 +97,9 @@ test('every function of the module definition exists in the installed version of
   expect(functionNames).not.toHaveLength(0);
   expect(functionNames.filter((name) => !allExpo.includes(`fun ${name}(`))).toEqual([]);
 });
+
+// Against SDK 35 or later these resolve to members of java.util.List, which older phones lack.
+test('no Kotlin file calls a list method that Android 15 added', () => {
+  const callPattern = /(?:\.|::)(removeFirst|removeLast|getFirst|getLast|reversed)\b/g;
+  expect(findCaptures(allKotlin, callPattern)).toEqual([]);
+});
