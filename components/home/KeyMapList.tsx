@@ -40,6 +40,7 @@ export const KeyMapList = memo(function KeyMapList({
   const contentStyle = useContentStyle();
   return (
     <FlatList
+      testID="key-map-list"
       data={keyMaps}
       renderItem={({ item }) => (
         <KeyMapRow

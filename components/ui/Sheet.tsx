@@ -141,6 +141,7 @@ export function ListSheet<Item>({
   return (
     <SheetFrame isTall {...frameProps}>
       <FlatList
+        testID="sheet-list"
         contentContainerStyle={[contentStyle, { gap: 0 }]}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
