@@ -34,6 +34,13 @@ test('a letter that is given back is typed before the letter that ended its atte
   expect(phone.state.textField.text).toBe('jam');
 });
 
+test('a toast reports a press that this phone cannot give back', async () => {
+  const { phone, pushKeyMaps, pressKey } = startStandIn({ apiLevel: 30 });
+  await pushKeyMaps([buildKeyMap({ keys: [buildKey('BUTTON_A', { clickType: 'LONG' })] })]);
+  pressKey('BUTTON_A');
+  expect(phone.effects.store.getState().toast.text).toContain("needs Knurl's keyboard");
+});
+
 test('the headset button answers a ringing call', () => {
   const { phone, pressKey } = startStandIn({ isRinging: true, accesses: [] });
   pressKey('HEADSETHOOK');
@@ -50,6 +57,12 @@ test('the side key triggers only once Knurl is the assistant', async () => {
   const press = ['POWER', { holdMs: 500 }];
   expect(await checkFires({ sideKey: 'ENABLED' }, 'ASSIST', ...press)).toBe(false);
   expect(await checkFires({ sideKey: 'SELECTED' }, 'ASSIST', ...press)).toBe(true);
+});
+
+test('a side key press that no key map uses opens the other assistant', () => {
+  const { phone, pressKey } = startStandIn({ sideKey: 'SELECTED' });
+  pressKey('POWER', { holdMs: 500 });
+  expect(phone.state.foregroundApp).toBe(PACKAGES.assistant);
 });
 
 test('a mouse click triggers only with mouse capture on Android 14', async () => {

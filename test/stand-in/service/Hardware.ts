@@ -59,8 +59,7 @@ export class Hardware {
 
     const obstacle = this.findObstacle(key);
     if (obstacle) {
-      const keyName = getKeyName(key.keyCode, key.scanCode);
-      this.phone.effects.addFeedItem('KEY', `${keyName} can't be remapped. ${obstacle}`);
+      this.reportObstacle(key, obstacle);
       if (isHatKey(this.phone.state, key)) this.moveGamepad({ hat: 1 });
     }
     const isConsumed = !obstacle && this.service.sendKey({ ...key, edge: 'down' });
@@ -102,6 +101,11 @@ export class Hardware {
     return findDeliveryObstacle(this.phone.state, this.service.runtime.getState().status, key);
   }
 
+  private reportObstacle(key: PhysicalKey, obstacle: string): void {
+    const keyName = getKeyName(key.keyCode, key.scanCode);
+    this.phone.effects.addFeedItem('KEY', `${keyName} can't be remapped. ${obstacle}`);
+  }
+
   private toggleScreen(): void {
     const isScreenOn = !this.phone.state.isScreenOn;
     this.phone.setState(isScreenOn ? { isScreenOn } : { isScreenOn, isLocked: true });
@@ -110,14 +114,14 @@ export class Hardware {
 
   private launchAssistant(key: PhysicalKey): boolean {
     if (this.phone.state.sideKey === 'SELECTED') {
-      this.service.sendKey({ ...key, edge: 'down' });
-      return this.service.sendKey({ ...key, edge: 'up' });
+      const isConsumed = this.service.sendKey({ ...key, edge: 'down' });
+      this.service.sendKey({ ...key, edge: 'up' });
+      if (isConsumed) return true;
+    } else {
+      this.reportObstacle(key, "Knurl isn't the phone's assistant app.");
     }
     this.phone.runOperation(({ state }) => openApp(state, PACKAGES.assistant));
-    this.phone.effects.addFeedItem(
-      'KEY',
-      "Assistant opened. Knurl gets this press only as the phone's assistant app.",
-    );
+    this.phone.effects.addFeedItem('KEY', 'Opened Assistant');
     return false;
   }
 

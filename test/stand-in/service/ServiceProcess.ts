@@ -11,6 +11,7 @@ import type { EngineCommand, EngineStatus, KeyInput, Pause } from '../engine/pro
 import type { PhoneState } from '../phone/phoneState';
 import { getPhoneFacts, isDeviceConnected } from '../phone/selectors';
 import type { SimulatedPhone } from '../phone/SimulatedPhone';
+import { createTaskPoster } from './createTaskPoster';
 
 /** What the Kotlin module keeps in its own files, so that the service starts with no JavaScript. */
 export type ServiceFiles = {
@@ -30,6 +31,7 @@ export class ServiceProcess {
   readonly events = mitt<InputServiceEvents>();
   readonly log = new kotlinFacade.JsBoundedLog();
   private readonly journal;
+  private readonly failureToasts;
   private engine?: EngineHost;
 
   constructor(
@@ -38,6 +40,9 @@ export class ServiceProcess {
   ) {
     this.files = createStore(() => files);
     this.journal = new kotlinFacade.JsJournal(files.journalJson);
+    this.failureToasts = new kotlinFacade.JsFailureToasts(createTaskPoster(phone.clock), (text) =>
+      phone.effects.showToast(text),
+    );
     phone.store.subscribe((state, previousState) => this.handlePhoneChange(state, previousState));
     if (phone.state.service === 'RUNNING') this.startEngine();
   }
@@ -144,10 +149,11 @@ export class ServiceProcess {
     this.events.emit('log', { entries: [entry] });
     if (entry.event === 'failed') {
       const text = kotlinFacade.formatFailureToast(actionLabel, entry.reason);
-      effects.showToast(text);
+      this.failureToasts.reportFailure(actionLabel, entry.reason);
       effects.addFeedItem('FAILURE', text);
       this.events.emit('actionFailed', { actionId: entry.action, reason: entry.reason });
     } else if (entry.event === 'giveBackFailed') {
+      this.failureToasts.reportGiveBackFailure(entry.reason);
       const keyName = getKeyName(entry.keyCode, entry.scanCode);
       effects.addFeedItem('FAILURE', `${keyName} couldn't be given back. ${entry.reason}`);
     }

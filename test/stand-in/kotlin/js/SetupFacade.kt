@@ -5,6 +5,7 @@ import app.knurl.engine.Screen
 import app.knurl.engine.config.decodeLayout
 import app.knurl.engine.service.Access
 import app.knurl.engine.service.Cancellable
+import app.knurl.engine.service.FailureToasts
 import app.knurl.engine.service.MouseCapture
 import app.knurl.engine.service.MouseCaptureState
 import app.knurl.engine.service.TaskRunner
@@ -23,16 +24,27 @@ fun isGrantedAtInstall(access: String, apiLevel: Int): Boolean {
 fun isMouseCaptureSupported(apiLevel: Int): Boolean =
     getStoredMouseCaptureState(apiLevel, isConfirmed = false) != MouseCaptureState.UNSUPPORTED
 
-/** @param setTimeout takes a delay in milliseconds and a task, and returns a function that cancels the task. */
+/** @property setTimeout takes a delay in milliseconds and a task, and returns a function that cancels the task. */
+private class JsTaskRunner(private val setTimeout: (Int, () -> Unit) -> () -> Unit) : TaskRunner {
+    override fun postTask(delayMs: Long, task: () -> Unit): Cancellable {
+        val cancelTask = setTimeout(delayMs.toInt(), task)
+        return Cancellable { cancelTask() }
+    }
+}
+
+@JsExport
+class JsFailureToasts(setTimeout: (Int, () -> Unit) -> () -> Unit, showToast: (String) -> Unit) {
+    private val toasts = FailureToasts(JsTaskRunner(setTimeout), showToast)
+
+    fun reportFailure(actionLabel: String, reason: String) = toasts.reportFailure(actionLabel, reason)
+
+    fun reportGiveBackFailure(reason: String) = toasts.reportGiveBackFailure(reason)
+}
+
 @JsExport
 class JsMouseCapture(state: String, setTimeout: (Int, () -> Unit) -> () -> Unit, onStateChanged: (String) -> Unit) {
-    private val runner: TaskRunner = object : TaskRunner {
-        override fun postTask(delayMs: Long, task: () -> Unit): Cancellable {
-            val cancelTask = setTimeout(delayMs.toInt(), task)
-            return Cancellable { cancelTask() }
-        }
-    }
-    private val capture = MouseCapture(MouseCaptureState.valueOf(state), runner) { onStateChanged(it.name) }
+    private val capture =
+        MouseCapture(MouseCaptureState.valueOf(state), JsTaskRunner(setTimeout)) { onStateChanged(it.name) }
 
     fun setEnabled(isEnabled: Boolean) = capture.setEnabled(isEnabled)
 
