@@ -5,6 +5,7 @@ import type { Services } from '../services/Services';
 import type { StandIn } from '../test/stand-in/createStandIn';
 import { FakeClock } from '../test/stand-in/engine/clock';
 import { ActivityTracker } from './browser/ActivityTracker';
+import { browserDpad } from './browser/browserDpad';
 import { browserFiles } from './browser/browserFiles';
 import { browserPicker } from './browser/browserPicker';
 import { browserStorage } from './browser/browserStorage';
@@ -32,6 +33,7 @@ export const services: Services = {
   files: activityTracker.trackCalls(browserFiles),
   picker: browserPicker,
   share: createBrowserShareSheet(showSharedText),
+  dpad: browserDpad,
   device: {
     model: 'Simulated phone',
     appVersion: version,

@@ -1,4 +1,4 @@
-import type { InputService, Screenshot } from './input/InputService';
+import type { InputService, Screenshot, Subscription } from './input/InputService';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -27,6 +27,18 @@ export interface ShareSheet {
   shareText(text: string): Promise<void>;
 }
 
+/** A keyboard's arrow keys are the directions, and its Enter is CENTER. */
+export type DpadKey = 'LEFT' | 'UP' | 'DOWN' | 'RIGHT' | 'CENTER';
+
+export interface Dpad {
+  /** While the view has the focus, `keys` go to `onKeyDown` and do not move the focus or click. */
+  captureKeys(
+    viewTag: number,
+    keys: readonly DpadKey[],
+    onKeyDown: (key: DpadKey) => void,
+  ): Subscription;
+}
+
 export type DeviceInfo = { model: string; androidVersion: string; appVersion: string };
 
 /** Everything platform-specific that the app uses. An entry point constructs and injects it. */
@@ -36,5 +48,6 @@ export type Services = {
   files: PrivateFiles;
   picker: FilePicker;
   share: ShareSheet;
+  dpad: Dpad;
   device: DeviceInfo;
 };

@@ -3,6 +3,7 @@ import { styled } from 'styled-components/native';
 
 import type { Range } from '../../services/common/schema';
 import { findLabelError } from '../../services/layouts/editLayout';
+import type { Direction } from '../../services/layouts/placement';
 import type { FloatingButton } from '../../services/model/layout';
 import { RANGES } from '../../services/model/limits';
 import {
@@ -14,7 +15,6 @@ import {
   SegmentedControl,
   Slider,
   TextField,
-  type Direction,
 } from '../ui';
 import { ButtonKeyMaps } from './ButtonKeyMaps';
 import { NUDGES } from './CanvasButton';

@@ -2,22 +2,28 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { styled } from 'styled-components/native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDpadCapture } from '../../hooks/useDpadCapture';
+import type { Direction } from '../../services/layouts/placement';
 import type { FloatingButton } from '../../services/model/layout';
-import { getArrowKeyProps, getCustomActionProps, Touchable, type Direction } from '../ui';
+import type { DpadKey } from '../../services/Services';
+import { getCustomActionProps, Touchable } from '../ui';
 import { FloatingButtonFace, getCornerRadius } from './FloatingButtonFace';
 
 /** The selection ring's width plus its distance from the button. */
 const RING_OUTSET_DP = 4;
 
 export const NUDGES = [
-  { label: 'Move left', icon: ArrowLeft, direction: { x: -1, y: 0 } },
-  { label: 'Move up', icon: ArrowUp, direction: { x: 0, y: -1 } },
-  { label: 'Move down', icon: ArrowDown, direction: { x: 0, y: 1 } },
-  { label: 'Move right', icon: ArrowRight, direction: { x: 1, y: 0 } },
+  { label: 'Move left', icon: ArrowLeft, dpadKey: 'LEFT', direction: { x: -1, y: 0 } },
+  { label: 'Move up', icon: ArrowUp, dpadKey: 'UP', direction: { x: 0, y: -1 } },
+  { label: 'Move down', icon: ArrowDown, dpadKey: 'DOWN', direction: { x: 0, y: 1 } },
+  { label: 'Move right', icon: ArrowRight, dpadKey: 'RIGHT', direction: { x: 1, y: 0 } },
 ];
+
+const MOVE_MODE_KEYS = ['LEFT', 'UP', 'DOWN', 'RIGHT', 'CENTER'] as const;
 
 export function describeButton({ label, xPct, yPct }: FloatingButton): string {
   const name = label.trim() ? `Button ${label}` : 'Button with no label';
@@ -45,6 +51,28 @@ export const CanvasButton = memo(function CanvasButton({
   onSelect,
   onNudge,
 }: CanvasButtonProps) {
+  // A D-pad has no Tab key, so a button that always captured the arrows would trap the focus.
+  const [isInMoveMode, setIsInMoveMode] = useState(false);
+  const dpadCapture = useDpadCapture(isInMoveMode ? MOVE_MODE_KEYS : undefined, handleKeyDown);
+  useAnnouncement(isInMoveMode ? 'Move it with the arrow keys, then press Enter.' : undefined);
+
+  function handleKeyDown(key: DpadKey) {
+    const nudge = NUDGES.find(({ dpadKey }) => dpadKey === key);
+    if (nudge) onNudge(button, nudge.direction);
+    else setIsInMoveMode(false);
+  }
+
+  function handlePress() {
+    onSelect(button.id);
+    // A touch does not focus the button.
+    setIsInMoveMode(dpadCapture.isFocused);
+  }
+
+  function handleBlur() {
+    dpadCapture.handleBlur();
+    setIsInMoveMode(false);
+  }
+
   const size = button.sizeDp * scale;
   const offset = size / 2 + RING_OUTSET_DP;
   return (
@@ -52,8 +80,9 @@ export const CanvasButton = memo(function CanvasButton({
       role="radio"
       aria-label={describeButton(button)}
       aria-checked={isSelected}
-      onPress={() => onSelect(button.id)}
-      {...getArrowKeyProps((direction) => onNudge(button, direction))}
+      onPress={handlePress}
+      onFocus={dpadCapture.handleFocus}
+      onBlur={handleBlur}
       {...getCustomActionProps(
         NUDGES.map(({ label, direction }) => ({
           label,
@@ -65,6 +94,7 @@ export const CanvasButton = memo(function CanvasButton({
         left: x * scale - offset,
         top: y * scale - offset,
         borderRadius: getCornerRadius(button.shape, size) + RING_OUTSET_DP,
+        borderStyle: isInMoveMode ? 'dashed' : 'solid',
       }}
     >
       <FloatingButtonFace button={button} size={size} opacity={button.opacity} />

@@ -4,9 +4,9 @@ import { styled } from 'styled-components/native';
 
 import { useButtonDrag, type ButtonDragOptions } from '../../hooks/useButtonDrag';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { getButtonCenter } from '../../services/layouts/placement';
+import { getButtonCenter, type Direction } from '../../services/layouts/placement';
 import type { FloatingButton } from '../../services/model/layout';
-import { DotGrid, type Direction } from '../ui';
+import { DotGrid } from '../ui';
 import { CanvasButton } from './CanvasButton';
 
 type LayoutCanvasProps = Omit<ButtonDragOptions, 'scale'> & {

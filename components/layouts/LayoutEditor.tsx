@@ -13,19 +13,11 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceState } from '../../hooks/useServiceState';
 import type { Screenshot } from '../../services/input/InputService';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
-import { getScreenSizeDp, nudgeButton } from '../../services/layouts/placement';
+import { getScreenSizeDp, nudgeButton, type Direction } from '../../services/layouts/placement';
 import { isLandscape } from '../../services/macros/pointPlacement';
 import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
-import {
-  Button,
-  DiscardDialog,
-  EmptyState,
-  IconButton,
-  Screen,
-  ToolButton,
-  type Direction,
-} from '../ui';
+import { Button, DiscardDialog, EmptyState, IconButton, Screen, ToolButton } from '../ui';
 import { ButtonPanel } from './ButtonPanel';
 import { describeButton } from './CanvasButton';
 import { LayoutCanvas } from './LayoutCanvas';
@@ -120,7 +112,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
           onMove={updateButton}
           onNudge={handleNudge}
         />
-        <Toolbar persistentScrollbar>
+        <Toolbar persistentScrollbar keyboardShouldPersistTaps="handled">
           <ToolButton icon={Plus} label="Add" accessibilityLabel="Add button" onPress={handleAdd} />
           <PreviewToggle layout={layout} />
           <ToolButton

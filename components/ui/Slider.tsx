@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { PixelRatio, TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { useDpadCapture } from '../../hooks/useDpadCapture';
 import { useParsedText } from '../../hooks/useParsedText';
 import { parseNumber } from '../../services/common/parseInput';
 import { clampToRange, type Range } from '../../services/common/schema';
-import { getArrowKeyProps } from './arrowKeys';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -16,6 +16,8 @@ import { SliderTrack } from './SliderTrack';
 import { Text } from './Text';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Up and down move the focus, as on Android's own slider. */
+const STEP_KEYS = ['LEFT', 'RIGHT'] as const;
 const INPUT_WIDTH_DP = 56;
 
 type SliderProps = {
@@ -32,7 +34,7 @@ type SliderProps = {
   onChange(value: number): void;
 };
 
-/** A value that can be dragged, stepped with buttons or a screen reader, or typed. */
+/** A value that can be dragged, stepped with buttons, arrow keys or a screen reader, or typed. */
 export function Slider({
   label,
   value,
@@ -55,6 +57,7 @@ export function Slider({
   const getValueAt = (fraction: number) =>
     roundToStep(range.min + fraction * (range.max - range.min));
   const stepValue = (stepCount: number) => onChange(roundToStep(value + stepCount * step));
+  const dpadCapture = useDpadCapture(STEP_KEYS, (key) => stepValue(key === 'RIGHT' ? 1 : -1));
 
   function handleSlide(fraction: number) {
     if (isLive) onChange(getValueAt(fraction));
@@ -108,7 +111,9 @@ export function Slider({
           onAccessibilityAction={({ nativeEvent }) =>
             stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
           }
-          {...getArrowKeyProps(({ x, y }) => stepValue(x - y))}
+          tabIndex={0}
+          onFocus={dpadCapture.handleFocus}
+          onBlur={dpadCapture.handleBlur}
           fraction={(clampToRange(shownValue, range) - range.min) / (range.max - range.min)}
           onSlide={handleSlide}
           onSlideEnd={handleSlideEnd}

@@ -1,4 +1,3 @@
-export { getArrowKeyProps, type Direction } from './arrowKeys';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../Services';
 import { getDeviceInfo } from './deviceInfo';
 import { filePicker } from './filePicker';
+import { nativeDpad } from './nativeDpad';
 import { nativeInputService } from './nativeInputService';
 import { privateFiles } from './privateFiles';
 import { shareSheet } from './shareSheet';
@@ -14,6 +15,7 @@ export function createDeviceServices(): Services {
     files: privateFiles,
     picker: filePicker,
     share: shareSheet,
+    dpad: nativeDpad,
     device: getDeviceInfo(),
   };
 }

@@ -46,10 +46,13 @@ export function getButtonPosition({ x, y }: PointDp, screen: SizeDp): ButtonPosi
   };
 }
 
+/** Each axis is -1, 0 or 1. */
+export type Direction = { x: number; y: number };
+
 /** Moves a button by 1% of the screen for each unit of `direction`. */
 export function nudgeButton(
   button: PlacedButton,
-  direction: PointDp,
+  direction: Direction,
   screen: SizeDp,
 ): ButtonPosition {
   const { x, y } = getButtonCenter(button, screen);

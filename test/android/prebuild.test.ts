@@ -112,7 +112,7 @@ test('the config keeps a scheme, without which expo-linking throws when a releas
   expect(appConfig.scheme).toBe('knurl');
 });
 
-test('autolinking finds the module and its class', () => {
+test('autolinking finds the module and its classes', () => {
   const autolinkingScript = require.resolve('expo/bin/autolinking');
   const { modules } = JSON.parse(
     runNodeScript(autolinkingScript, 'resolve', '--platform', 'android', '--json'),
@@ -122,6 +122,7 @@ test('autolinking finds the module and its class', () => {
       sourceDir: path.join(MODULE_ROOT, 'android'),
       modules: [
         expect.objectContaining({ classifier: 'app.knurl.android.bridge.InputServiceModule' }),
+        expect.objectContaining({ classifier: 'app.knurl.android.bridge.DpadModule' }),
       ],
     }),
   );

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Slider } from '../../components/ui';
 import { performAccessibilityAction } from './support/accessibilityActions';
+import { focusWithDpad, pressDpadKey } from './support/dpad';
 import { renderControl } from './support/renderControl';
 
 function renderSlider(props = {}) {
@@ -27,6 +28,22 @@ test.each([
   const onChange = renderSlider();
   performAccessibilityAction(screen.getByRole('slider'), actionName);
   expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+test.each([
+  ['RIGHT', 550],
+  ['LEFT', 450],
+])('the D-pad key %s moves the value by one step', (key, expected) => {
+  const onChange = renderSlider();
+  focusWithDpad(screen.getByRole('slider'));
+  pressDpadKey(key);
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+test.each(['UP', 'DOWN'])('the D-pad key %s is left to move the focus', (key) => {
+  renderSlider();
+  focusWithDpad(screen.getByRole('slider'));
+  expect(pressDpadKey(key)).toBe(false);
 });
 
 test('a step stops at the end of the range', () => {

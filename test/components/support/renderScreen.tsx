@@ -9,6 +9,7 @@ import { FakeClock } from '../../stand-in/engine/clock';
 import { ALL_GRANTED } from '../../stand-in/phone/phoneState';
 import { MemoryDisk } from '../../stand-in/platform/MemoryDisk';
 import { buildAppData } from '../../support/builders';
+import { dpad } from './dpad';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
@@ -19,7 +20,7 @@ export async function renderScreen(element, { data = buildAppData(), state = {} 
     disk.storedValues.set(STORAGE_KEYS[section], serializeSection(data, section));
   }
   const standIn = createStandIn(new FakeClock(), { state: { ...ALL_GRANTED, ...state } });
-  const services = { input: standIn.input, storage: disk.storage, files: disk.files };
+  const services = { input: standIn.input, storage: disk.storage, files: disk.files, dpad };
 
   renderRouter(
     { _layout: rootLayout, index: () => <View testID="route">{element}</View> },
