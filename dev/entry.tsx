@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import './browser/measureLayout';
 import { Simulator } from './simulator/Simulator';
 import { services } from './services';
 

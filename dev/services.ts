@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { version } from '../package.json';
+import { getAndroidVersion } from '../services/common/androidVersions';
 import type { Services } from '../services/Services';
 import type { StandIn } from '../test/stand-in/createStandIn';
 import { FakeClock } from '../test/stand-in/engine/clock';
@@ -10,7 +11,6 @@ import { browserFiles } from './browser/browserFiles';
 import { browserPicker } from './browser/browserPicker';
 import { browserStorage } from './browser/browserStorage';
 import { createBrowserShareSheet } from './browser/createBrowserShareSheet';
-import { getAndroidVersion } from './simulator/androidVersions';
 import { showSharedText } from './simulator/phone/ShareSheet';
 import { phone, standIn } from './simulator/standIn';
 
@@ -58,3 +58,6 @@ AccessibilityInfo.announceForAccessibility = (text) => {
   window.knurlSimulator.announcements.push(text);
   if (phone.state.isScreenReaderOn) phone.effects.addFeedItem('ACTION', `Said “${text}”`);
 };
+
+// react-native-web lacks this function. Its Modal moves the browser's focus itself.
+AccessibilityInfo.sendAccessibilityEvent = () => {};

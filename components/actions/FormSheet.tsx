@@ -1,11 +1,13 @@
 import { useState, type PropsWithChildren } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { isLandscape } from '../../services/macros/pointPlacement';
 import { Button, DiscardDialog, Sheet, Text } from '../ui';
 
 type FormSheetProps = PropsWithChildren<{
   title: string;
   submitLabel: string;
-  /** Shown above the submit button. */
+  /** Shown below the fields, and always in view. */
   errorSummary?: string;
   /** Whether closing would lose input, and so asks first. */
   hasUnsavedInput: boolean;
@@ -23,19 +25,29 @@ export function FormSheet({
   children,
 }: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
+  // A footer would leave no room for the fields above the keyboard.
+  const isShortWindow = isLandscape(useSafeAreaFrame());
+  const submitButton = <Button label={submitLabel} onPress={onSubmit} />;
+  const errorText = errorSummary ? (
+    <Text variant="captionStrong" color="danger" isCentered>
+      {errorSummary}
+    </Text>
+  ) : null;
+
   return (
     <Sheet
       title={title}
       onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose}
+      actions={isShortWindow && submitButton}
       footer={
-        <>
-          {errorSummary ? (
-            <Text variant="captionStrong" color="danger" isCentered>
-              {errorSummary}
-            </Text>
-          ) : null}
-          <Button label={submitLabel} onPress={onSubmit} />
-        </>
+        isShortWindow ? (
+          errorText
+        ) : (
+          <>
+            {errorText}
+            {submitButton}
+          </>
+        )
       }
     >
       {children}

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { filterByLabel } from '../../services/common/searchText';
 import { Button } from './Button';
 import { ChoiceRow } from './ChoiceRow';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 
 /** A longer list gets a search field and is virtualised. */
 const MAX_SHORT_LIST_LENGTH = 8;
+const NO_MATCH_MESSAGE = 'Nothing matches. Try fewer letters.';
 
 export type SheetOption<Value> = {
   value: Value;
@@ -38,6 +40,8 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
     props;
   const [query, setQuery] = useState('');
   const matchingOptions = useMemo(() => filterByLabel(options, query), [options, query]);
+  const emptyListMessage = options.length === 0 ? props.noOptionsMessage : NO_MATCH_MESSAGE;
+  useAnnouncement(matchingOptions.length === 0 ? emptyListMessage : undefined);
 
   const renderOption = (option: SheetOption<Value>) => (
     <ChoiceRow
@@ -59,11 +63,7 @@ export function OptionSheet<Value extends string | number>(props: OptionSheetPro
       onPress={emptyOption.onSelect}
     />
   );
-  const emptyListText = (
-    <Text color="muted" aria-live="polite">
-      {options.length === 0 ? props.noOptionsMessage : 'Nothing matches. Try fewer letters.'}
-    </Text>
-  );
+  const emptyListText = <Text color="muted">{emptyListMessage}</Text>;
   const footer = allowsMultiple && <Button label="Done" onPress={onClose} />;
 
   if (searchLabel === undefined && options.length <= MAX_SHORT_LIST_LENGTH) {

@@ -1,7 +1,7 @@
 import type { LogCard } from './logCard';
 
 /** `card` is the newest of `occurrenceCount` consecutive cards that say the same. */
-export type LogRow = { card: LogCard; occurrenceCount: number };
+type LogRow = { card: LogCard; occurrenceCount: number };
 
 function isSameMiss(first: LogCard, second: LogCard): boolean {
   if (first.kind !== 'press' || second.kind !== 'press') return false;

@@ -1,22 +1,9 @@
 import { isActionSupported, type RegisteredAction } from '../actions/registry';
+import { getAndroidVersion } from '../common/androidVersions';
 import { FLOATING_TOUCH_EXPLANATION, isHeldTouchType } from './floatingTouch';
 
-const ANDROID_VERSIONS: Record<number, string> = {
-  26: '8',
-  27: '8.1',
-  28: '9',
-  29: '10',
-  30: '11',
-  31: '12',
-  32: '12L',
-  33: '13',
-  34: '14',
-  35: '15',
-  36: '16',
-};
-
 /** `label` is for a badge, and `message` is a sentence. */
-export type Unavailability = { label: string; message: string };
+type Unavailability = { label: string; message: string };
 
 /** Explains why an action cannot be added, or returns `undefined` if it can. */
 export function findUnavailability(
@@ -30,12 +17,12 @@ export function findUnavailability(
   if (isActionSupported(type, apiLevel)) return undefined;
   if (maxApi !== undefined && apiLevel > maxApi) {
     return {
-      label: `Up to Android ${ANDROID_VERSIONS[maxApi]}`,
-      message: `Apps can’t do this after Android ${ANDROID_VERSIONS[maxApi]}.`,
+      label: `Up to Android ${getAndroidVersion(maxApi)}`,
+      message: `Apps can’t do this after Android ${getAndroidVersion(maxApi)}.`,
     };
   }
   return {
-    label: `Needs Android ${ANDROID_VERSIONS[minApi]}`,
-    message: `It needs Android ${ANDROID_VERSIONS[minApi]} or later.`,
+    label: `Needs Android ${getAndroidVersion(minApi)}`,
+    message: `It needs Android ${getAndroidVersion(minApi)} or later.`,
   };
 }

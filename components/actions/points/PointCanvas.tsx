@@ -14,7 +14,7 @@ import { FingerPath } from './FingerPath';
 const GRAB_RADIUS_DP = 20;
 
 /** All positions are in pixels of `screen`. */
-export type PointCanvasProps = {
+type PointCanvasProps = {
   screen: ScreenSize;
   screenshotUri: string | undefined;
   /** A marker with no `position` is not placed yet. `symbol` is one or two characters. */

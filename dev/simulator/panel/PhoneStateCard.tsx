@@ -14,12 +14,12 @@ import Speech from 'lucide-react-native/icons/speech';
 import Wifi from 'lucide-react-native/icons/wifi';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
+import { ANDROID_VERSIONS } from '../../../services/common/androidVersions';
 import { capitalizeFirstLetter } from '../../../services/common/format';
 import { WEEKDAYS, type Weekday } from '../../../services/common/schema';
 import { PACKAGES } from '../../../test/stand-in/phone/apps';
 import { openApp } from '../../../test/stand-in/phone/calls/launchApp';
 import { isLandscape } from '../../../test/stand-in/phone/selectors';
-import { ANDROID_VERSIONS } from '../androidVersions';
 import { phone, useWholePhoneState } from '../standIn';
 import { useWallTime } from '../useWallTime';
 import { Card } from './Card';

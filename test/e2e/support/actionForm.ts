@@ -115,6 +115,8 @@ async function fillField(form, field, params) {
         await chip.setChecked(value.includes(option.value));
       }
       return;
+    case 'color':
+      return typeValue(form, `${label} hex code`, value);
     case 'selector':
       return typeValue(form, `${label} text`, value.text);
     case 'points':
