@@ -21,10 +21,10 @@ module.exports = {
       moduleNameMapper: {
         '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       },
-      // Lucide, Immer and uuid resolve to ES modules, which the preset does not transform.
+      // Lucide and Immer resolve to ES modules, which the preset does not transform.
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|immer|uuid))',
+        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|immer))',
         '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
       ],
     },

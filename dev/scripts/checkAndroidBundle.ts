@@ -2,8 +2,12 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { FONTS } from '../../contexts/theme';
+import { runExpo } from './runExpo';
 
-/** Checks the output of `expo export --source-maps --dump-assetmap` in the directory that it is given. */
+/**
+ * Exports the Android bundle twice. The size limit applies to the plain export, which embeds debug
+ * information. The export with a source map omits it, as a release build does, and lists the modules.
+ */
 
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 type Metadata = { fileMetadata: { android: { bundle: string } } };
@@ -16,10 +20,26 @@ const DEV_SOURCE_PATTERN = /^\/(dev|test|build)\//;
 /** Each of these modules brings in a whole icon set. */
 const ICON_SET_PATTERN = /\/(lucide-react-native\.[cm]?js$|expo-symbols\/|[\w-]*vector-icons\/)/;
 
-const exportDirectory = path.resolve(process.argv[2] ?? 'dist');
+const PLAIN_EXPORT_DIRECTORY = 'build/android-bundle/plain';
+const MAPPED_EXPORT_DIRECTORY = 'build/android-bundle/mapped';
 
-function readJson<Value>(relativePath: string): Value {
-  return JSON.parse(readFileSync(path.join(exportDirectory, relativePath), 'utf8')) as Value;
+function readJson<Value>(...pathSegments: string[]): Value {
+  return JSON.parse(readFileSync(path.join(...pathSegments), 'utf8')) as Value;
+}
+
+/** Returns the path of the Hermes bundle. */
+function exportBundle(outputDirectory: string, ...options: string[]): string {
+  const exitCode = runExpo([
+    'export',
+    '-p',
+    'android',
+    '--output-dir',
+    outputDirectory,
+    ...options,
+  ]);
+  if (exitCode !== 0) throw new Error(`expo export failed with exit code ${exitCode}`);
+  const { fileMetadata } = readJson<Metadata>(outputDirectory, 'metadata.json');
+  return path.join(outputDirectory, fileMetadata.android.bundle);
 }
 
 function formatMegabytes(byteCount: number): string {
@@ -51,13 +71,15 @@ function listUnusedFonts(assetMap: AssetMap): string[] {
     .map(({ name }) => name);
 }
 
-const bundlePath = readJson<Metadata>('metadata.json').fileMetadata.android.bundle;
-const bundleBytes = statSync(path.join(exportDirectory, bundlePath)).size;
-const sourceMap = readJson<SourceMap>(`${bundlePath}.map`);
+const bundlePath = exportBundle(PLAIN_EXPORT_DIRECTORY);
+const bundleBytes = statSync(bundlePath).size;
+const mappedBundlePath = exportBundle(MAPPED_EXPORT_DIRECTORY, '--source-maps', '--dump-assetmap');
+const sourceMap = readJson<SourceMap>(`${mappedBundlePath}.map`);
 
 console.log(
   `Hermes bundle: ${formatMegabytes(bundleBytes)} (limit ${formatMegabytes(MAX_BUNDLE_BYTES)})`,
 );
+console.log(`Without debug information: ${formatMegabytes(statSync(mappedBundlePath).size)}`);
 printLargestContributors(sourceMap);
 
 const violations = {
@@ -68,7 +90,7 @@ const violations = {
   'Whole icon set in the bundle': sourceMap.sources.filter((source) =>
     ICON_SET_PATTERN.test(source),
   ),
-  'Unused font in the assets': listUnusedFonts(readJson('assetmap.json')),
+  'Unused font in the assets': listUnusedFonts(readJson(MAPPED_EXPORT_DIRECTORY, 'assetmap.json')),
 };
 for (const [description, names] of Object.entries(violations)) {
   if (names.length === 0) continue;

@@ -1,6 +1,6 @@
-import { v4 } from 'uuid';
+import { v4 } from '@lukeed/uuid';
 
-/** Hermes has no Web Crypto, and ids must be unique but need not be unpredictable. */
+/** Uses `Math.random`: Hermes has no Web Crypto, and ids need not be unpredictable. */
 export function createId(): string {
-  return v4({ random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) });
+  return v4();
 }
