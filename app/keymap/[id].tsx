@@ -1,9 +1,7 @@
-import { type RouteProp, useRoute } from 'expo-router/react-navigation';
-
 import { type EditorParams, KeyMapEditorScreen } from '../../components/editor/KeyMapEditorScreen';
+import { useRouteParams } from '../../hooks/useRouteParams';
 
 export default function KeyMapRoute() {
-  // useLocalSearchParams decodes a second time, which changes an imported id that contains "%20".
-  const { params } = useRoute<RouteProp<{ editor: EditorParams }>>();
+  const params = useRouteParams<EditorParams>();
   return <KeyMapEditorScreen key={params.id} params={params} />;
 }

@@ -1,13 +1,14 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
 import { useAppState } from '../../hooks/useAppState';
+import { useRouteParams } from '../../hooks/useRouteParams';
 import { createLayout } from '../../services/layouts/editLayout';
 import { LayoutEditor } from './LayoutEditor';
 
 /** The route's `id` is a layout's id, or "new". */
 export function LayoutEditorScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id } = useRouteParams<{ id: string }>();
   const { dataStore } = useAppState();
   const [initialLayout] = useState(() => {
     const { layouts } = dataStore.getState().data;
