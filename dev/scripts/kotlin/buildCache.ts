@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   cpSync,
   existsSync,
+  mkdirSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -38,13 +39,13 @@ function mirrorDirectory(sourceDirectory: string, outputDirectory: string): void
 }
 
 /**
- * Calls `build` with an empty directory if `sourceFiles` changed since the last build, and moves
+ * Calls `build` with temporary directories if `sourceFiles` changed since the last build, and moves
  * the result to `outputDirectory`. A failed build leaves the previous output untouched.
  */
 export function buildIfStale(
   outputDirectory: string,
   sourceFiles: string[],
-  build: (temporaryDirectory: string) => void,
+  build: (resultDirectory: string, scratchDirectory: string) => void,
 ): void {
   const hashPath = path.join(outputDirectory, HASH_FILE_NAME);
   const sourceHash = hashFiles([...TOOLCHAIN_FILES, ...sourceFiles]);
@@ -52,8 +53,10 @@ export function buildIfStale(
 
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'knurl-build-'));
   try {
-    build(temporaryDirectory);
-    mirrorDirectory(temporaryDirectory, outputDirectory);
+    const resultDirectory = path.join(temporaryDirectory, 'result');
+    mkdirSync(resultDirectory);
+    build(resultDirectory, path.join(temporaryDirectory, 'scratch'));
+    mirrorDirectory(resultDirectory, outputDirectory);
     writeFileSync(hashPath, sourceHash);
   } finally {
     rmSync(temporaryDirectory, { recursive: true });

@@ -4,7 +4,6 @@ import { buildIfStale } from './buildCache';
 import { compileForJvm, compileOrThrow, LANGUAGE_OPTIONS } from './compiler';
 import { getKotlinLibraryPath, KOTLIN_SOURCE_ROOT, listKotlinFiles, PROJECT_ROOT } from './paths';
 
-const KLIB_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/klib');
 const JS_OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/js');
 const JVM_OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/engine/jvm');
 
@@ -28,7 +27,7 @@ function reportProgress(platformName: string): void {
 
 export function buildEngineForJs(): void {
   const sourceFiles = listEngineSources('js');
-  buildIfStale(JS_OUTPUT_DIRECTORY, sourceFiles, (outputDirectory) => {
+  buildIfStale(JS_OUTPUT_DIRECTORY, sourceFiles, (outputDirectory, scratchDirectory) => {
     reportProgress('JavaScript');
     const sharedOptions = [
       ...['-libraries', getKotlinLibraryPath('kotlin-stdlib-js.klib')],
@@ -39,12 +38,12 @@ export function buildEngineForJs(): void {
       ...LANGUAGE_OPTIONS,
       '-Werror',
       '-opt-in=kotlin.js.ExperimentalJsExport',
-      ...['-ir-output-dir', KLIB_DIRECTORY],
+      ...['-ir-output-dir', scratchDirectory],
       ...sourceFiles,
     ]);
     compileOrThrow('kotlinc-js', [
       ...sharedOptions,
-      `-Xinclude=${path.join(KLIB_DIRECTORY, 'engine.klib')}`,
+      `-Xinclude=${path.join(scratchDirectory, 'engine.klib')}`,
       ...['-Xir-produce-js', '-Xir-dce', '-Xgenerate-dts'],
       ...['-main', 'noCall', '-target', 'es2015', '-module-kind', 'commonjs'],
       ...['-ir-output-dir', outputDirectory],
