@@ -3,6 +3,9 @@ import { ExpoRoot } from 'expo-router';
 
 import { ServicesProvider } from './contexts/ServicesContext';
 import { createDeviceServices } from './services/bindings/createDeviceServices';
+import { installErrorHandler } from './services/bindings/installErrorHandler';
+
+installErrorHandler();
 
 const services = createDeviceServices();
 const routes = require.context('./app');
