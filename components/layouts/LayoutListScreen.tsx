@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { useAccessRequest } from '../../hooks/useAccessRequest';
@@ -19,6 +20,7 @@ import {
   useContentStyle,
 } from '../ui';
 import { FloatingButtonFace } from './FloatingButtonFace';
+import { LayoutModal, type LayoutModalRequest } from './LayoutModal';
 import { LayoutRow, openLayoutEditor } from './LayoutRow';
 
 const ILLUSTRATION_BUTTONS = [
@@ -33,6 +35,7 @@ export function LayoutListScreen() {
   const requestAccess = useAccessRequest();
   const showToast = useToast();
   const contentStyle = useContentStyle();
+  const [modal, setModal] = useState<LayoutModalRequest>();
 
   // Checked here, so that nobody arranges a layout that can't be saved.
   function handleCreate() {
@@ -71,7 +74,7 @@ export function LayoutListScreen() {
     <Screen isTab isScrollable={false} title="Floating layouts">
       <FlatList
         data={layouts}
-        renderItem={({ item }) => <LayoutRow layout={item} />}
+        renderItem={({ item }) => <LayoutRow layout={item} setModal={setModal} />}
         ListHeaderComponent={isOverlayGranted ? null : overlayBanner}
         ListEmptyComponent={emptyState}
         contentContainerStyle={[contentStyle, { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }]}
@@ -79,6 +82,8 @@ export function LayoutListScreen() {
         windowSize={3}
       />
       {layouts.length > 0 && <CreateButton onPress={handleCreate} />}
+      {/* Android detaches a row that the keyboard covers, which closes a modal inside it. */}
+      {modal && <LayoutModal {...modal} setModal={setModal} />}
     </Screen>
   );
 }

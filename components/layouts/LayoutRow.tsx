@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useAppData } from '../../hooks/useAppData';
-import { useLayoutCommands } from '../../hooks/useLayoutCommands';
 import { useServiceState } from '../../hooks/useServiceState';
 import { formatCount } from '../../services/common/format';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
@@ -19,16 +15,13 @@ import {
   Column,
   getCustomActionProps,
   IconButton,
-  ListRow,
   Row,
-  Sheet,
   Text,
   Touchable,
   type Tone,
 } from '../ui';
-import { DeleteLayoutDialog } from './DeleteLayoutDialog';
+import { useLayoutMenuItems, type SetLayoutModal } from './LayoutModal';
 import { LayoutThumbnail } from './LayoutThumbnail';
-import { RenameLayoutDialog } from './RenameLayoutDialog';
 
 export function openLayoutEditor(id: string): void {
   router.navigate({ pathname: '/layout/[id]', params: { id } });
@@ -44,24 +37,13 @@ function useLayoutStatus(layout: FloatingLayout): { label: string; tone: Tone } 
   return { label: formatCount(keyMapCount, 'key map'), tone: 'neutral' };
 }
 
-export const LayoutRow = memo(function LayoutRow({ layout }: { layout: FloatingLayout }) {
-  const commands = useLayoutCommands();
+type LayoutRowProps = { layout: FloatingLayout; setModal: SetLayoutModal };
+
+export const LayoutRow = memo(function LayoutRow({ layout, setModal }: LayoutRowProps) {
   const status = useLayoutStatus(layout);
-  const [openModal, setOpenModal] = useState<'menu' | 'rename' | 'delete'>();
-  const closeModal = () => setOpenModal(undefined);
+  const menuItems = useLayoutMenuItems(layout, setModal);
   const title = getLayoutTitle(layout);
   const buttonCount = formatCount(layout.buttons.length, 'button');
-
-  function handleDuplicate() {
-    closeModal();
-    commands.duplicateLayout(layout);
-  }
-
-  const menuItems = [
-    { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
-    { label: 'Duplicate', icon: Copy, onPress: handleDuplicate },
-    { label: 'Delete', icon: Trash, iconTone: 'danger', onPress: () => setOpenModal('delete') },
-  ] as const;
 
   return (
     <Container $gap="none">
@@ -88,30 +70,8 @@ export const LayoutRow = memo(function LayoutRow({ layout }: { layout: FloatingL
         icon={EllipsisVertical}
         color="muted"
         label={`Options for ${title}`}
-        onPress={() => setOpenModal('menu')}
+        onPress={() => setModal({ layout, kind: 'MENU' })}
       />
-
-      <Sheet isOpen={openModal === 'menu'} title={title} onClose={closeModal}>
-        <Column $gap="none">
-          {menuItems.map(({ label, ...rowProps }) => (
-            <ListRow key={label} title={label} {...rowProps} />
-          ))}
-        </Column>
-      </Sheet>
-      {openModal === 'rename' && (
-        <RenameLayoutDialog
-          name={layout.name}
-          onRename={(name) => commands.saveLayout({ ...layout, name })}
-          onClose={closeModal}
-        />
-      )}
-      {openModal === 'delete' && (
-        <DeleteLayoutDialog
-          layout={layout}
-          onDelete={() => commands.deleteLayout(layout)}
-          onClose={closeModal}
-        />
-      )}
     </Container>
   );
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useId, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,10 +20,16 @@ export function ModalWindow({ label, onShow, onClose, children }: ModalWindowPro
   const isCovered = useToastState(({ modalIds }) => modalIds.slice(0, -1).includes(modalId));
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => registerModal(modalId), [registerModal, modalId]);
+  // Android dismisses the window of a screen that another covers, and does not show it again.
+  const isVisible = useIsFocused();
+  useEffect(
+    () => (isVisible ? registerModal(modalId) : undefined),
+    [isVisible, registerModal, modalId],
+  );
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

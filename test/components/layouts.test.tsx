@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { CanvasButton } from '../../components/layouts/CanvasButton';
 import { LayoutListScreen } from '../../components/layouts/LayoutListScreen';
@@ -68,4 +69,13 @@ test("a layout's Delete action asks for confirmation", async () => {
   });
   performAccessibilityAction(screen.getByRole('button', { name: /^Reading\. / }), 'Delete');
   expect(screen.getByText('Delete “Reading”?')).toBeOnTheScreen();
+});
+
+test('the Rename dialog is outside the list, whose rows Android may detach', async () => {
+  await renderScreen(<LayoutListScreen />, {
+    data: buildAppData([], [buildLayout('layout', [button])]),
+  });
+  performAccessibilityAction(screen.getByRole('button', { name: /^Reading\. / }), 'Rename');
+  expect(screen.getByText('Rename layout')).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(FlatList)).queryByText('Rename layout')).toBeNull();
 });

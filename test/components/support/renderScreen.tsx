@@ -1,4 +1,4 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import * as rootLayout from '../../../app/_layout';
@@ -10,26 +10,44 @@ import { ALL_GRANTED } from '../../stand-in/phone/phoneState';
 import { MemoryDisk } from '../../stand-in/platform/MemoryDisk';
 import { buildAppData } from '../../support/builders';
 import { dpad } from './dpad';
+import { renderRouter } from './renderRouter';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
-/** Renders `element` as the only route of the root layout, on a simulated phone with all access. */
-export async function renderScreen(element, { data = buildAppData(), state = {} } = {}) {
+/** Returns a simulated phone with all access, and a wrapper that provides its services. */
+function createPhone({ data = buildAppData(), state = {} }) {
   const disk = new MemoryDisk();
   for (const section of SECTIONS) {
     disk.storedValues.set(STORAGE_KEYS[section], serializeSection(data, section));
   }
   const standIn = createStandIn(new FakeClock(), { state: { ...ALL_GRANTED, ...state } });
-  const services = { input: standIn.input, storage: disk.storage, files: disk.files, dpad };
+  const services = {
+    input: standIn.input,
+    storage: disk.storage,
+    files: disk.files,
+    dpad,
+    device: { model: 'Simulated phone', androidVersion: '16', appVersion: '1.0.0' },
+  };
+  const wrapper = ({ children }) => (
+    <ServicesProvider services={services}>{children}</ServicesProvider>
+  );
+  return { standIn, wrapper };
+}
 
+/** Renders `element` as the only route of the root layout. */
+export async function renderScreen(element, options = {}) {
+  const { standIn, wrapper } = createPhone(options);
   renderRouter(
     { _layout: rootLayout, index: () => <View testID="route">{element}</View> },
-    {
-      wrapper: ({ children }) => (
-        <ServicesProvider services={services}>{children}</ServicesProvider>
-      ),
-    },
+    { wrapper },
   );
   await screen.findByTestId('route', {}, { timeout: LOAD_TIMEOUT_MS });
   return standIn;
+}
+
+/** Renders the routes of app/, starting at the first screen. */
+export async function renderApp(options = {}) {
+  const { wrapper } = createPhone(options);
+  renderRouter('./app', { wrapper });
+  await screen.findAllByRole('heading', {}, { timeout: LOAD_TIMEOUT_MS });
 }
