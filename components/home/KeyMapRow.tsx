@@ -85,19 +85,17 @@ export const KeyMapRow = memo(function KeyMapRow({
             {isSelecting && <ChoiceMark role="checkbox" isChecked={isSelected} />}
           </ControlSlot>
         </Row>
-        <KeyMapSentence trigger={trigger} actions={actions} loop={loop} />
+        <KeyMapSentence trigger={trigger} actions={actions} loop={loop} isFocusable={false} />
         <Text variant="caption" color="muted" numberOfLines={3}>
           {constraintSummary}
         </Text>
       </Summary>
       {!isSelecting && (
-        <SwitchAnchor>
-          <Switch
-            label={title}
-            value={keyMap.enabled}
-            onChange={(isOn) => (isOn ? commands.enableKeyMaps(ids) : commands.disableKeyMaps(ids))}
-          />
-        </SwitchAnchor>
+        <CornerSwitch
+          label={title}
+          value={keyMap.enabled}
+          onChange={(isOn) => (isOn ? commands.enableKeyMaps(ids) : commands.disableKeyMaps(ids))}
+        />
       )}
       {problem && (
         <ProblemRow $gap="small">
@@ -132,6 +130,7 @@ const Container = styled(Card)`
 
 const Summary = styled(Touchable)`
   gap: 10px;
+  margin-right: 1px;
   padding: 14px ${({ theme }) => theme.space.large}px;
   border-radius: ${({ theme }) => theme.radius.card}px;
 `;
@@ -144,10 +143,12 @@ const ControlSlot = styled(View)`
 `;
 
 // A sibling of the summary, because a screen reader can't reach a control inside another.
-const SwitchAnchor = styled(View)`
+// It ends beyond the summary's right margin: a D-pad skips a view within the focused one's bounds.
+const CornerSwitch = styled(Switch)`
   position: absolute;
   top: ${({ theme }) => theme.space.tiny}px;
-  right: ${({ theme }) => theme.space.large}px;
+  right: 0px;
+  padding-right: ${({ theme }) => theme.space.large}px;
 `;
 
 const ProblemRow = styled(Row)`

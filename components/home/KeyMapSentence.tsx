@@ -13,6 +13,7 @@ const MAX_ICON_COUNT = 4;
 type KeyMapSentenceProps = Pick<KeyMap, 'trigger' | 'actions' | 'loop'> & {
   /** Defaults to the stored buttons. */
   buttons?: ButtonIndex;
+  isFocusable?: boolean;
 };
 
 /** Draws a key map as caps, an arrow and action icons. */
@@ -21,11 +22,12 @@ export const KeyMapSentence = memo(function KeyMapSentence({
   actions,
   loop,
   buttons,
+  isFocusable,
 }: KeyMapSentenceProps) {
   const omittedCount = actions.length - MAX_ICON_COUNT;
   return (
     <Row $wrap $gap="small">
-      <TriggerCaps trigger={trigger} buttons={buttons} />
+      <TriggerCaps trigger={trigger} buttons={buttons} isFocusable={isFocusable} />
       <Row $gap="small">
         <Icon icon={ArrowRight} color="muted" size={16} />
         {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (

@@ -14,6 +14,8 @@ type TriggerCapsProps = {
   buttons?: ButtonIndex;
   /** Replaces the click type on the last cap, as in "held 320 ms". */
   note?: string;
+  /** Pass false inside a control whose label describes the trigger. */
+  isFocusable?: boolean;
   /** Wraps each cap, for example to animate its arrival. */
   CapWrapper?: ComponentType<PropsWithChildren>;
 };
@@ -26,10 +28,22 @@ function getClickDetail({ clickType }: TriggerKey, pressCount: number): string |
 
 export function TriggerCaps(props: TriggerCapsProps) {
   const storedButtons = useButtonIndex();
-  const { trigger, buttons = storedButtons, note, CapWrapper = Fragment } = props;
+  const {
+    trigger,
+    buttons = storedButtons,
+    note,
+    isFocusable = true,
+    CapWrapper = Fragment,
+  } = props;
   const { keys, mode, pressCount } = trigger;
   return (
-    <Caps $wrap $gap="small" role="img" aria-label={describeTrigger(trigger, buttons)}>
+    <Caps
+      $wrap
+      $gap="small"
+      accessible={isFocusable}
+      role="img"
+      aria-label={describeTrigger(trigger, buttons)}
+    >
       {keys.map((key, index) => (
         <Fragment key={key.id}>
           {index > 0 && (

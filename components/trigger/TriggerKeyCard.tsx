@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useAppData } from '../../hooks/useAppData';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
@@ -44,12 +45,16 @@ export function TriggerKeyCard(props: TriggerKeyCardProps) {
   const keyName = getTriggerKeyName(key, buttons);
   const index = trigger.keys.indexOf(key);
   const moveActions = MOVES.filter(({ offset }) => trigger.keys[index + offset]).map(
-    ({ label, offset }) => ({
-      label,
-      onPress: () => updateTrigger((current) => moveKey(current, key.id, offset)),
-    }),
+    ({ label, offset }) => ({ label, onPress: () => handleMove(offset) }),
   );
   const closeSheet = () => setOpenSheet(undefined);
+
+  function handleMove(offset: -1 | 1) {
+    updateTrigger((current) => moveKey(current, key.id, offset));
+    AccessibilityInfo.announceForAccessibility(
+      `Moved ${keyName} to position ${index + offset + 1} of ${trigger.keys.length}`,
+    );
+  }
 
   function handleReplace(identity: KeyIdentity) {
     updateTrigger((current) => replaceKey(current, key.id, identity));

@@ -19,13 +19,14 @@ export function Field({
   isLabelHidden,
   hint,
   error,
+  labelId,
   children,
-}: PropsWithChildren<FieldProps>) {
+}: PropsWithChildren<FieldProps & { labelId?: string }>) {
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column $gap="tiny">
       {!isLabelHidden && (
-        <Text variant="captionStrong" color="muted">
+        <Text id={labelId} variant="captionStrong" color="muted">
           {label}
         </Text>
       )}

@@ -1,12 +1,22 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+
+const MAX_TITLE_FONT_SCALE = 1.4;
+/** Fits a word of about ten letters. With less room, the actions wrap below the title. */
+const MIN_TITLE_WIDTH_DP = 104;
 
 type ScreenProps = PropsWithChildren<{
   title?: string;
@@ -46,6 +56,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { size } = useTheme();
   const contentStyle = useContentStyle();
+  const titleFontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
   return (
     <Background
       behavior="padding"
@@ -59,14 +70,14 @@ export function Screen({
         }}
       >
         {title !== undefined && (
-          <TitleRow $gap="tiny" $hasBackButton={onBack !== undefined}>
+          <TitleRow $wrap $justify="flex-end" $gap="tiny" $hasBackButton={onBack !== undefined}>
             {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-            <Column $fill>
+            <Column $fill style={{ flexBasis: MIN_TITLE_WIDTH_DP * titleFontScale }}>
               <Text
                 role="heading"
                 variant={onBack ? 'heading' : 'title'}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               >
                 {title}
               </Text>
@@ -106,6 +117,7 @@ const Content = styled(View)`
 `;
 
 const TitleRow = styled(Row)<{ $hasBackButton: boolean }>`
+  align-content: center;
   min-height: 64px;
   padding: ${({ $hasBackButton }) => ($hasBackButton ? '8px 16px 12px 4px' : '8px 4px 8px 16px')};
 `;

@@ -1,7 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  FlatList,
+  ScrollView,
+  View,
+  type FlatListProps,
+  type Text as NativeText,
+} from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -42,6 +49,8 @@ function SheetFrame({
   children,
 }: PropsWithChildren<SheetProps>) {
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<NativeText>(null);
+  const hasFocusedTitleRef = useRef(false);
   const sheetProps = useBottomSheetProps();
   const insets = useSafeAreaInsets();
   const { size } = useTheme();
@@ -55,6 +64,13 @@ function SheetFrame({
     insets.right,
     (frame.width - size.maxContentWidth) / 2,
   );
+
+  // The window opens with the sheet off screen, where a screen reader finds nothing to focus.
+  function focusTitleOnce() {
+    if (hasFocusedTitleRef.current || !titleRef.current) return;
+    hasFocusedTitleRef.current = true;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
 
   function handleSwipeClose() {
     // The owner may keep the sheet mounted, for example to ask about unsaved input.
@@ -73,6 +89,7 @@ function SheetFrame({
           // An attached sheet's container clips, and focus can scroll it while the sheet slides in.
           detached
           enablePanDownToClose
+          onChange={focusTitleOnce}
           onClose={handleSwipeClose}
         >
           <BottomSheetView>
@@ -86,6 +103,7 @@ function SheetFrame({
               <TitleRow $gap="none">
                 <Column $fill>
                   <Text
+                    ref={titleRef}
                     role="heading"
                     variant="heading"
                     numberOfLines={2}

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { PixelRatio, TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -46,6 +46,7 @@ export function Slider({
   isLive,
   onChange,
 }: SliderProps) {
+  const labelId = useId();
   const [draggedValue, setDraggedValue] = useState<number>();
   const shownValue = draggedValue ?? value;
   const format = { range, unit, allowsDecimals: !Number.isInteger(step) };
@@ -73,10 +74,11 @@ export function Slider({
     <Field label={label} isLabelHidden hint={hint} error={input.error ?? error}>
       <LabelRow $gap="none">
         <Column $fill>
-          <Text>{label}</Text>
+          <Text id={labelId}>{label}</Text>
         </Column>
         <ValueInput
           aria-label={label}
+          aria-labelledby={labelId}
           value={input.text}
           onChangeText={input.handleChangeText}
           onBlur={input.handleBlur}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -20,13 +20,20 @@ function SwitchTrack({ isOn }: { isOn: boolean }) {
 }
 
 /** A switch on its own. `label` is for screen readers only. */
-export function Switch({ label, value, isDisabled, onChange }: SwitchProps) {
+export function Switch({
+  label,
+  value,
+  isDisabled,
+  style,
+  onChange,
+}: SwitchProps & Pick<ViewProps, 'style'>) {
   return (
     <Target
       role="switch"
       aria-label={label}
       aria-checked={value}
       disabled={isDisabled}
+      style={style}
       onPress={() => onChange(!value)}
     >
       <SwitchTrack isOn={value} />

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -16,7 +17,12 @@ const VARIANTS = {
 } as const;
 
 type Variant = keyof typeof VARIANTS;
-type TextProps = NativeTextProps & { variant?: Variant; color?: ColorName; isCentered?: boolean };
+type TextProps = NativeTextProps & {
+  variant?: Variant;
+  color?: ColorName;
+  isCentered?: boolean;
+  ref?: Ref<NativeText>;
+};
 
 export function Text({ variant = 'body', color = 'ink', isCentered, ...props }: TextProps) {
   return <StyledText $variant={variant} $color={color} $isCentered={isCentered} {...props} />;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -32,14 +32,17 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const theme = useTheme();
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? 'accent' : 'sunken';
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+    <Field label={label} labelId={labelId} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <Box $borderColor={error ? 'danger' : validBorderColor}>
         {icon && <Icon icon={icon} color="muted" />}
         <Input
           aria-label={label}
+          // TalkBack reads the text of a filled input in place of its own label.
+          aria-labelledby={isLabelHidden ? undefined : labelId}
           placeholderTextColor={theme.colors.muted}
           cursorColor={theme.colors.accent}
           disableFullscreenUI

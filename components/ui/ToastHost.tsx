@@ -1,12 +1,12 @@
 import { useSegments } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { useToastState } from '../../contexts/ToastContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useToastState, type Toast } from '../../contexts/ToastContext';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +19,8 @@ const ACTION_TOAST_DURATION_MS = 15_000;
 const TAB_SCREEN_OFFSET_DP = 144;
 /** Clears a footer button. */
 const PUSHED_SCREEN_OFFSET_DP = 72;
+/** Clears the title row and its Save button. */
+const TITLE_ROW_OFFSET_DP = 64;
 
 /** Draws the current toast `offsetDp` inside the safe area's `edge`. */
 export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp: number }) {
@@ -73,22 +75,22 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
   );
 }
 
+function describeToast({ title, message, action }: Toast): string {
+  return [title, message, action && `${action.label} available`].filter(Boolean).join('. ');
+}
+
 /** Announces and expires toasts, and draws them while no modal is open. Mount it once. */
 export function ToastHost() {
   const toast = useToastState((state) => state.toast);
   const hideToast = useToastState((state) => state.hideToast);
   const hasOpenModal = useToastState((state) => state.modalIds.length > 0);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [rootSegment] = useSegments();
   const offsetDp = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET_DP : PUSHED_SCREEN_OFFSET_DP;
 
-  useAnnouncement(
-    [toast?.title, toast?.message, toast?.action && `${toast.action.label} available`]
-      .filter(Boolean)
-      .join('. '),
-  );
-
   useEffect(() => {
     if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(describeToast(toast));
     const timer = setTimeout(
       () => hideToast(toast),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
@@ -96,7 +98,10 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
-  return hasOpenModal ? null : <ToastView edge="bottom" offsetDp={offsetDp} />;
+  if (hasOpenModal) return null;
+  // An edge-to-edge window is not resized, so the keyboard covers its bottom.
+  if (isKeyboardVisible) return <ToastView edge="top" offsetDp={TITLE_ROW_OFFSET_DP} />;
+  return <ToastView edge="bottom" offsetDp={offsetDp} />;
 }
 
 const Container = styled(View)`

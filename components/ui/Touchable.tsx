@@ -17,16 +17,18 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'role'> & {
 };
 
 /** The base of every control. Android's ripple also draws the keyboard and D-pad focus state. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, disabled = false, ...props }: TouchableProps) {
   const theme = useTheme();
   return (
     <Pressable
       android_ripple={{ color: theme.colors.ripple, foreground: true }}
+      // Android enables a disabled view again only for false, and not for undefined.
+      disabled={disabled}
       style={({ pressed }) => [
         styles.base,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        disabled && styles.disabled,
       ]}
       {...props}
     />

@@ -67,3 +67,8 @@ test('a value that changes from outside replaces invalid text', () => {
   screen.rerender(<DelayField value={800} />);
   expect(getInput()).toHaveDisplayValue('800');
 });
+
+test('the input is linked to its visible label', () => {
+  renderControl(<DelayField />);
+  expect(getInput()).toHaveProp('aria-labelledby', screen.getByText('Delay').props.id);
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ConstraintsTab } from '../../components/constraints/ConstraintsTab';
 import { TriggerKeyList } from '../../components/trigger/TriggerKeyList';
@@ -28,6 +29,13 @@ describe("a trigger key's screen-reader actions", () => {
   ])('%s on the middle key gives %j', (actionName, expectedNames) => {
     performAccessibilityAction(getKeyRows()[1], actionName);
     expect(getKeyNames()).toEqual(expectedNames);
+  });
+
+  test('announce the new position after a move', () => {
+    performAccessibilityAction(getKeyRows()[1], 'Move up');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Moved B to position 1 of 3',
+    );
   });
 
   test('offer no move beyond the ends of the list', () => {
