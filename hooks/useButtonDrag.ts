@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import {
@@ -34,7 +33,7 @@ export type ButtonDragOptions = {
  */
 export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: ButtonDragOptions) {
   const { size } = useTheme();
-  const origin = useSharedValue<{ button: FloatingButton; touch: PointDp } | undefined>(undefined);
+  const originRef = useRef<{ button: FloatingButton; touch: PointDp }>(undefined);
   const [drag, setDrag] = useState<SnapResult & { buttonId: string }>();
 
   function handleBegin({ x, y }: PointDp) {
@@ -44,14 +43,13 @@ export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: Butt
       screen,
       size.touchTarget / scale,
     );
-    origin.set(button && { button, touch: { x, y } });
+    originRef.current = button && { button, touch: { x, y } };
     if (button) onSelect(button.id);
   }
 
   function getDrag({ x, y }: PointDp) {
-    const dragOrigin = origin.get();
-    if (!dragOrigin) return undefined;
-    const { button, touch } = dragOrigin;
+    if (!originRef.current) return undefined;
+    const { button, touch } = originRef.current;
     const start = getButtonCenter(button, screen);
     const center = { x: start.x + (x - touch.x) / scale, y: start.y + (y - touch.y) / scale };
     const otherButtons = buttons.filter(({ id }) => id !== button.id);
@@ -70,6 +68,7 @@ export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: Butt
       onMove(finalDrag.buttonId, getButtonPosition(finalDrag.center, screen));
   }
 
+  /* eslint-disable react-hooks/refs -- the builder stores these callbacks without calling them */
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
@@ -78,6 +77,7 @@ export function useButtonDrag({ buttons, screen, scale, onSelect, onMove }: Butt
     .onUpdate((touch) => setDrag(getDrag(touch)))
     .onEnd(handleEnd)
     .onFinalize(() => setDrag(undefined));
+  /* eslint-enable react-hooks/refs */
 
   return { gesture, drag };
 }

@@ -1,3 +1,6 @@
+/** Hermes constructs a Java formatter for every `toLocaleString` call. */
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats 500 as "500 ms" and 1200 as "1.2 s". */
 export function formatDuration(durationMs: number): string {
   return durationMs < 1000 ? `${durationMs} ms` : `${durationMs / 1000} s`;
@@ -5,7 +8,7 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats 10000 as "10,000". */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Formats (1, "key map") as "1 key map" and (3, "key map") as "3 key maps". */
