@@ -1,13 +1,9 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { enableScreens } from 'react-native-screens';
 import { useTheme } from 'styled-components/native';
 
 import { useAppData } from '../../hooks/useAppData';
 import { TabBar } from './TabBar';
-
-// Screens detach an inactive tab, so that its controls take no keyboard focus.
-enableScreens();
 
 export function TabNavigator() {
   const { colors } = useTheme();
