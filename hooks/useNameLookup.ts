@@ -1,19 +1,14 @@
 import { useMemo } from 'react';
 
 import type { NameLookup } from '../services/actions/types';
-import { getKeyMapTitle } from '../services/model/keyMap';
 import { useAppData } from './useAppData';
 import { useInstalledApps } from './useInstalledApps';
+import { useKeyMapIndex } from './useKeyMapIndex';
 
-/**
- * The result changes only when a name does, so memoised rows can take it as a prop. Each call
- * indexes every key map: call it once in a list, not in each row.
- */
+/** The result changes only when a name does, so memoised rows can take it as a prop. */
 export function useNameLookup(): NameLookup {
   const apps = useInstalledApps();
-  const keyMapNames = useAppData(
-    ({ keyMaps }) => new Map(keyMaps.map((keyMap) => [keyMap.id, getKeyMapTitle(keyMap)])),
-  );
+  const keyMapNames = useKeyMapIndex().titlesById;
   const layoutNames = useAppData(
     ({ layouts }) => new Map(layouts.map(({ id, name }) => [id, name])),
   );

@@ -3,17 +3,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
 import { useBackButton } from '../../hooks/useBackButton';
-import { useButtonIndex } from '../../hooks/useButtonIndex';
 import { openKeyMapEditor, useKeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { useKeyMapSearch } from '../../hooks/useKeyMapSearch';
 import { useNameLookup } from '../../hooks/useNameLookup';
 import { useSelection } from '../../hooks/useSelection';
 import { formatCount, formatNumber } from '../../services/common/format';
-import { createKeyMapSearch } from '../../services/keyMaps/searchKeyMaps';
 import { CreateButton, IconButton, Screen, SearchField } from '../ui';
 import { KeyMapList } from './KeyMapList';
 import { SelectionBar } from './SelectionBar';
@@ -21,7 +20,6 @@ import { SelectionBar } from './SelectionBar';
 export function HomeScreen() {
   const keyMaps = useAppData((data) => data.keyMaps);
   const names = useNameLookup();
-  const buttons = useButtonIndex();
   const commands = useKeyMapCommands();
   const { selectedIds, toggleSelected, selectIds, endSelection } = useSelection();
 
@@ -32,12 +30,8 @@ export function HomeScreen() {
   const isSearching = query !== undefined;
   if (isSearching && !hasKeyMaps) closeSearch();
 
-  const deferredQuery = useDeferredValue(query ?? '');
-  const searchKeyMaps = useMemo(() => createKeyMapSearch(names, buttons), [names, buttons]);
-  const matches = useMemo(
-    () => searchKeyMaps(keyMaps, deferredQuery),
-    [searchKeyMaps, keyMaps, deferredQuery],
-  );
+  const deferredQuery = useDeferredValue(query);
+  const matches = useKeyMapSearch(keyMaps, deferredQuery);
   const matchingIds = matches.map(({ id }) => id);
   // A command never reaches a selected key map that the search hides.
   const targetIds = new Set(matchingIds.filter((id) => selectedIds?.has(id)));

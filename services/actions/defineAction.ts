@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Access } from '../common/access';
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { ActionParams } from './fieldTypes';
 import type { NativeCall } from './nativeCall';
 import { normalizeParams } from './params/normalizeParams';
@@ -87,6 +88,8 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
   const paramNames = Object.keys(params);
   let cachedSchema: z.ZodType<ActionParams> | undefined;
   const getSchema = () => (cachedSchema ??= createParamsSchema(entry));
+  // An action's summary, problems, accesses and native call all read the same params.
+  const parseParams = memoizeByIdentity((input: ActionParams) => getSchema().safeParse(input));
 
   return {
     type: entry.type,
@@ -109,7 +112,7 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
     },
     normalizeParams: (input) => normalizeParams(input, paramNames, params),
     validate(input, context) {
-      const result = getSchema().safeParse(input);
+      const result = parseParams(input);
       if (result.success) return checkOnPhone?.(result.data, context) ?? [];
       return result.error.issues.map(({ path, message }) => ({
         path: path.filter((key) => typeof key !== 'symbol'),
@@ -119,15 +122,19 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
     getAccesses(input) {
       const accesses = access ? [access] : [];
       if (!getExtraAccesses || !input) return accesses;
-      const result = getSchema().safeParse(input);
+      const result = parseParams(input);
       return result.success ? [...accesses, ...getExtraAccesses(result.data)] : accesses;
     },
     summarize(input, names) {
-      const result = getSchema().safeParse(input);
+      const result = parseParams(input);
       if (!result.success) return '';
       return summarize?.(result.data, names) ?? describeParams(params, result.data, names);
     },
-    run: (input, context) => entry.run(getSchema().parse(input), context),
+    run(input, context) {
+      const result = parseParams(input);
+      if (!result.success) throw result.error;
+      return entry.run(result.data, context);
+    },
   };
 }
 

@@ -101,11 +101,15 @@ export function compileLayout({ id, buttons }: FloatingLayout): CompiledLayout {
   };
 }
 
-export function compileEngineConfig(data: AppData, context: ActionContext): EngineConfig {
+export function compileKeyMaps(data: AppData, context: ActionContext): CompiledKeyMap[] {
   const buttons = indexButtons(data.layouts);
+  return data.keyMaps.map((keyMap) => compileKeyMap(keyMap, buttons, context));
+}
+
+export function compileEngineConfig(data: AppData, context: ActionContext): EngineConfig {
   return {
     version: ENGINE_CONFIG_VERSION,
-    keyMaps: data.keyMaps.map((keyMap) => compileKeyMap(keyMap, buttons, context)),
+    keyMaps: compileKeyMaps(data, context),
     layouts: data.layouts.map(compileLayout),
     settings: { showServiceNotification: data.settings.showServiceNotification },
   };

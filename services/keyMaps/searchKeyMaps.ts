@@ -1,5 +1,6 @@
 import { getActionDefinition } from '../actions/registry';
 import type { NameLookup } from '../actions/types';
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { normalizeSearchText } from '../common/searchText';
 import { getKeyDefinition } from '../keys/catalogue';
 import type { KeyMap } from '../model/keyMap';
@@ -23,22 +24,24 @@ function buildSearchText(
   );
 }
 
-/**
- * Returns a filter for the key maps whose name, keys or actions contain every word of a query. It
- * builds each key map's text once, at the first query.
- */
+/** Builds each key map's searchable text once. */
 export function createKeyMapSearch(names: NameLookup, buttons: ButtonIndex) {
-  const textCache = new WeakMap<KeyMap, string>();
+  const getSearchText = memoizeByIdentity((keyMap: KeyMap) =>
+    buildSearchText(keyMap, names, buttons),
+  );
 
-  function getSearchText(keyMap: KeyMap): string {
-    const text = textCache.get(keyMap) ?? buildSearchText(keyMap, names, buttons);
-    textCache.set(keyMap, text);
-    return text;
-  }
+  return {
+    cacheSearchTexts(keyMaps: KeyMap[]): void {
+      keyMaps.forEach(getSearchText);
+    },
 
-  return function searchKeyMaps(keyMaps: KeyMap[], query: string): KeyMap[] {
-    const words = normalizeSearchText(query).match(/\S+/g);
-    if (!words) return keyMaps;
-    return keyMaps.filter((keyMap) => words.every((word) => getSearchText(keyMap).includes(word)));
+    /** Returns the key maps whose name, keys or actions contain every word of `query`. */
+    searchKeyMaps(keyMaps: KeyMap[], query: string): KeyMap[] {
+      const words = normalizeSearchText(query).match(/\S+/g);
+      if (!words) return keyMaps;
+      return keyMaps.filter((keyMap) =>
+        words.every((word) => getSearchText(keyMap).includes(word)),
+      );
+    },
   };
 }

@@ -1,21 +1,14 @@
+import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import type { KeyMap } from './keyMap';
-
-type KeyMapJson = { json: string; sizeBytes: number };
 
 const textEncoder = new TextEncoder();
 
 // Key maps are immutable, so a change to one of 1,000 serializes only that one.
-const jsonByKeyMap = new WeakMap<KeyMap, KeyMapJson>();
-
-function getKeyMapJson(keyMap: KeyMap): KeyMapJson {
-  const cached = jsonByKeyMap.get(keyMap);
-  if (cached) return cached;
+const getKeyMapJson = memoizeByIdentity((keyMap: KeyMap) => {
   const json = JSON.stringify(keyMap);
   // Counted as disabled ("false" is one byte longer), so that a switch never crosses the size limit.
-  const keyMapJson = { json, sizeBytes: textEncoder.encode(json).length + Number(keyMap.enabled) };
-  jsonByKeyMap.set(keyMap, keyMapJson);
-  return keyMapJson;
-}
+  return { json, sizeBytes: textEncoder.encode(json).length + Number(keyMap.enabled) };
+});
 
 export function cacheKeyMapJson(keyMaps: readonly KeyMap[]): void {
   keyMaps.forEach(getKeyMapJson);

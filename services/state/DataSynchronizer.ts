@@ -1,3 +1,4 @@
+import { processInBatches } from '../common/processInBatches';
 import type { InputService, JournalEntry } from '../input/InputService';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
@@ -7,6 +8,8 @@ import { applyJournal } from './applyJournal';
 import { updateData, type DataStore, type SyncFailure } from './dataStore';
 import { EngineConfigSerializer } from './EngineConfigSerializer';
 import { selectActionContext, type PhoneStore } from './phoneStore';
+
+const CACHE_BATCH_SIZE = 20;
 
 type Dependencies = {
   dataStore: DataStore;
@@ -31,6 +34,7 @@ function isFulfilled(promise: Promise<unknown>): Promise<boolean> {
 export class DataSynchronizer {
   private readonly launchData: AppData;
   private readonly serializer = new EngineConfigSerializer();
+  private cacheWarmUp?: Promise<unknown>;
   private lastPass: Promise<unknown> = Promise.resolve();
   private queuedPass?: Promise<SyncFailure | undefined>;
   private pushedData?: AppData;
@@ -51,8 +55,7 @@ export class DataSynchronizer {
       if (state.data !== previousState.data) void this.synchronizeData();
     });
     const subscription = input.addListener('journalChanged', () => void this.synchronizeData());
-    // Filling the cache now keeps the user's first change as fast as the later ones.
-    void this.synchronizeData().then(() => cacheKeyMapJson(this.launchData.keyMaps));
+    void this.synchronizeData();
     return () => {
       unsubscribeFromStore();
       subscription.remove();
@@ -122,8 +125,21 @@ export class DataSynchronizer {
     await this.pushData(data);
   }
 
+  /** Compiling 1,000 key maps at once would freeze the screen that has just opened. */
+  private fillCaches(data: AppData): Promise<void> {
+    const { phoneStore, waitForFrame } = this.dependencies;
+    const context = selectActionContext(phoneStore.getState());
+    const options = { batchSize: CACHE_BATCH_SIZE, waitForFrame };
+    return processInBatches(data.keyMaps, options, (keyMaps) => {
+      this.serializer.cacheKeyMaps({ ...data, keyMaps }, context);
+      cacheKeyMapJson(keyMaps);
+    });
+  }
+
   private async pushData(data: AppData): Promise<void> {
     if (data === this.pushedData) return;
+    // A key map that fails to compile fails again below, where the failure is reported.
+    await (this.cacheWarmUp ??= isFulfilled(this.fillCaches(data)));
     const { phoneStore, input } = this.dependencies;
     const context = selectActionContext(phoneStore.getState());
     await input.setKeyMaps(this.serializer.serializeConfig(data, context));

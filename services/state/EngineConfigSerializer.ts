@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ActionContext } from '../actions/types';
-import { compileEngineConfig } from '../input/compile';
+import { compileEngineConfig, compileKeyMaps } from '../input/compile';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 
@@ -11,20 +11,22 @@ export class EngineConfigSerializer {
   /** What a compiled key map depends on besides the key map itself. */
   private cacheDependencies?: ActionContext & Pick<AppData, 'layouts'>;
 
-  serializeConfig(data: AppData, context: ActionContext): string {
+  /** Compiles and caches those of `data.keyMaps` that are not cached yet. */
+  cacheKeyMaps(data: AppData, context: ActionContext): void {
     const dependencies = { ...context, layouts: data.layouts };
     if (!shallow(this.cacheDependencies, dependencies)) this.jsonByKeyMap = new WeakMap();
     this.cacheDependencies = dependencies;
 
     const uncachedKeyMaps = data.keyMaps.filter((keyMap) => !this.jsonByKeyMap.has(keyMap));
-    const { keyMaps, ...otherFields } = compileEngineConfig(
-      { ...data, keyMaps: uncachedKeyMaps },
-      context,
-    );
+    const keyMaps = compileKeyMaps({ ...data, keyMaps: uncachedKeyMaps }, context);
     uncachedKeyMaps.forEach((keyMap, index) => {
       this.jsonByKeyMap.set(keyMap, JSON.stringify(keyMaps[index]));
     });
+  }
 
+  serializeConfig(data: AppData, context: ActionContext): string {
+    this.cacheKeyMaps(data, context);
+    const { keyMaps: _, ...otherFields } = compileEngineConfig({ ...data, keyMaps: [] }, context);
     const keyMapsJson = data.keyMaps.map((keyMap) => this.jsonByKeyMap.get(keyMap)).join(',');
     const otherFieldsJson = JSON.stringify(otherFields).slice(1, -1);
     return `{${otherFieldsJson},"keyMaps":[${keyMapsJson}]}`;

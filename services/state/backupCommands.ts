@@ -42,7 +42,7 @@ async function replaceAllData(
   const cause = findLimitViolation(nextData);
   if (cause) return { ok: false, cause };
 
-  const { data, buttonIndex } = dataStore.getState();
+  const { data, buttonIndex, keyMapIndex } = dataStore.getState();
   const restorePoint = await addRestorePoint(files, data, source.backupFileName).catch(() => null);
   if (!restorePoint) return STORAGE_FAILURE;
 
@@ -55,7 +55,7 @@ async function replaceAllData(
     await prunePoints(source.restorePoint);
     return { ok: true, restorePoint };
   }
-  dataStore.setState({ data, buttonIndex });
+  dataStore.setState({ data, buttonIndex, keyMapIndex });
   if (await storeData()) await prunePoints(restorePoint);
   return STORAGE_FAILURE;
 }

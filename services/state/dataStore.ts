@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppData } from '../model/appData';
+import type { KeyMap } from '../model/keyMap';
+import { haveSameIndexEntry, indexKeyMaps, type KeyMapIndex } from '../model/keyMapIndex';
 import { findLimitViolation } from '../model/limitViolation';
 import { indexButtons, type ButtonIndex } from '../model/missingButtons';
 import { disableUnusableKeyMaps } from '../model/unusableKeyMaps';
 import type { LoadedData } from '../storage/loadStoredData';
 import type { Section } from '../storage/storedFormat';
-import { findInvalidChange } from './findInvalidChange';
+import { findInvalidChange, haveSameNestedFields } from './findInvalidChange';
 
 /** Each failed attempt creates a new object. */
 export type SyncFailure = { target: 'STORAGE' | 'SERVICE' };
@@ -14,6 +16,8 @@ export type SyncFailure = { target: 'STORAGE' | 'SERVICE' };
 export type DataState = {
   data: AppData;
   buttonIndex: ButtonIndex;
+  /** Keeps its identity while its content is unchanged. */
+  keyMapIndex: KeyMapIndex;
   /** The sections that could not be read at launch. */
   unreadableSections: Section[];
   recoverableData: Partial<AppData>;
@@ -35,16 +39,39 @@ export function createDataStore({
   return createStore<DataState>(() => ({
     data,
     buttonIndex: indexButtons(data.layouts),
+    keyMapIndex: indexKeyMaps(data.keyMaps),
     unreadableSections,
     recoverableData,
   }));
+}
+
+function areListsEquivalent(
+  first: readonly KeyMap[],
+  second: readonly KeyMap[],
+  areEquivalent: (first: KeyMap, second: KeyMap) => boolean,
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      (keyMap, index) => keyMap === second[index] || areEquivalent(keyMap, second[index]!),
+    )
+  );
+}
+
+function haveSameContent(first: KeyMap, second: KeyMap): boolean {
+  return (
+    first.id === second.id && first.name === second.name && haveSameNestedFields(first, second)
+  );
 }
 
 /** Applies `recipe`, which must not mutate its argument, unless the result is invalid or too large. */
 export function updateData(store: DataStore, recipe: DataRecipe): UpdateResult {
   const state = store.getState();
   const data = recipe(state.data);
-  const cause = findLimitViolation(data) ?? findInvalidChange(state.data, data);
+  // Switches change no size, and the size of the previous key maps is cached.
+  const hasSameSize = areListsEquivalent(state.data.keyMaps, data.keyMaps, haveSameContent);
+  const measuredData = hasSameSize ? { ...data, keyMaps: state.data.keyMaps } : data;
+  const cause = findLimitViolation(measuredData) ?? findInvalidChange(state.data, data);
   if (cause) return { ok: false, cause };
 
   const hasSameLayouts = data.layouts === state.data.layouts;
@@ -58,7 +85,10 @@ export function updateData(store: DataStore, recipe: DataRecipe): UpdateResult {
   const recoverableButtons = indexButtons(state.recoverableData.layouts ?? []);
   const knownButtons = new Map([...recoverableButtons, ...buttonIndex]);
   const usableData = { ...data, keyMaps: disableUnusableKeyMaps(data.keyMaps, knownButtons) };
+  const keyMapIndex = areListsEquivalent(state.data.keyMaps, data.keyMaps, haveSameIndexEntry)
+    ? state.keyMapIndex
+    : indexKeyMaps(data.keyMaps);
 
-  store.setState({ data: usableData, buttonIndex });
+  store.setState({ data: usableData, buttonIndex, keyMapIndex });
   return { ok: true };
 }

@@ -4,6 +4,11 @@ import type { KeyMap } from '../model/keyMap';
 
 const NESTED_FIELDS = ['trigger', 'actions', 'constraints', 'loop'] satisfies (keyof KeyMap)[];
 
+/** Compares by identity. */
+export function haveSameNestedFields(keyMap: KeyMap, other: KeyMap | undefined): boolean {
+  return keyMap === other || NESTED_FIELDS.every((field) => keyMap[field] === other?.[field]);
+}
+
 /**
  * Describes the first changed value that fails the schema. One such value in storage would make
  * its whole section unreadable. Unchanged records are skipped, so that a switch stays fast.
@@ -11,10 +16,9 @@ const NESTED_FIELDS = ['trigger', 'actions', 'constraints', 'loop'] satisfies (k
 export function findInvalidChange(previous: AppData, next: AppData): string | undefined {
   const previousKeyMaps = new Map(previous.keyMaps.map((keyMap) => [keyMap.id, keyMap]));
   const changedData = {
-    keyMaps: next.keyMaps.filter((keyMap) => {
-      const previousKeyMap = previousKeyMaps.get(keyMap.id);
-      return NESTED_FIELDS.some((field) => keyMap[field] !== previousKeyMap?.[field]);
-    }),
+    keyMaps: next.keyMaps.filter(
+      (keyMap) => !haveSameNestedFields(keyMap, previousKeyMaps.get(keyMap.id)),
+    ),
     layouts: next.layouts.filter((layout) => !previous.layouts.includes(layout)),
     settings: next.settings,
   };

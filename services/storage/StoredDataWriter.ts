@@ -3,6 +3,7 @@ import {
   getLastGoodFileName,
   getRecoverableFileName,
   getUnreadableFileName,
+  getWriterVersionFileName,
   WRITE_AHEAD_FILE_NAME,
 } from './fileNames';
 import type { LoadedData, StorageServices } from './loadStoredData';
@@ -55,11 +56,12 @@ export class StoredDataWriter {
   }
 
   private async writeSection(data: AppData, section: Section): Promise<void> {
-    const { storage, files } = this.services;
+    const { storage, files, device } = this.services;
     const text = serializeSection(data, section);
     delete this.writtenData[section];
     await storage.setItem(STORAGE_KEYS[section], text);
     await files.writeText(getLastGoodFileName(section), text);
+    await files.writeText(getWriterVersionFileName(section), device.appVersion);
     Object.assign(this.writtenData, { [section]: data[section] });
   }
 

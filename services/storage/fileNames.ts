@@ -8,6 +8,11 @@ export function getLastGoodFileName(section: Section): string {
   return `last-good-${STORAGE_KEYS[section]}.json`;
 }
 
+/** Holds the version of the app that wrote the section's last good copy. */
+export function getWriterVersionFileName(section: Section): string {
+  return `writer-version-${STORAGE_KEYS[section]}.txt`;
+}
+
 /** The last good copy from before a failed read, kept until the user recovers or discards it. */
 export function getRecoverableFileName(section: Section): string {
   return `recoverable-${STORAGE_KEYS[section]}.json`;

@@ -1,15 +1,21 @@
 import { appDataSchema, EMPTY_APP_DATA, type AppData } from '../model/appData';
 import type { Services } from '../Services';
-import { getLastGoodFileName, getRecoverableFileName, WRITE_AHEAD_FILE_NAME } from './fileNames';
+import {
+  getLastGoodFileName,
+  getRecoverableFileName,
+  getWriterVersionFileName,
+  WRITE_AHEAD_FILE_NAME,
+} from './fileNames';
 import {
   parseSection,
   parseStoredValue,
+  parseValidatedSection,
   SECTIONS,
   STORAGE_KEYS,
   type Section,
 } from './storedFormat';
 
-export type StorageServices = Pick<Services, 'storage' | 'files'>;
+export type StorageServices = Pick<Services, 'storage' | 'files' | 'device'>;
 
 export type LoadedData = {
   /** An unreadable section has its empty value. */
@@ -29,11 +35,18 @@ function readOptionalFile({ files }: StorageServices, fileName: string): Promise
 }
 
 async function loadSection(services: StorageServices, section: Section): Promise<LoadedSection> {
-  const [result] = await Promise.allSettled([services.storage.getItem(STORAGE_KEYS[section])]);
-  const data = result.status === 'fulfilled' ? parseSection(result.value, section) : undefined;
+  const [[result], lastGoodText, writerVersion] = await Promise.all([
+    Promise.allSettled([services.storage.getItem(STORAGE_KEYS[section])]),
+    readOptionalFile(services, getLastGoodFileName(section)),
+    readOptionalFile(services, getWriterVersionFileName(section)),
+  ]);
+  const text = result.status === 'fulfilled' ? result.value : null;
+  // Data is validated before it is written, so an intact value from this version needs no check.
+  const isValidated =
+    text !== null && text === lastGoodText && writerVersion === services.device.appVersion;
+  const data = isValidated ? parseValidatedSection(text, section) : parseSection(text, section);
   if (data) return { isReadable: true, data };
 
-  const lastGoodText = await readOptionalFile(services, getLastGoodFileName(section));
   // Android deletes a corrupt database, so an absent key that has a last good copy was lost.
   const wasNeverWritten =
     result.status === 'fulfilled' && result.value === null && lastGoodText === null;
@@ -42,7 +55,19 @@ async function loadSection(services: StorageServices, section: Section): Promise
 
 /** Never rejects, and writes nothing. */
 export async function loadStoredData(services: StorageServices): Promise<LoadedData> {
-  const writeAheadText = await readOptionalFile(services, WRITE_AHEAD_FILE_NAME);
+  // Each read is a round trip to native code, so they all start at once.
+  const [writeAheadText, storedSections] = await Promise.all([
+    readOptionalFile(services, WRITE_AHEAD_FILE_NAME),
+    Promise.all(
+      SECTIONS.map((section) =>
+        Promise.all([
+          section,
+          loadSection(services, section),
+          readOptionalFile(services, getRecoverableFileName(section)),
+        ]),
+      ),
+    ),
+  ]);
   const unwrittenData = parseStoredValue(writeAheadText, appDataSchema.partial()) ?? {};
   const loaded: LoadedData = {
     data: { ...EMPTY_APP_DATA, ...unwrittenData },
@@ -51,12 +76,10 @@ export async function loadStoredData(services: StorageServices): Promise<LoadedD
     recoverableData: {},
   };
 
-  for (const section of SECTIONS) {
-    const recoverableText = await readOptionalFile(services, getRecoverableFileName(section));
+  for (const [section, { isReadable, data, copy }, recoverableText] of storedSections) {
     Object.assign(loaded.recoverableData, parseSection(recoverableText, section));
     if (section in unwrittenData) continue;
 
-    const { isReadable, data, copy } = await loadSection(services, section);
     Object.assign(loaded.data, data);
     Object.assign(loaded.recoverableData, copy);
     if (!isReadable) loaded.unreadableSections.push(section);

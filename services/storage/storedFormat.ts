@@ -48,3 +48,12 @@ export function parseSection(text: string | null, section: Section): Partial<App
   const value = parseStoredValue<AppData[Section]>(text, appDataSchema.shape[section]);
   return value && { [section]: value };
 }
+
+/** As `parseSection`, for a value that is known to satisfy the section's schema. */
+export function parseValidatedSection(
+  text: string,
+  section: Section,
+): Partial<AppData> | undefined {
+  const value = parseStoredValue(text, z.custom<AppData[Section]>());
+  return value && { [section]: value };
+}

@@ -11,7 +11,7 @@ const KEY_MAPS = [
   }),
 ];
 
-const searchKeyMaps = createKeyMapSearch(
+const { searchKeyMaps } = createKeyMapSearch(
   { getAppName: () => 'Reader' },
   new Map([['jump', buildButton('jump', { label: 'Jump' })]]),
 );

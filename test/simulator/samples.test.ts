@@ -7,21 +7,26 @@ import { buildAppData, buildKeyMap } from '../support/builders';
 
 const sampleIds = createSampleData().keyMaps.map(({ id }) => id);
 
-async function readKeyMapIds(disk) {
-  return (await loadStoredData(disk)).data.keyMaps.map(({ id }) => id);
+function createServices() {
+  const { storage, files } = new MemoryDisk();
+  return { storage, files, device: { appVersion: '1.0.0' } };
+}
+
+async function readKeyMapIds(services) {
+  return (await loadStoredData(services)).data.keyMaps.map(({ id }) => id);
 }
 
 test("the samples are stored after the user's own key maps", async () => {
-  const disk = new MemoryDisk();
+  const services = createServices();
   const data = buildAppData([buildKeyMap({ id: 'own' })]);
-  await disk.storage.setItem(STORAGE_KEYS.keyMaps, serializeSection(data, 'keyMaps'));
-  await storeSamples(disk);
-  expect(await readKeyMapIds(disk)).toEqual(['own', ...sampleIds]);
+  await services.storage.setItem(STORAGE_KEYS.keyMaps, serializeSection(data, 'keyMaps'));
+  await storeSamples(services);
+  expect(await readKeyMapIds(services)).toEqual(['own', ...sampleIds]);
 });
 
 test('loading the samples twice stores them once', async () => {
-  const disk = new MemoryDisk();
-  await storeSamples(disk);
-  await storeSamples(disk);
-  expect(await readKeyMapIds(disk)).toEqual(sampleIds);
+  const services = createServices();
+  await storeSamples(services);
+  await storeSamples(services);
+  expect(await readKeyMapIds(services)).toEqual(sampleIds);
 });

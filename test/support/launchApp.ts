@@ -33,8 +33,14 @@ export function createTestDevice(data?) {
 }
 
 /** Starts the app's stores on `device`. A second call on the same device is a restart. */
-export async function launchApp({ disk, input, share }) {
-  const services = { input, share, storage: disk.storage, files: disk.files };
+export async function launchApp({ disk, input, share, appVersion = '1.0.0' }) {
+  const services = {
+    input,
+    share,
+    storage: disk.storage,
+    files: disk.files,
+    device: { appVersion },
+  };
   const appState = await loadAppState(services, async () => {});
   return {
     ...appState,
