@@ -1,4 +1,5 @@
 import { createId } from '../services/common/createId';
+import { insertAtIndex } from '../services/common/list';
 import { getConstraintDefinition } from '../services/constraints/registry';
 import type { Constraint, ConstraintRule } from '../services/constraints/schema';
 import { useUpdateDraft } from './useDraft';
@@ -24,11 +25,7 @@ export function useConstraintCommands() {
 
   function removeConstraint(removed: Constraint, index: number) {
     const undoRemoval = () =>
-      updateConstraints((constraints) => [
-        ...constraints.slice(0, index),
-        removed,
-        ...constraints.slice(index),
-      ]);
+      updateConstraints((constraints) => insertAtIndex(constraints, index, removed));
     updateConstraints((constraints) => constraints.filter(({ id }) => id !== removed.id));
     showToast({
       title: `Removed “${getConstraintDefinition(removed.type).label}”`,

@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** SERVICE_OFF: the last start was refused, and the service has not run since. */
-export type CaptureStatus = 'IDLE' | 'CAPTURING' | 'ENDED' | 'SERVICE_OFF';
+type CaptureStatus = 'IDLE' | 'CAPTURING' | 'ENDED' | 'SERVICE_OFF';
 
 /** Receives key events from the service for `durationMs`. Leaving the screen ends the capture. */
 export function useKeyCapture(durationMs: number, onKey: (event: RecordedKeyEvent) => void) {

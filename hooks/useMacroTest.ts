@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { getActionDefinition } from '../services/actions/registry';
 import { getErrorMessage } from '../services/common/errorMessage';
 import { compileAction, compileMacro } from '../services/input/compile';
 import type { RunCard } from '../services/log/logCard';
 import { chooseTestTarget, type TestTarget } from '../services/macros/testTarget';
+import { findFirstActionError } from '../services/model/action';
 import type { KeyMap } from '../services/model/keyMap';
 import { useActionContext } from './useActionContext';
 import { useLog } from './useLog';
@@ -64,11 +64,9 @@ export function useMacroTest(keyMap: KeyMap) {
   function requestTest() {
     setWasRequested(true);
     if (!isServiceRunning) return;
-    const invalidAction = keyMap.actions.find(
-      ({ type, params }) => getActionDefinition(type).validate(params, context).length > 0,
-    );
-    if (invalidAction) {
-      showToast({ title: `Check “${getActionDefinition(invalidAction.type).label}” first` });
+    const actionError = findFirstActionError(keyMap.actions, context);
+    if (actionError) {
+      showToast({ title: `Check “${actionError.label}” first` });
       return;
     }
     const newTarget = chooseTestTarget(

@@ -1,3 +1,4 @@
+import { toggleValue } from '../../services/common/list';
 import { WEEKDAYS, type Weekday } from '../../services/common/schema';
 import type { ConstraintFields } from '../../services/constraints/types';
 import type { ConstraintErrors } from '../../services/editor/constraintForm';
@@ -24,9 +25,8 @@ export function TimeRangeFields({ value, errors, onChange }: TimeRangeFieldsProp
   const endsNextDay = Boolean(startTime && endTime && endTime <= startTime);
 
   function toggleWeekday(toggledDay: Weekday) {
-    const isSelected = (day: Weekday) =>
-      day === toggledDay ? !weekdays.includes(day) : weekdays.includes(day);
-    onChange({ weekdays: WEEKDAYS.filter(isSelected) });
+    const selectedDays = toggleValue(weekdays, toggledDay);
+    onChange({ weekdays: WEEKDAYS.filter((day) => selectedDays.includes(day)) });
   }
 
   return (

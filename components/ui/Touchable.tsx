@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'role'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'role'> & {
   role: Role;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;

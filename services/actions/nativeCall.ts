@@ -4,7 +4,7 @@ import type { IntentCall } from './nativeIntent';
 
 export type SwitchMode = 'ON' | 'OFF' | 'TOGGLE';
 export type Direction = 'UP' | 'DOWN' | 'LEFT' | 'RIGHT';
-export type TextUnit = 'CHARACTER' | 'WORD' | 'LINE' | 'PARAGRAPH' | 'PAGE';
+type TextUnit = 'CHARACTER' | 'WORD' | 'LINE' | 'PARAGRAPH' | 'PAGE';
 export type TextDirection = 'FORWARD' | 'BACKWARD';
 
 export type AudioStream =

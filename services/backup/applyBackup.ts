@@ -1,5 +1,5 @@
 import type { AppData } from '../model/appData';
-import { getNextUid } from '../model/factories';
+import { assignUidsAfter } from '../model/factories';
 import { replaceReferences } from '../model/references';
 import {
   assignUniqueChildIds,
@@ -11,7 +11,7 @@ import type { Backup } from './backup';
 export type RestoreMode = 'MERGE' | 'REPLACE';
 
 /** `imported` is the backup with the ids that its records have in `data`. */
-export type AppliedBackup = { data: AppData; imported: Backup };
+type AppliedBackup = { data: AppData; imported: Backup };
 
 /** Gives a new id to each record whose id is in `existing`, and rewrites every reference to it. */
 export function replaceClashingIds(backup: Backup, existing: ExistingRecords): Backup {
@@ -30,11 +30,10 @@ export function replaceClashingIds(backup: Backup, existing: ExistingRecords): B
 /** Appends the backup's records and keeps the current settings. */
 function mergeBackup(data: AppData, backup: Backup): AppliedBackup {
   const imported = replaceClashingIds(backup, data);
-  const firstUid = getNextUid(data.keyMaps);
-  const keyMaps = assignUniqueChildIds(imported.keyMaps, data.keyMaps).map((keyMap, index) => ({
-    ...keyMap,
-    uid: firstUid + index,
-  }));
+  const keyMaps = assignUidsAfter(
+    assignUniqueChildIds(imported.keyMaps, data.keyMaps),
+    data.keyMaps,
+  );
   return {
     data: {
       ...data,

@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
 
-import { formatMegabytes } from '../common/formatMegabytes';
+import { formatMegabytes } from '../common/format';
 import { LIMITS } from '../model/limits';
 import { BackupError } from './backup';
 

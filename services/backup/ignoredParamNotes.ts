@@ -1,7 +1,7 @@
 import type { ActionParams } from '../actions/fieldTypes';
 import { findIgnoredParams } from '../actions/params/ignoredParams';
 import { getActionDefinition } from '../actions/registry';
-import { formatCount, formatList, formatNumber } from '../common/format';
+import { formatCount, formatList, formatTruncatedList } from '../common/format';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { describeValue, getValue } from './describeIssue';
 import type { ImportNote } from './importNote';
@@ -9,21 +9,15 @@ import type { ImportNote } from './importNote';
 const MAX_LISTED_NAME_COUNT = 5;
 const MAX_LISTED_ACTION_COUNT = 3;
 
-function formatNames(names: string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).map(describeValue);
-  const omittedCount = names.length - listedNames.length;
-  if (omittedCount > 0) listedNames.push(`${formatNumber(omittedCount)} more`);
-  return formatList(listedNames);
-}
-
 function describeIgnoredParams({ actions }: KeyMap, keyMapJson: unknown): string[] {
   const messages = actions.flatMap(({ type, params }, index) => {
     const definition = getActionDefinition(type);
     const input = getValue(keyMapJson, ['actions', index, 'params']) ?? {};
     const names = findIgnoredParams(definition, input as ActionParams, params);
     if (names.length === 0) return [];
+    const ignoredNames = formatTruncatedList(names, MAX_LISTED_NAME_COUNT, describeValue);
     const knownNames = formatList(definition.paramNames) || 'no params';
-    return `Action ${index + 1}, ${definition.label}: ignored ${formatNames(names)}. It takes ${knownNames}.`;
+    return `Action ${index + 1}, ${definition.label}: ignored ${ignoredNames}. It takes ${knownNames}.`;
   });
   const omittedCount = messages.length - MAX_LISTED_ACTION_COUNT;
   if (omittedCount <= 0) return messages;

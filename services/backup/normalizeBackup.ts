@@ -1,5 +1,5 @@
-import { getActionDefinition } from '../actions/registry';
 import type { ActionContext } from '../actions/types';
+import { findFirstActionError } from '../model/action';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { indexButtons } from '../model/missingButtons';
 import {
@@ -42,12 +42,8 @@ function findAmbiguousReference(keyMap: KeyMap, duplicates: IdReplacements): str
 
 /** Validation depends on the phone, such as its screen size, so a failure does not refuse a file. */
 function findInvalidAction(keyMap: KeyMap, context: ActionContext): string | undefined {
-  for (const { type, params } of keyMap.actions) {
-    const definition = getActionDefinition(type);
-    const [error] = definition.validate(params, context);
-    if (error) return `${definition.label}: ${error.message}`;
-  }
-  return undefined;
+  const error = findFirstActionError(keyMap.actions, context);
+  return error && `${error.label}: ${error.message}`;
 }
 
 /** Makes ids unique, orders the key maps, and disables each that cannot work as the file says. */

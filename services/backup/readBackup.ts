@@ -1,6 +1,6 @@
 import type { ActionContext } from '../actions/types';
 import { getErrorMessage } from '../common/errorMessage';
-import { formatMegabytes } from '../common/formatMegabytes';
+import { formatMegabytes } from '../common/format';
 import { LIMITS } from '../model/limits';
 import { findLimitViolation } from '../model/limitViolation';
 import type { PickedFile } from '../Services';
@@ -11,7 +11,7 @@ import { normalizeBackup } from './normalizeBackup';
 import { parseKnurlBackup } from './parseKnurlBackup';
 
 /** `cause` is shown to the user, below `BACKUP_REFUSAL_TITLE`. */
-export type ReadBackupResult = { ok: true; backup: Backup } | { ok: false; cause: string };
+type ReadBackupResult = { ok: true; backup: Backup } | { ok: false; cause: string };
 
 function refuseOversizedFile(sizeBytes: number): ReadBackupResult {
   const maxSize = formatMegabytes(LIMITS.backupFileBytes);

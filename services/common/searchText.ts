@@ -5,14 +5,17 @@ export function normalizeSearchText(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_ACCENTS, '').toLowerCase();
 }
 
+/** The matcher takes a result of `normalizeSearchText`, and requires every word of `query` in it. */
+export function createQueryMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
+
 /** Returns the items whose label contains every word of `query`. */
 export function filterByLabel<Item extends { label: string }>(
   items: readonly Item[],
   query: string,
 ): Item[] {
-  const words = normalizeSearchText(query).split(/\s+/);
-  return items.filter((item) => {
-    const label = normalizeSearchText(item.label);
-    return words.every((word) => label.includes(word));
-  });
+  const matchesQuery = createQueryMatcher(query);
+  return items.filter(({ label }) => matchesQuery(normalizeSearchText(label)));
 }

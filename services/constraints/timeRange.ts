@@ -3,7 +3,7 @@ import { WEEKDAYS, type Weekday } from '../common/schema';
 import type { Condition, ConstraintFields } from './types';
 
 /** Converts HH:MM to minutes since midnight. */
-export function parseMinuteOfDay(time: string): number {
+function parseMinuteOfDay(time: string): number {
   const [hour, minute] = time.split(':');
   return Number(hour) * 60 + Number(minute);
 }

@@ -1,3 +1,4 @@
+import { createQueryMatcher, normalizeSearchText } from '../common/searchText';
 import {
   CONSTRAINT_DEFINITIONS,
   type ConstraintDefinition,
@@ -53,9 +54,9 @@ export function findFirstConstraintError(rule: ConstraintRule): string | undefin
 
 /** Ignores hyphens, so that "wifi" finds "Wi-Fi". */
 export function searchConstraints(query: string): ConstraintDefinition[] {
-  const normalizeText = (text: string) => text.toLowerCase().replaceAll('-', '');
-  const words = normalizeText(query).split(/\s+/);
+  const removeHyphens = (text: string) => text.replaceAll('-', '');
+  const matchesQuery = createQueryMatcher(removeHyphens(query));
   return CONSTRAINT_DEFINITIONS.filter(({ label, type }) =>
-    words.every((word) => normalizeText(`${label} ${type}`).includes(word)),
+    matchesQuery(normalizeSearchText(removeHyphens(`${label} ${type}`))),
   );
 }

@@ -1,12 +1,12 @@
-import { getActionDefinition } from '../actions/registry';
 import type { ActionContext } from '../actions/types';
 import { formatList } from '../common/format';
 import { getConstraintDefinition } from '../constraints/registry';
 import { createIdeaCompanions } from '../ideas/createFromIdea';
 import { clearUndetectableReleases } from '../macros/floatingTouch';
+import { findFirstActionError } from '../model/action';
 import type { AppData } from '../model/appData';
 import { getNextUid } from '../model/factories';
-import { getKeyMapTitle, type KeyMap, keyMapSchema } from '../model/keyMap';
+import { keyMapSchema, quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { indexButtons } from '../model/missingButtons';
 import { findRunCycle } from '../model/references';
 import { createTimestamp } from '../model/timestamp';
@@ -26,23 +26,15 @@ export function describeMissingParts({ trigger, actions }: KeyMap): string | und
 }
 
 function findActionError({ actions }: KeyMap, context: ActionContext): SaveError | undefined {
-  for (const [index, { type, params }] of actions.entries()) {
-    const definition = getActionDefinition(type);
-    const [error] = definition.validate(params, context);
-    if (error) {
-      return {
-        tab: 'actions',
-        message: `Action ${index + 1}, ${definition.label}: ${error.message}`,
-      };
-    }
-  }
-  return undefined;
+  const error = findFirstActionError(actions, context);
+  if (!error) return undefined;
+  return { tab: 'actions', message: `Action ${error.index + 1}, ${error.label}: ${error.message}` };
 }
 
 function findCycleError(draft: KeyMap, keyMaps: readonly KeyMap[]): SaveError | undefined {
   const cycle = findRunCycle(draft, keyMaps);
   if (!cycle) return undefined;
-  const otherTitles = cycle.slice(1).map((keyMap) => `“${getKeyMapTitle(keyMap)}”`);
+  const otherTitles = cycle.slice(1).map(quoteKeyMapTitle);
   const route = otherTitles.length > 0 ? `, through ${formatList(otherTitles)}` : '';
   return { tab: 'actions', message: `This key map would run itself without end${route}.` };
 }

@@ -20,7 +20,7 @@ export type KeyMapTemplate = {
 
 export type IdeaId = 'flashlight' | 'next-track' | 'turn-pages' | 'tap-loop' | 'music-layer';
 
-export type Idea = KeyMapTemplate & {
+type Idea = KeyMapTemplate & {
   id: IdeaId;
   description: string;
   /** Key maps that are saved with this one, on the layer that it turns on. */

@@ -1,4 +1,5 @@
 import { createId } from '../common/createId';
+import { omitExistingRecords } from '../common/list';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { replaceReferences } from '../model/references';
 import { createTimestamp } from '../model/timestamp';
@@ -63,8 +64,7 @@ export function restoreKeyMaps(
   keyMaps: readonly KeyMap[],
   deletedKeyMaps: readonly KeyMap[],
 ): KeyMap[] {
-  const existingIds = new Set(keyMaps.map(({ id }) => id));
-  const restoredKeyMaps = deletedKeyMaps.filter(({ id }) => !existingIds.has(id));
+  const restoredKeyMaps = omitExistingRecords(deletedKeyMaps, keyMaps);
   return renumberKeyMaps(
     [...restoredKeyMaps, ...keyMaps].sort((first, second) => first.uid - second.uid),
   );

@@ -1,7 +1,7 @@
 import { getActionDefinition } from '../actions/registry';
 import type { NameLookup } from '../actions/types';
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
-import { normalizeSearchText } from '../common/searchText';
+import { createQueryMatcher, normalizeSearchText } from '../common/searchText';
 import { getKeyDefinition } from '../keys/catalogue';
 import type { KeyMap } from '../model/keyMap';
 import type { ButtonIndex } from '../model/missingButtons';
@@ -37,11 +37,9 @@ export function createKeyMapSearch(names: NameLookup, buttons: ButtonIndex) {
 
     /** Returns the key maps whose name, keys or actions contain every word of `query`. */
     searchKeyMaps(keyMaps: KeyMap[], query: string): KeyMap[] {
-      const words = normalizeSearchText(query).match(/\S+/g);
-      if (!words) return keyMaps;
-      return keyMaps.filter((keyMap) =>
-        words.every((word) => getSearchText(keyMap).includes(word)),
-      );
+      if (query.trim() === '') return keyMaps;
+      const matchesQuery = createQueryMatcher(query);
+      return keyMaps.filter((keyMap) => matchesQuery(getSearchText(keyMap)));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createId } from '../common/createId';
+import { insertAtIndex } from '../common/list';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 import type { FloatingButton, FloatingLayout } from '../model/layout';
@@ -36,7 +37,7 @@ export function upsertLayout(
 ): FloatingLayout[] {
   return layouts.some(({ id }) => id === layout.id)
     ? layouts.map((existing) => (existing.id === layout.id ? layout : existing))
-    : [...layouts.slice(0, index), layout, ...layouts.slice(index)];
+    : insertAtIndex(layouts, index, layout);
 }
 
 /** Inserts a copy after `original`. Its buttons have new ids, so no key map uses them. */

@@ -3,7 +3,7 @@ import { getActionDefinition } from '../actions/registry';
 import type { ActionContext, ActionDefinition, ParamError } from '../actions/types';
 import { formatList } from '../common/format';
 import type { Action } from '../model/action';
-import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
+import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { findRunCycle } from '../model/references';
 import { getFieldParamNames } from './paramPaths';
 
@@ -29,7 +29,7 @@ export function resetHiddenParams(
 function findCycleErrors(action: Action, draft: KeyMap, keyMaps: readonly KeyMap[]): ParamError[] {
   const cycle = findRunCycle({ ...draft, actions: [action] }, keyMaps);
   if (!cycle) return [];
-  const names = [...cycle.slice(1).map((keyMap) => `“${getKeyMapTitle(keyMap)}”`), 'this key map'];
+  const names = [...cycle.slice(1).map(quoteKeyMapTitle), 'this key map'];
   const message = `This would never end: it runs ${names.join(', which runs ')}`;
   return [{ path: ['keyMapIds'], message }];
 }

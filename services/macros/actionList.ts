@@ -1,4 +1,5 @@
 import { createId } from '../common/createId';
+import { insertAtIndex } from '../common/list';
 import type { Action } from '../model/action';
 import { LIMITS } from '../model/limits';
 
@@ -9,7 +10,7 @@ export function isActionListFull(actions: readonly Action[]): boolean {
 /** Returns `actions` unchanged if the list is full or already holds `action`. */
 export function insertAction(actions: Action[], action: Action, index = actions.length): Action[] {
   if (isActionListFull(actions) || actions.some(({ id }) => id === action.id)) return actions;
-  return [...actions.slice(0, index), action, ...actions.slice(index)];
+  return insertAtIndex(actions, index, action);
 }
 
 export function removeAction(actions: readonly Action[], actionId: string): Action[] {

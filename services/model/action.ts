@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ACTION_TYPES, getActionDefinition } from '../actions/registry';
+import type { ActionContext } from '../actions/types';
 import { createIntegerSchema, idSchema, makeOptional } from '../common/schema';
 import { RANGES } from './limits';
 
@@ -26,3 +27,16 @@ export const actionSchema = z
   });
 
 export type Action = z.infer<typeof actionSchema>;
+
+/** Returns the first validation error in `actions`, with the index and label of its action. */
+export function findFirstActionError(
+  actions: readonly Action[],
+  context: ActionContext,
+): { index: number; label: string; message: string } | undefined {
+  for (const [index, { type, params }] of actions.entries()) {
+    const definition = getActionDefinition(type);
+    const [error] = definition.validate(params, context);
+    if (error) return { index, label: definition.label, message: error.message };
+  }
+  return undefined;
+}

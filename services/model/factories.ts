@@ -41,6 +41,15 @@ export function getNextUid(keyMaps: readonly KeyMap[]): number {
   return keyMaps.reduce((nextUid, keyMap) => Math.max(nextUid, keyMap.uid + 1), 0);
 }
 
+/** Gives `keyMaps` consecutive `uid`s that follow those of `precedingKeyMaps`. */
+export function assignUidsAfter(
+  keyMaps: readonly KeyMap[],
+  precedingKeyMaps: readonly KeyMap[],
+): KeyMap[] {
+  const firstUid = getNextUid(precedingKeyMaps);
+  return keyMaps.map((keyMap, index) => ({ ...keyMap, uid: firstUid + index }));
+}
+
 /** Creates a draft. It satisfies the schema once it has a key and an action. */
 export function createKeyMap(uid: number, settings: Settings): KeyMap {
   const timestamp = createTimestamp();

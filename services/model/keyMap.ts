@@ -38,3 +38,7 @@ export function getKeyMapTitle({ name, actions }: Pick<KeyMap, 'name' | 'actions
     name?.trim() || (firstAction ? getActionDefinition(firstAction.type).label : 'New key map')
   );
 }
+
+export function quoteKeyMapTitle(keyMap: KeyMap): string {
+  return `“${getKeyMapTitle(keyMap)}”`;
+}

@@ -1,5 +1,4 @@
-import { formatCount } from '../common/format';
-import { formatMegabytes } from '../common/formatMegabytes';
+import { formatCount, formatMegabytes } from '../common/format';
 import type { AppData } from './appData';
 import { getKeyMapsSizeBytes } from './keyMapJson';
 import { LIMITS } from './limits';

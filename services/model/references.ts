@@ -33,7 +33,7 @@ export function getReferencedLayoutIds(action: Action): string[] {
 }
 
 /** Returns a key map's own constraints and those inside its STOP_UNLESS actions. */
-export function getAllConstraintRules(keyMap: KeyMap): ConstraintRule[] {
+function getAllConstraintRules(keyMap: KeyMap): ConstraintRule[] {
   const actionRules = keyMap.actions.flatMap((action) =>
     getParamValues<ConstraintRule>(action, ['constraint']),
   );

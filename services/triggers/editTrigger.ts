@@ -1,4 +1,5 @@
 import { createId } from '../common/createId';
+import { insertAtIndex } from '../common/list';
 import { isModifierKey } from '../keys/modifiers';
 import { createTriggerKey } from '../model/factories';
 import { LIMITS } from '../model/limits';
@@ -118,7 +119,7 @@ export function restoreKey(trigger: Trigger, previous: Trigger, keyId: string): 
   const index = previous.keys.findIndex((key) => key.id === keyId);
   const removedKey = previous.keys[index];
   if (!removedKey || isTriggerFull(trigger)) return trigger;
-  const keys = [...trigger.keys.slice(0, index), removedKey, ...trigger.keys.slice(index)];
+  const keys = insertAtIndex(trigger.keys, index, removedKey);
   return repairTrigger({ ...trigger, keys, mode: previous.mode, pressCount: previous.pressCount });
 }
 

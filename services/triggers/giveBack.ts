@@ -10,7 +10,7 @@ export function isConsumableKey(trigger: Trigger, key: TriggerKey): boolean {
 }
 
 /** Whether a down of `key` can leave the trigger incomplete, so that rule 13 gives it back. */
-export function mayNeedGiveBack(trigger: Trigger, key: TriggerKey): boolean {
+function mayNeedGiveBack(trigger: Trigger, key: TriggerKey): boolean {
   if (!isConsumableKey(trigger, key)) return false;
   if (key.clickType !== 'SHORT' || trigger.pressCount > 1) return true;
   if (isParallelTrigger(trigger)) return getParallelPressKeys(trigger.keys).length > 1;

@@ -1,12 +1,12 @@
 import { KEY_CODES } from '../keys/keyCodes';
 import type { KeyImitation } from '../keys/types';
-import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
+import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { canMatchSamePress, type TriggerKey } from '../model/trigger';
 import { canCompete } from './competingKeyMaps';
 import { canLosePresses, getImitationReach, isConsumableKey } from './giveBack';
 import { isSingleShortPress } from './triggerShape';
 
-export type KeyNote = { text: string; isWarning: boolean };
+type KeyNote = { text: string; isWarning: boolean };
 
 function describeNormalFunction({ keyCode }: TriggerKey): string {
   if (keyCode === KEY_CODES.VOLUME_UP) return 'raises the volume';
@@ -40,7 +40,7 @@ function describePlainPress(draft: KeyMap, key: TriggerKey, keyMaps: readonly Ke
       other.trigger.keys.some((otherKey) => canMatchSamePress(key, otherKey)) &&
       canCompete(draft, other),
   );
-  if (shortPressKeyMap) return `${plainPress} runs “${getKeyMapTitle(shortPressKeyMap)}”.`;
+  if (shortPressKeyMap) return `${plainPress} runs ${quoteKeyMapTitle(shortPressKeyMap)}.`;
   return `${plainPress} still ${normalFunction}.`;
 }
 

@@ -17,7 +17,7 @@ export type RecordedPress = {
   device: { deviceId: string; deviceName: string };
 };
 
-export type Recording = {
+type Recording = {
   presses: readonly RecordedPress[];
   heldInputIds: readonly string[];
   /** For each period in which some key was down, the most keys that were down at once. */

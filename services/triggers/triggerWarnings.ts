@@ -1,6 +1,6 @@
 import { formatCount, formatDuration } from '../common/format';
 import { KEY_CODES } from '../keys/keyCodes';
-import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
+import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { getKeyIdentity, type Trigger } from '../model/trigger';
 import { canCompete } from './competingKeyMaps';
 import { areDuplicateTriggers, findWait, type Wait } from './rivalry';
@@ -14,10 +14,6 @@ const CAUSE_PHRASES: Record<Wait['cause'], string> = {
   PARALLEL: 'uses more keys together',
 };
 
-function quoteTitle(keyMap: KeyMap): string {
-  return `“${getKeyMapTitle(keyMap)}”`;
-}
-
 function findDuplicateWarning(draft: KeyMap, otherKeyMaps: readonly KeyMap[]): string | undefined {
   const duplicates = otherKeyMaps.filter(({ trigger }) =>
     areDuplicateTriggers(draft.trigger, trigger),
@@ -28,8 +24,8 @@ function findDuplicateWarning(draft: KeyMap, otherKeyMaps: readonly KeyMap[]): s
 
   const subject =
     duplicates.length === 1
-      ? `${quoteTitle(example)} has`
-      : `${quoteTitle(example)} and ${formatCount(duplicates.length - 1, 'other key map')} have`;
+      ? `${quoteKeyMapTitle(example)} has`
+      : `${quoteKeyMapTitle(example)} and ${formatCount(duplicates.length - 1, 'other key map')} have`;
   const outcome = competitor
     ? 'Key maps that share a trigger all run.'
     : 'As they are set up now, they never run together.';
@@ -44,7 +40,7 @@ function findLongestWait(
   for (const keyMap of keyMaps) {
     const wait = getWait(keyMap.trigger);
     if (wait && wait.durationMs > (longest?.wait.durationMs ?? 0)) {
-      longest = { title: quoteTitle(keyMap), wait };
+      longest = { title: quoteKeyMapTitle(keyMap), wait };
     }
   }
   return longest;

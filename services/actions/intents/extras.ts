@@ -30,7 +30,7 @@ const EXTRA_TYPE_LABELS: Record<ScalarExtraType | `${ScalarExtraType}_ARRAY`, st
 };
 
 /** An extra as the user types it. The `value` of an array type is comma-separated. */
-export type StoredExtra = { key: string; type: keyof typeof EXTRA_TYPE_LABELS; value: string };
+type StoredExtra = { key: string; type: keyof typeof EXTRA_TYPE_LABELS; value: string };
 
 type ValueFormat = {
   expectation: string;

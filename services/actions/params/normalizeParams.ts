@@ -32,7 +32,7 @@ export function isParamsObject(value: unknown): value is ActionParams {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-export function isEmptyValue(value: unknown): boolean {
+function isEmptyValue(value: unknown): boolean {
   return value === undefined || value === null || value === '';
 }
 

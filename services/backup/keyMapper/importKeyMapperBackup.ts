@@ -1,6 +1,5 @@
 import type { ActionContext } from '../../actions/types';
-import { formatCount, formatNumber } from '../../common/format';
-import { formatMegabytes } from '../../common/formatMegabytes';
+import { formatCount, formatMegabytes, formatNumber } from '../../common/format';
 import type { KeyMap } from '../../model/keyMap';
 import type { FloatingLayout } from '../../model/layout';
 import { LIMITS } from '../../model/limits';
@@ -15,7 +14,7 @@ import { sourceBackupSchema, sourceGroupSchema, type SourceBackup } from './sour
 /** Key Mapper 2.3.0 to 4.3.1. The JSON of a key map is the same throughout. */
 const DATABASE_VERSIONS = { min: 13, max: 22 };
 
-export type KeyMapperImport =
+type KeyMapperImport =
   | { ok: true; keyMaps: KeyMap[]; layouts: FloatingLayout[]; notes: ImportNote[] }
   | { ok: false; cause: string };
 

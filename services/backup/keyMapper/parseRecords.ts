@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { ImportNote } from '../importNote';
 
 /** `subject` names a record by its position, since a source key map has no name. */
-export type ParsedRecord<Value> = { record: Value; subject: string };
+type ParsedRecord<Value> = { record: Value; subject: string };
 
 /** Names the first invalid field. It never quotes the value, which may be a secret. */
 export function describeDamage({ issues: [issue] }: z.ZodError): string {
