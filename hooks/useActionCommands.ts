@@ -20,7 +20,7 @@ export const ACTION_LIMIT_MESSAGE = `A key map can hold up to ${LIMITS.actionsPe
 
 export type ActionCommands = ReturnType<typeof useActionCommands>;
 
-function getLabel(action: Action): string {
+function getActionLabel(action: Action): string {
   return getActionDefinition(action.type).label;
 }
 
@@ -33,17 +33,20 @@ export function useActionCommands() {
     const getActions = () => draftStore.getState().actions;
     const setActions = (actions: Action[]) => draftStore.setState({ actions });
 
-    function growList(addOne: (actions: Action[]) => Action[], announcement: string) {
+    function applyInsertion(recipe: (actions: Action[]) => Action[], announcement: string) {
       if (isActionListFull(getActions())) {
         showToast({ title: ACTION_LIMIT_MESSAGE });
         return;
       }
-      setActions(addOne(getActions()));
+      setActions(recipe(getActions()));
       AccessibilityInfo.announceForAccessibility(announcement);
     }
 
     function addAction(action: Action, index?: number) {
-      growList((actions) => insertAction(actions, action, index), `Added ${getLabel(action)}`);
+      applyInsertion(
+        (actions) => insertAction(actions, action, index),
+        `Added ${getActionLabel(action)}`,
+      );
     }
 
     return {
@@ -52,9 +55,9 @@ export function useActionCommands() {
       replaceAction: (action: Action) => setActions(replaceAction(getActions(), action)),
 
       duplicateAction(action: Action) {
-        growList(
+        applyInsertion(
           (actions) => duplicateAction(actions, action.id),
-          `Duplicated ${getLabel(action)}`,
+          `Duplicated ${getActionLabel(action)}`,
         );
       },
 
@@ -63,7 +66,7 @@ export function useActionCommands() {
         const targetIndex = findActionIndex(actions, action.id) + offset;
         setActions(moveAction(actions, action.id, targetIndex));
         AccessibilityInfo.announceForAccessibility(
-          `Moved ${getLabel(action)} to position ${targetIndex + 1} of ${actions.length}`,
+          `Moved ${getActionLabel(action)} to position ${targetIndex + 1} of ${actions.length}`,
         );
       },
 
@@ -71,7 +74,7 @@ export function useActionCommands() {
         const index = findActionIndex(getActions(), action.id);
         setActions(removeAction(getActions(), action.id));
         showToast({
-          title: `Deleted “${getLabel(action)}”`,
+          title: `Deleted “${getActionLabel(action)}”`,
           action: { label: 'Undo', onPress: () => addAction(action, index) },
         });
       },

@@ -9,7 +9,7 @@ import type { KeyMap } from '../services/model/keyMap';
 import { useActionContext } from './useActionContext';
 import { useLog } from './useLog';
 import { useServices } from './useServices';
-import { useServiceState } from './useServiceState';
+import { useIsServiceRunning, useServiceState } from './useServiceState';
 import { useToast } from './useToast';
 
 /** Runs the macro of `keyMap` without its trigger. Unmounting stops a test that it started. */
@@ -17,7 +17,7 @@ export function useMacroTest(keyMap: KeyMap) {
   const { input } = useServices();
   const context = useActionContext();
   const showToast = useToast();
-  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
+  const isServiceRunning = useIsServiceRunning();
   const isRunning = useServiceState((state) => state.isTestRunning);
   const setTestedDraft = useLog((state) => state.setTestedDraft);
   const [wasRequested, setWasRequested] = useState(false);

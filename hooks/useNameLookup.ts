@@ -5,6 +5,9 @@ import { useAppData } from './useAppData';
 import { useInstalledApps } from './useInstalledApps';
 import { useKeyMapIndex } from './useKeyMapIndex';
 
+export const DELETED_KEY_MAP_NAME = 'Deleted key map';
+export const DELETED_LAYOUT_NAME = 'Deleted layout';
+
 /** The result changes only when a name does, so memoised rows can take it as a prop. */
 export function useNameLookup(): NameLookup {
   const apps = useInstalledApps();
@@ -17,8 +20,8 @@ export function useNameLookup(): NameLookup {
     const appNames = new Map(apps?.map(({ packageName, label }) => [packageName, label]));
     return {
       getAppName: (packageName) => appNames.get(packageName) ?? packageName,
-      getKeyMapName: (keyMapId) => keyMapNames.get(keyMapId) ?? 'Deleted key map',
-      getLayoutName: (layoutId) => layoutNames.get(layoutId) ?? 'Deleted layout',
+      getKeyMapName: (keyMapId) => keyMapNames.get(keyMapId) ?? DELETED_KEY_MAP_NAME,
+      getLayoutName: (layoutId) => layoutNames.get(layoutId) ?? DELETED_LAYOUT_NAME,
     };
   }, [apps, keyMapNames, layoutNames]);
 }

@@ -9,3 +9,7 @@ export function useServiceState<Value>(selector: (state: ServiceState) => Value)
   const selectShallowly = useShallow(selector);
   return useStore(useAppState().phoneStore, (state) => selectShallowly(state.serviceState));
 }
+
+export function useIsServiceRunning(): boolean {
+  return useServiceState((state) => state.accessibility === 'RUNNING');
+}

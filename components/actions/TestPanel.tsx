@@ -2,13 +2,13 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { styled } from 'styled-components/native';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMacroTest } from '../../hooks/useMacroTest';
 import type { NameLookup } from '../../services/actions/types';
 import type { KeyMap } from '../../services/model/keyMap';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
 import { RunSteps } from '../log/RunSteps';
-import { Banner, Button, Column, Text } from '../ui';
+import { Button, Column, Text } from '../ui';
 import { TestScreen } from './TestScreen';
 
 const SERVICE_OFF_MESSAGE = 'Turn on the service to test actions';
@@ -24,7 +24,6 @@ function repeatsWhileHeld({ actions, loop }: KeyMap): boolean {
 /** Tests the macro of `keyMap`, and shows what ran. */
 export function TestPanel({ label, keyMap, names, isDisabled }: TestPanelProps) {
   const test = useMacroTest(keyMap);
-  const requestAccess = useAccessRequest();
   useAnnouncement(test.needsService ? SERVICE_OFF_MESSAGE : undefined);
 
   return (
@@ -40,13 +39,7 @@ export function TestPanel({ label, keyMap, names, isDisabled }: TestPanelProps) 
           onPress={test.requestTest}
         />
       )}
-      {test.needsService && (
-        <Banner
-          tone="warning"
-          title={SERVICE_OFF_MESSAGE}
-          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-        />
-      )}
+      {test.needsService && <ServiceOffBanner title={SERVICE_OFF_MESSAGE} />}
       {test.resultCard && (
         <Result $gap="tiny" role="group" aria-label="Last test">
           <Text variant="captionStrong">Last test</Text>

@@ -3,11 +3,11 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo } from 'react';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
 import { useToast } from '../../hooks/useToast';
 import { formatCount, formatList } from '../../services/common/format';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
 import { StorageBanners } from '../storage/StorageBanners';
 import { Banner, Column } from '../ui';
 
@@ -19,28 +19,19 @@ function ServiceStateBanner() {
   const accessibility = useServiceState((state) => state.accessibility);
   const isPaused = useServiceState((state) => state.isPaused);
   const { input } = useServices();
-  const requestAccess = useAccessRequest();
   const showToast = useToast();
 
   function togglePaused() {
-    input
-      .setPaused(!isPaused)
-      .catch(() =>
-        showToast({
-          title: isPaused ? "Couldn't resume" : "Couldn't pause",
-          message: 'Try again.',
-        }),
-      );
+    input.setPaused(!isPaused).catch(() =>
+      showToast({
+        title: isPaused ? "Couldn't resume" : "Couldn't pause",
+        message: 'Try again.',
+      }),
+    );
   }
 
   if (accessibility === 'STOPPED') {
-    return (
-      <Banner
-        tone="warning"
-        title="Stopped"
-        action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-      />
-    );
+    return <ServiceOffBanner title="Stopped" />;
   }
   if (accessibility === 'CRASHED') {
     return (

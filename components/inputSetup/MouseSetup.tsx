@@ -1,16 +1,15 @@
 import Mouse from 'lucide-react-native/icons/mouse';
 import { useState } from 'react';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useInputSetup } from '../../hooks/useInputSetup';
-import { useServiceState } from '../../hooks/useServiceState';
+import { useIsServiceRunning, useServiceState } from '../../hooks/useServiceState';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
 import { Banner, Dialog, ListCard, SwitchRow } from '../ui';
 
 export function MouseSetup() {
   const mouseCapture = useServiceState((state) => state.mouseCapture);
-  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
+  const isServiceRunning = useIsServiceRunning();
   const { setMouseCapture, confirmMouseCapture } = useInputSetup();
-  const requestAccess = useAccessRequest();
   const [isWarningOpen, setIsWarningOpen] = useState(false);
 
   if (mouseCapture === 'UNSUPPORTED') {
@@ -27,11 +26,7 @@ export function MouseSetup() {
   return (
     <>
       {!isServiceRunning && (
-        <Banner
-          tone="warning"
-          message="Capturing mouse buttons needs the service."
-          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-        />
+        <ServiceOffBanner message="Capturing mouse buttons needs the service." />
       )}
       <ListCard>
         <SwitchRow

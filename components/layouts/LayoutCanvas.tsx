@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 
@@ -6,7 +6,7 @@ import { useButtonDrag, type ButtonDragOptions } from '../../hooks/useButtonDrag
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { getButtonCenter, type Direction } from '../../services/layouts/placement';
 import type { FloatingButton } from '../../services/model/layout';
-import { DotGrid } from '../ui';
+import { CanvasBackground } from '../screenshots/CanvasBackground';
 import { CanvasButton } from './CanvasButton';
 
 type LayoutCanvasProps = Omit<ButtonDragOptions, 'scale'> & {
@@ -38,16 +38,7 @@ export function LayoutCanvas({
             style={{ width: screen.width * scale, height: screen.height * scale }}
           >
             <Backdrop style={StyleSheet.absoluteFill}>
-              {screenshotUri ? (
-                <Image
-                  aria-hidden
-                  source={{ uri: screenshotUri }}
-                  resizeMode="stretch"
-                  style={StyleSheet.absoluteFill}
-                />
-              ) : (
-                <DotGrid />
-              )}
+              <CanvasBackground screenshotUri={screenshotUri} />
             </Backdrop>
             {drag?.guideX !== undefined && (
               <Guide style={{ left: drag.guideX * scale, width: 1, height: '100%' }} />

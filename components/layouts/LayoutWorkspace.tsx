@@ -49,9 +49,9 @@ export function LayoutWorkspace({ panel, children }: LayoutWorkspaceProps) {
 
   return (
     <Container onLayout={handleLayout}>
-      <Stage style={{ marginBottom: isSideBySide ? bottomInset : snapPoints[snapIndex] }}>
+      <CanvasArea style={{ marginBottom: isSideBySide ? bottomInset : snapPoints[snapIndex] }}>
         {width > 0 && children}
-      </Stage>
+      </CanvasArea>
       {isSideBySide && <SidePanel>{scrollingPanel}</SidePanel>}
       {!isSideBySide && width > 0 && (
         <BottomSheet
@@ -73,7 +73,7 @@ const Container = styled(View)`
   flex-direction: row;
 `;
 
-const Stage = styled(Container)`
+const CanvasArea = styled(Container)`
   gap: ${({ theme }) => theme.space.tiny}px;
   padding: 4px 8px 12px 16px;
 `;

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useInputEvent } from '../../hooks/useInputEvent';
 import { useKeyCapture } from '../../hooks/useKeyCapture';
@@ -9,6 +8,7 @@ import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/triggers/unsupportedI
 import { applyKeyEvent, type KeyReading } from '../../services/log/keyReadings';
 import { getTriggerKeyName } from '../../services/triggers/describeTrigger';
 import { getRecordedKeyIdentity } from '../../services/triggers/recording';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
 import { TriggerKeyCap } from '../keys/TriggerKeyCap';
 import { Banner, Button, Column, Row, Sheet, Text } from '../ui';
 
@@ -42,7 +42,6 @@ function KeyReadingRow({ reading }: { reading: KeyReading }) {
 
 /** Shows what each button reports. It starts listening when it opens. */
 export function KeyTesterSheet({ onClose }: { onClose(): void }) {
-  const requestAccess = useAccessRequest();
   const [readings, setReadings] = useState<KeyReading[]>([]);
   const [unsupportedMessage, setUnsupportedMessage] = useState<string>();
   const { status, startCapture, stopCapture } = useKeyCapture(CAPTURE_DURATION_MS, (event) => {
@@ -77,13 +76,7 @@ export function KeyTesterSheet({ onClose }: { onClose(): void }) {
           message={`For ${CAPTURE_DURATION_MS / 1000} seconds, buttons show up here and do nothing else.`}
         />
       )}
-      {status === 'SERVICE_OFF' && (
-        <Banner
-          tone="warning"
-          title="Turn on the service to test keys"
-          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-        />
-      )}
+      {status === 'SERVICE_OFF' && <ServiceOffBanner title="Turn on the service to test keys" />}
       {(status === 'IDLE' || status === 'ENDED') && (
         <Banner
           tone="neutral"

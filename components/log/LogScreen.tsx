@@ -5,37 +5,21 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useClearLog, useLog } from '../../hooks/useLog';
 import { useNameLookup } from '../../hooks/useNameLookup';
-import { useServiceState } from '../../hooks/useServiceState';
+import { useIsServiceRunning } from '../../hooks/useServiceState';
 import { buildLogRows } from '../../services/log/logRows';
-import {
-  Banner,
-  Column,
-  EmptyState,
-  IconButton,
-  ListCard,
-  ListRow,
-  Screen,
-  useContentStyle,
-} from '../ui';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
+import { Column, EmptyState, IconButton, ListCard, ListRow, Screen, useContentStyle } from '../ui';
 import { KeyTesterSheet } from './KeyTesterSheet';
 import { PressCardView } from './PressCardView';
 import { RunCardView } from './RunCardView';
 
 function LogHeader({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
-  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
-  const requestAccess = useAccessRequest();
+  const isServiceRunning = useIsServiceRunning();
   return (
     <Column>
-      {!isServiceRunning && (
-        <Banner
-          tone="warning"
-          message="The service is off, so nothing fires."
-          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-        />
-      )}
+      {!isServiceRunning && <ServiceOffBanner message="The service is off, so nothing fires." />}
       <ListCard>
         <ListRow
           icon={Keyboard}

@@ -14,7 +14,7 @@ import { EFFECT_LABELS, NOTE_BADGES } from './restoreTexts';
 
 type KeyMapEntryCardProps = { entry: KeyMapEntry; buttons: ButtonIndex; names: NameLookup };
 
-function describeAction({ type, params }: Action, names: NameLookup): string {
+function formatLabelAndSummary({ type, params }: Action, names: NameLookup): string {
   const definition = getActionDefinition(type);
   const summary = definition.summarize(params, names);
   return summary ? `${definition.label}: ${summary}` : definition.label;
@@ -57,7 +57,7 @@ export const KeyMapEntryCard = memo(function KeyMapEntryCard({
           tone="warning"
           messages={sensitiveActions
             .filter((action) => getSensitiveEffect(action) === effect)
-            .map((action) => describeAction(action, names))}
+            .map((action) => formatLabelAndSummary(action, names))}
         />
       ))}
     </Card>

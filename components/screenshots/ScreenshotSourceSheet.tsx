@@ -2,11 +2,11 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Scan from 'lucide-react-native/icons/scan';
 
-import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { CAPTURE_DELAY_MS, useScreenshotSources } from '../../hooks/useScreenshotSources';
-import { useServiceState } from '../../hooks/useServiceState';
+import { useIsServiceRunning } from '../../hooks/useServiceState';
 import type { Screenshot } from '../../services/input/InputService';
-import { Banner, Column, ListRow, Sheet, Text } from '../ui';
+import { ServiceOffBanner } from '../access/ServiceOffBanner';
+import { Column, ListRow, Sheet, Text } from '../ui';
 
 type ScreenshotSourceSheetProps = {
   hasScreenshot: boolean;
@@ -20,8 +20,7 @@ export function ScreenshotSourceSheet({
   onChange,
   onClose,
 }: ScreenshotSourceSheetProps) {
-  const isServiceRunning = useServiceState((state) => state.accessibility === 'RUNNING');
-  const requestAccess = useAccessRequest();
+  const isServiceRunning = useIsServiceRunning();
 
   function submitScreenshot(screenshot: Screenshot | undefined) {
     onChange(screenshot);
@@ -61,11 +60,7 @@ export function ScreenshotSourceSheet({
         )}
       </Column>
       {isCaptureSupported && !isServiceRunning && (
-        <Banner
-          tone="warning"
-          message="Turn on the service to capture another app."
-          action={{ label: 'Turn on', onPress: () => requestAccess('ACCESSIBILITY') }}
-        />
+        <ServiceOffBanner message="Turn on the service to capture another app." />
       )}
       <Text variant="caption" color="muted">
         The picture is only a guide while you edit. It is never part of a key map or a backup.

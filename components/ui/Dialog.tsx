@@ -17,12 +17,7 @@ type DialogProps = PropsWithChildren<{
   /** The label of the button that calls `onClose`. */
   cancelLabel?: string;
   /** The buttons after the cancel button. Pressing one does not call `onClose`. */
-  actions: readonly {
-    label: string;
-    variant?: ButtonVariant;
-    isDisabled?: boolean;
-    onPress(): void;
-  }[];
+  actions: readonly { label: string; variant?: ButtonVariant; onPress(): void }[];
   onClose(): void;
 }>;
 

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { css, styled } from 'styled-components/native';
 
-import { getCustomActionProps, type CustomAction } from './customActions';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './layout';
@@ -27,7 +26,6 @@ export type ListRowProps = {
   role?: 'button' | 'switch' | 'checkbox' | 'radio';
   isChecked?: boolean;
   isDisabled?: boolean;
-  customActions?: readonly CustomAction[];
   onPress?(): void;
 };
 
@@ -59,7 +57,6 @@ export function ListRow(props: ListRowProps) {
       aria-checked={props.isChecked}
       disabled={props.isDisabled}
       onPress={() => onPress()}
-      {...getCustomActionProps(props.customActions)}
     >
       {content}
     </PressableRow>

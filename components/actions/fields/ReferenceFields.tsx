@@ -4,13 +4,12 @@ import { useAppData } from '../../../hooks/useAppData';
 import { useButtonIndex } from '../../../hooks/useButtonIndex';
 import { useDraft } from '../../../hooks/useDraft';
 import { DRAFT_KEY_MAP_NAME } from '../../../hooks/useDraftLookups';
+import { DELETED_KEY_MAP_NAME, DELETED_LAYOUT_NAME } from '../../../hooks/useNameLookup';
 import { formatCount } from '../../../services/common/format';
 import { getKeyMapTitle } from '../../../services/model/keyMap';
 import { describeTrigger } from '../../../services/triggers/describeTrigger';
 import { bindField, type ParamFieldProps } from './bindField';
 import { MultiOptionField, OptionField } from './OptionField';
-
-const DELETED_KEY_MAP_LABEL = 'Deleted key map';
 
 function useOtherKeyMapOptions() {
   const draftId = useDraft((draft) => draft.id);
@@ -36,7 +35,7 @@ export function KeyMapField({ field, form }: ParamFieldProps<'keyMap'>) {
     <OptionField
       {...bindField<string>(field, form)}
       options={[...otherOptions, { value: draftId, label: DRAFT_KEY_MAP_NAME }]}
-      unknownValueLabel={DELETED_KEY_MAP_LABEL}
+      unknownValueLabel={DELETED_KEY_MAP_NAME}
     />
   );
 }
@@ -47,7 +46,7 @@ export function KeyMapsField({ field, form }: ParamFieldProps<'keyMaps'>) {
     <MultiOptionField
       {...bindField<string[]>(field, form)}
       options={options}
-      unknownValueLabel={DELETED_KEY_MAP_LABEL}
+      unknownValueLabel={DELETED_KEY_MAP_NAME}
       noOptionsMessage="You have no other key maps yet. Create one first, then choose it here."
     />
   );
@@ -64,7 +63,7 @@ export function LayoutField({ field, form }: ParamFieldProps<'layout'>) {
         subtitle: formatCount(buttons.length, 'button'),
       }))}
       emptyLabel={field.emptyLabel}
-      unknownValueLabel="Deleted layout"
+      unknownValueLabel={DELETED_LAYOUT_NAME}
       noOptionsMessage="You have no floating layouts yet. Create one on the Floating tab."
     />
   );

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, G, Text as SvgText } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -8,7 +8,7 @@ import { useTouchPosition } from '../../../hooks/useTouchPosition';
 import type { Point } from '../../../services/actions/nativeGesture';
 import type { ScreenSize } from '../../../services/common/screen';
 import { choosePointIndex, clampToScreen } from '../../../services/macros/pointPlacement';
-import { DotGrid } from '../../ui';
+import { CanvasBackground } from '../../screenshots/CanvasBackground';
 import { FingerPath } from './FingerPath';
 
 const GRAB_RADIUS_DP = 20;
@@ -83,15 +83,7 @@ export function PointCanvas({
           }
         >
           <Drawing style={StyleSheet.absoluteFill}>
-            {screenshotUri ? (
-              <Image
-                source={{ uri: screenshotUri }}
-                resizeMode="stretch"
-                style={StyleSheet.absoluteFill}
-              />
-            ) : (
-              <DotGrid />
-            )}
+            <CanvasBackground screenshotUri={screenshotUri} />
             <Svg {...size} style={StyleSheet.absoluteFill}>
               {fingerPaths.map((points, index) => (
                 <FingerPath key={index} points={points.map(convertToDp)} />
