@@ -7,9 +7,10 @@ import type { Action } from '../model/action';
 import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 import type { FloatingLayout } from '../model/layout';
-import { hasMissingButton, indexButtons, type ButtonIndex } from '../model/missingButtons';
+import { indexButtons, type ButtonIndex } from '../model/missingButtons';
 import { ANY_DEVICE, DEFAULT_PARALLEL_WINDOW_MS, type Trigger } from '../model/trigger';
-import { findTriggerDefect } from '../model/triggerDefect';
+import { findUnusableReason } from '../model/unusableKeyMaps';
+import { isParallelTrigger } from '../triggers/triggerShape';
 import {
   ENGINE_CONFIG_VERSION,
   type CompiledAction,
@@ -60,7 +61,7 @@ function compileTrigger(trigger: Trigger): CompiledTrigger {
       clickType: key.clickType,
       consumeEvent: key.consumeEvent,
     })),
-    isParallel: trigger.mode === 'PARALLEL' && trigger.keys.length > 1,
+    isParallel: isParallelTrigger(trigger),
     pressCount: trigger.pressCount,
     longPressMs: trigger.longPressMs,
     doublePressMs: trigger.doublePressMs,
@@ -75,7 +76,7 @@ function compileKeyMap(
   buttons: ButtonIndex,
   context: ActionContext,
 ): CompiledKeyMap {
-  const canMatch = !hasMissingButton(keyMap, buttons) && !findTriggerDefect(keyMap.trigger);
+  const canMatch = findUnusableReason(keyMap, buttons) === undefined;
   return {
     id: keyMap.id,
     enabled: keyMap.enabled,

@@ -46,7 +46,7 @@ async function saveAndReadButtons(phone, app) {
   return (await phone.readStoredData()).layouts[0].buttons;
 }
 
-async function chooseOption(app, name) {
+async function chooseLayoutMenuItem(app, name) {
   await getButton(app, 'Options for Reading').click();
   await getButton(app, name).click();
 }
@@ -85,7 +85,7 @@ test('acceptance 9: deleting a layout disables its key map, which shows "Missing
   app,
 }) => {
   await phone.open(LIST);
-  await chooseOption(app, 'Delete');
+  await chooseLayoutMenuItem(app, 'Delete');
   await expect(app.getByText('“Music” will lose a button and be switched off.')).toBeVisible();
   await phone.checkAccessibility();
   await getButton(app, 'Delete').click();
@@ -99,7 +99,7 @@ test('acceptance 9: deleting a layout disables its key map, which shows "Missing
 test.describe('list', () => {
   test('Undo restores a deleted layout and enables its key map again', async ({ phone, app }) => {
     await phone.open(LIST);
-    await chooseOption(app, 'Delete');
+    await chooseLayoutMenuItem(app, 'Delete');
     await getButton(app, 'Delete').click();
     await getButton(app, 'Undo').click();
     expect(await phone.readStoredData()).toEqual(data);
@@ -107,7 +107,7 @@ test.describe('list', () => {
 
   test('a layout is renamed', async ({ phone, app }) => {
     await phone.open(LIST);
-    await chooseOption(app, 'Rename');
+    await chooseLayoutMenuItem(app, 'Rename');
     await getTextbox(app, 'Name').fill(' Comics ');
     await phone.checkAccessibility();
     await getButton(app, 'Rename').click();

@@ -3,7 +3,7 @@ import { playTimeline } from './support/timeline';
 
 function getFiringTimes(notation, timeline, trigger = {}) {
   return playTimeline([defineMap(notation, { trigger })], timeline)
-    .select('fired')
+    .selectEvents('fired')
     .map(({ t }) => t);
 }
 

@@ -62,7 +62,7 @@ describe('KEYMAP_ENABLE', () => {
   });
 
   test('it reports the change for the journal', () => {
-    expect(playTimeline([toggleA, defineMap('A')], 'F1+0').select('journal')).toMatchObject([
+    expect(playTimeline([toggleA, defineMap('A')], 'F1+0').selectEvents('journal')).toMatchObject([
       { keyMap: 'A', enabled: false },
     ]);
   });

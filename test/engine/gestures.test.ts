@@ -62,7 +62,7 @@ describe('the gesture queue', () => {
       [defineMacro('A', defineSwipe(250, repeatWhileHeld(100)))],
       timeline,
     );
-    expect(result.select('interrupted')).toMatchObject([{ t: 50 }]);
+    expect(result.selectEvents('interrupted')).toMatchObject([{ t: 50 }]);
     expect(result.runTimes).toEqual([0, 100]);
   });
 

@@ -73,7 +73,7 @@ describe('rule 13: giving a press back', () => {
     const result = playTimeline(defineMaps('double A'), 'A+0 A-2000', {
       failCall: () => 'No keyboard.',
     });
-    expect(result.select('giveBackFailed')).toMatchObject([
+    expect(result.selectEvents('giveBackFailed')).toMatchObject([
       { t: 500, keyCode: 29, reason: 'No keyboard.' },
     ]);
   });

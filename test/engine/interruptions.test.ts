@@ -170,7 +170,7 @@ describe('rule 20: recording', () => {
 
   test('each down and up is reported with its device and time', () => {
     expect(
-      playTimeline([], [recordAt(0), 'A@pad+10 A@pad~15 A@pad-20']).select('recorded'),
+      playTimeline([], [recordAt(0), 'A@pad+10 A@pad~15 A@pad-20']).selectEvents('recorded'),
     ).toMatchObject([
       { keyCode: 29, deviceId: 'pad', edge: 'down', timeMs: 10 },
       { keyCode: 29, deviceId: 'pad', edge: 'up', timeMs: 20 },
@@ -178,10 +178,12 @@ describe('rule 20: recording', () => {
   });
 
   test('a fingerprint swipe is reported as a down and an up', () => {
-    expect(playTimeline([], [recordAt(0), 'swipe:LEFT+10']).select('recorded')).toMatchObject([
-      { fingerprintGesture: 'LEFT', edge: 'down' },
-      { fingerprintGesture: 'LEFT', edge: 'up' },
-    ]);
+    expect(playTimeline([], [recordAt(0), 'swipe:LEFT+10']).selectEvents('recorded')).toMatchObject(
+      [
+        { fingerprintGesture: 'LEFT', edge: 'down' },
+        { fingerprintGesture: 'LEFT', edge: 'up' },
+      ],
+    );
   });
 
   test('the up of a key that passed before the recording passes', () => {

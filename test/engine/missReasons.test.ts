@@ -62,7 +62,7 @@ test.each([
   [['long A', 'A'], 'A+0 A-50', 'USED'],
   [['long button:one'], 'button:one+0 button:one-50', 'DROPPED'],
 ])('%j on %s logs the outcome %s', (notations, timeline, outcome) => {
-  expect(playTimeline(defineMaps(...notations), timeline).select('missed')).toMatchObject([
+  expect(playTimeline(defineMaps(...notations), timeline).selectEvents('missed')).toMatchObject([
     { outcome },
   ]);
 });

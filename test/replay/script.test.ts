@@ -15,7 +15,7 @@ function buildData(...keyMapOptions) {
 }
 
 /** `script` separates its lines with semicolons. */
-function replay(data, script) {
+function replayScript(data, script) {
   const events = [];
   playScript(data, parseScript(script.replaceAll(';', '\n'), data), (event) => events.push(event));
   return events;
@@ -70,7 +70,7 @@ describe('parsing', () => {
 describe('playing', () => {
   test('each edge of a key gets a verdict, after what it gave back', () => {
     const data = buildData({ keys: [buildKey('BUTTON_A', { clickType: 'LONG' })] });
-    const events = replay(data, '0 down BUTTON_A; 400 repeat BUTTON_A; 450 up BUTTON_A');
+    const events = replayScript(data, '0 down BUTTON_A; 400 repeat BUTTON_A; 450 up BUTTON_A');
     expect(events.filter(({ event }) => event !== 'missed')).toMatchObject([
       { t: 0, event: 'verdict', keyCode: 96, edge: 'down', consumed: true },
       { t: 400, event: 'verdict', keyCode: 96, edge: 'repeat', consumed: true },
@@ -81,8 +81,8 @@ describe('playing', () => {
 
   test('the clock stops at end', () => {
     const data = buildData({ keys: [buildKey('A', { clickType: 'LONG' })] });
-    expect(getTimes(replay(data, '0 down A; 499 end; 900 up A'), 'fired')).toEqual([]);
-    expect(getTimes(replay(data, '0 down A; 500 end'), 'fired')).toEqual([500]);
+    expect(getTimes(replayScript(data, '0 down A; 499 end; 900 up A'), 'fired')).toEqual([]);
+    expect(getTimes(replayScript(data, '0 down A; 500 end'), 'fired')).toEqual([500]);
   });
 
   test.each([
@@ -91,7 +91,7 @@ describe('playing', () => {
     ['swipe:UP', '10 swipe DOWN; 20 swipe UP'],
     ['BUTTON_A', '10 set screen=off; 20 down BUTTON_A'],
   ])('%s is triggered by "%s"', (key, script) => {
-    expect(getTimes(replay(buildData({ keys: [key] }), script), 'fired')).toEqual([20]);
+    expect(getTimes(replayScript(buildData({ keys: [key] }), script), 'fired')).toEqual([20]);
   });
 
   test.each([
@@ -100,36 +100,38 @@ describe('playing', () => {
     ['disable map', 'enable map'],
   ])('keys pass from "%s" until "%s"', (stopLine, startLine) => {
     const script = `0 ${stopLine}; 10 down 25; 20 up 25; 30 ${startLine}; 40 down 25`;
-    const verdicts = replay(buildData({}), script).filter(({ event }) => event === 'verdict');
+    const verdicts = replayScript(buildData({}), script).filter(({ event }) => event === 'verdict');
     expect(verdicts.map(({ consumed }) => consumed)).toEqual([false, false, true]);
   });
 
   test('enable overrides the macro that disabled a key map', () => {
     const action = buildAction('KEYMAP_ENABLE', { keyMapId: 'map', mode: 'OFF' });
     const script = '0 down 25; 5 up 25; 10 down 25; 15 up 25; 20 enable map; 30 down 25';
-    expect(getTimes(replay(buildData({ actions: [action] }), script), 'fired')).toEqual([0, 30]);
+    expect(getTimes(replayScript(buildData({ actions: [action] }), script), 'fired')).toEqual([
+      0, 30,
+    ]);
   });
 
   test("a disconnect ends the attempts on that device's keys only", () => {
     const data = buildData({ keys: [buildKey('BUTTON_A', { clickType: 'LONG' })] });
-    const play = (deviceId) =>
-      replay(data, `0 down BUTTON_A device=pad-1; 100 disconnect ${deviceId}; 900 end`);
-    expect(getTimes(play('pad-1'), 'fired')).toEqual([]);
-    expect(getTimes(play('pad-2'), 'fired')).toEqual([500]);
+    const replayWithDisconnect = (deviceId) =>
+      replayScript(data, `0 down BUTTON_A device=pad-1; 100 disconnect ${deviceId}; 900 end`);
+    expect(getTimes(replayWithDisconnect('pad-1'), 'fired')).toEqual([]);
+    expect(getTimes(replayWithDisconnect('pad-2'), 'fired')).toEqual([500]);
   });
 
   test('an app that the script has opened counts as installed', () => {
     const data = buildData({
       actions: [buildAction('OPEN_APP', { packageName: 'org.other.app' })],
     });
-    const events = replay(data, '0 down 25; 5 up 25; 10 set app=org.other.app; 20 down 25');
+    const events = replayScript(data, '0 down 25; 5 up 25; 10 set app=org.other.app; 20 down 25');
     expect([getTimes(events, 'failed'), getTimes(events, 'ran')]).toEqual([[0], [20]]);
   });
 
   test('a media constraint is false without notification access', () => {
     const data = buildData({ constraints: [{ type: 'MEDIA_NOT_PLAYING' }] });
     const script = '0 down 25; 5 up 25; 10 set notificationAccess=false; 20 down 25';
-    expect(getTimes(replay(data, script), 'fired')).toEqual([0]);
+    expect(getTimes(replayScript(data, script), 'fired')).toEqual([0]);
   });
 
   test.each([
@@ -156,8 +158,8 @@ describe('playing', () => {
     ],
   ])('"set %s" satisfies its constraint', (assignment, constraint) => {
     const script = `0 down 25; 5 up 25; 10 set ${assignment}; 20 down 25`;
-    expect(getTimes(replay(buildData({ constraints: [constraint] }), script), 'fired')).toEqual([
-      20,
-    ]);
+    expect(
+      getTimes(replayScript(buildData({ constraints: [constraint] }), script), 'fired'),
+    ).toEqual([20]);
   });
 });

@@ -6,7 +6,7 @@ import { buildAction, buildButton, buildKey, buildKeyMap, buildLayout } from '..
 import { startStandIn } from './startStandIn';
 
 /** Maps `triggerKey` to the flashlight, presses a key, and returns whether the map fired. */
-async function checkFires(state, triggerKey, ...pressArguments) {
+async function doesFire(state, triggerKey, ...pressArguments) {
   const { phone, pushKeyMaps, pressKey } = startStandIn(state);
   await pushKeyMaps([buildKeyMap({ keys: [triggerKey] })]);
   pressKey(...pressArguments);
@@ -55,8 +55,8 @@ test('a short press of the side key turns the screen off and locks it', () => {
 
 test('the side key triggers only once Knurl is the assistant', async () => {
   const press = ['POWER', { holdMs: 500 }];
-  expect(await checkFires({ sideKey: 'ENABLED' }, 'ASSIST', ...press)).toBe(false);
-  expect(await checkFires({ sideKey: 'SELECTED' }, 'ASSIST', ...press)).toBe(true);
+  expect(await doesFire({ sideKey: 'ENABLED' }, 'ASSIST', ...press)).toBe(false);
+  expect(await doesFire({ sideKey: 'SELECTED' }, 'ASSIST', ...press)).toBe(true);
 });
 
 test('a side key press that no key map uses opens the other assistant', () => {
@@ -67,15 +67,15 @@ test('a side key press that no key map uses opens the other assistant', () => {
 
 test('a mouse click triggers only with mouse capture on Android 14', async () => {
   const press = [0, { scanCode: 272 }];
-  expect(await checkFires({ apiLevel: 34 }, 'scan:272', ...press)).toBe(false);
-  expect(await checkFires({ apiLevel: 33, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(false);
-  expect(await checkFires({ apiLevel: 34, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(true);
+  expect(await doesFire({ apiLevel: 34 }, 'scan:272', ...press)).toBe(false);
+  expect(await doesFire({ apiLevel: 33, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(false);
+  expect(await doesFire({ apiLevel: 34, mouseCapture: 'ON' }, 'scan:272', ...press)).toBe(true);
 });
 
 test("a hat-axis D-pad triggers only through Knurl's keyboard", async () => {
   const press = ['DPAD_UP', { deviceId: DEVICES.gamepad.id }];
-  expect(await checkFires({ hasHatDpad: true }, 'DPAD_UP', ...press)).toBe(false);
-  expect(await checkFires({ hasHatDpad: true, keyboard: 'SELECTED' }, 'DPAD_UP', ...press)).toBe(
+  expect(await doesFire({ hasHatDpad: true }, 'DPAD_UP', ...press)).toBe(false);
+  expect(await doesFire({ hasHatDpad: true, keyboard: 'SELECTED' }, 'DPAD_UP', ...press)).toBe(
     true,
   );
 });
@@ -85,7 +85,7 @@ test.each([
   ['MEDIA_NEXT', true],
   ['BUTTON_A', false],
 ])('with the screen off, whether %s triggers is %s', async (key, expected) => {
-  expect(await checkFires({ isScreenOn: false }, key, key)).toBe(expected);
+  expect(await doesFire({ isScreenOn: false }, key, key)).toBe(expected);
 });
 
 test('disconnecting a device releases its held keys', () => {

@@ -1,8 +1,8 @@
 import { updateData } from '../../services/state/dataStore';
 import { loadAppState } from '../../services/state/loadAppState';
-import { SECTIONS, serializeSection, STORAGE_KEYS } from '../../services/storage/storedFormat';
 import { MemoryDisk } from '../stand-in/platform/MemoryDisk';
 import { TEST_CONTEXT } from './builders';
+import { serializeStoredValues } from './storedValues';
 
 /** The part of `InputService` that synchronization uses: the stored config and the journal. */
 function createConfigService() {
@@ -25,10 +25,7 @@ function createConfigService() {
 
 /** Creates what outlives the app's process. `data` is stored with no last good copy. */
 export function createTestDevice(data?) {
-  const disk = new MemoryDisk();
-  for (const section of data ? SECTIONS : []) {
-    disk.storedValues.set(STORAGE_KEYS[section], serializeSection(data, section));
-  }
+  const disk = new MemoryDisk(data && serializeStoredValues(data));
   return { disk, input: createConfigService(), share: { shareJsonFile: jest.fn() } };
 }
 

@@ -1,17 +1,17 @@
 import { describeTrigger } from '../../services/triggers/describeTrigger';
 import { buildButton } from '../support/builders';
-import { parseTrigger } from './notation';
+import { parseTrigger } from '../support/triggerNotation';
 
 const buttons = new Map([['play', buildButton('play', { label: 'Play' })]]);
 
 test.each([
   ['VOLUME_DOWN', 'Volume down'],
-  ['VOLUME_DOWN/LONG', 'Volume down long press'],
-  ['VOLUME_UP*3', 'Volume up 3 times'],
-  ['BUTTON_L1+BUTTON_A', 'Button L1 and Button A together'],
-  ['CTRL_LEFT+K/LONG', 'Left Ctrl and K held together'],
+  ['long VOLUME_DOWN', 'Volume down long press'],
+  ['VOLUME_UP x3', 'Volume up 3 times'],
+  ['BUTTON_L1 & BUTTON_A', 'Button L1 and Button A together'],
+  ['CTRL_LEFT & long K', 'Left Ctrl and K held together'],
   [
-    'swipe:LEFT button:play/DOUBLE',
+    'swipe:LEFT, double button:play',
     'Fingerprint swipe left, then Floating button Play double press',
   ],
   ['button:deleted', 'Missing button'],

@@ -16,7 +16,7 @@ import {
   updateKey,
 } from '../../services/triggers/editTrigger';
 import { buildKey } from '../support/builders';
-import { formatTrigger, parseTrigger } from './notation';
+import { formatTrigger, parseTrigger } from '../support/triggerNotation';
 
 function editLastKey(notation, edit, argument?) {
   const trigger = parseTrigger(notation);
@@ -24,10 +24,10 @@ function editLastKey(notation, edit, argument?) {
 }
 
 test.each([
-  ['changes one step of a sequence', 'A B', 'A B/LONG'],
-  ['changes every key of a parallel trigger', 'A+B', 'A/LONG+B/LONG'],
-  ['leaves a modifier Short', 'CTRL_LEFT+K', 'CTRL_LEFT+K/LONG'],
-  ['resets a press count', 'A*3', 'A/LONG'],
+  ['changes one step of a sequence', 'A, B', 'A, long B'],
+  ['changes every key of a parallel trigger', 'A & B', 'long A & B'],
+  ['leaves a modifier Short', 'CTRL_LEFT & K', 'CTRL_LEFT & long K'],
+  ['resets a press count', 'A x3', 'long A'],
 ])('choosing Long %s', (_title, notation, expected) => {
   expect(editLastKey(notation, setClickType, 'LONG')).toBe(expected);
 });
@@ -38,37 +38,37 @@ test.each(['swipe:UP', 'ASSIST'])('%s is not offered Long, because it has no dur
 });
 
 test('removing all but one key clears the mode', () => {
-  const trigger = parseTrigger('A+B');
+  const trigger = parseTrigger('A & B');
   expect(removeKey(trigger, trigger.keys[0].id).mode).toBe('UNDEFINED');
 });
 
-test.each(['A+B', 'A/LONG B C', 'A*3'])('undoing a removal restores %s', (notation) => {
+test.each(['A & B', 'long A, B, C', 'A x3'])('undoing a removal restores %s', (notation) => {
   const trigger = parseTrigger(notation);
   const keyId = trigger.keys[0].id;
   expect(restoreKey(removeKey(trigger, keyId), trigger, keyId)).toEqual(trigger);
 });
 
 test('a key moves up by one position', () => {
-  expect(editLastKey('A B C', moveKey, -1)).toBe('A C B');
+  expect(editLastKey('A, B, C', moveKey, -1)).toBe('A, C, B');
 });
 
 test('the last key does not move down', () => {
-  expect(editLastKey('A B C', moveKey, 1)).toBe('A B C');
+  expect(editLastKey('A, B, C', moveKey, 1)).toBe('A, B, C');
 });
 
 test('a replacement keeps the position and click type of the missing button', () => {
   const identity = { source: 'FLOATING_BUTTON', floatingButtonId: 'new' };
-  expect(editLastKey('A button:deleted/LONG', replaceKey, identity)).toBe('A button:new/LONG');
+  expect(editLastKey('A, long button:deleted', replaceKey, identity)).toBe('A, long button:new');
 });
 
 test.each([
-  ['a parallel Double', 'A/DOUBLE+B', 'A+B'],
-  ['a parallel trigger with mixed click types', 'A/LONG+B', 'A/LONG+B/LONG'],
-  ['a count with Long', 'A/LONG*3', 'A/LONG'],
-  ['a key in parallel with itself', 'A+A', 'A A'],
-  ['a held fingerprint swipe', 'swipe:UP/LONG', 'swipe:UP'],
-  ['two parallel swipes', 'swipe:UP+swipe:DOWN', 'swipe:UP swipe:DOWN'],
-  ['a swipe with no direction', 'A swipe', 'A'],
+  ['a parallel Double', 'double A & short B', 'A & B'],
+  ['a parallel trigger with mixed click types', 'long A & short B', 'long A & B'],
+  ['a count with Long', 'long A x3', 'long A'],
+  ['a key in parallel with itself', 'A & A', 'A, A'],
+  ['a held fingerprint swipe', 'long swipe:UP', 'swipe:UP'],
+  ['two parallel swipes', 'swipe:UP & swipe:DOWN', 'swipe:UP, swipe:DOWN'],
+  ['a swipe with no direction', 'A, swipe', 'A'],
 ])('%s from a backup is repaired', (_title, notation, expected) => {
   expect(formatTrigger(repairTrigger(parseTrigger(notation)))).toBe(expected);
 });

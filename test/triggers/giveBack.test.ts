@@ -1,7 +1,7 @@
 import { setClickType, updateKey } from '../../services/triggers/editTrigger';
 import { applyConsumeDefaults } from '../../services/triggers/giveBack';
 import { getKeyNote } from '../../services/triggers/keyNote';
-import { buildNamedKeyMap, parseTrigger } from './notation';
+import { buildNamedKeyMap, parseTrigger } from '../support/triggerNotation';
 
 const VOLUME_ONLY = { keyCodes: [24, 25], otherKeys: 'NOWHERE' };
 
@@ -16,22 +16,22 @@ function editFirstKey(trigger, edit, argument) {
 
 describe('the default of consumeEvent', () => {
   test.each([
-    ['is on for a key that the phone can imitate', 'VOLUME_DOWN/LONG', [true]],
+    ['is on for a key that the phone can imitate', 'long VOLUME_DOWN', [true]],
     ['is on for a single Short key, which always fires', 'BUTTON_A', [true]],
-    ['is off for a Long key that the phone cannot imitate', 'BUTTON_A/LONG', [false]],
-    ['is off for a press count', 'BUTTON_A*3', [false]],
-    ['is off for all but the last step of a sequence', 'A B C', [false, false, true]],
-    ['is off for keys held together', 'A+B', [false, false]],
-    ['is on for a shortcut with a modifier', 'CTRL_LEFT+K', [true, true]],
-    ['is on for a floating button', 'button:play/LONG', [true]],
+    ['is off for a Long key that the phone cannot imitate', 'long BUTTON_A', [false]],
+    ['is off for a press count', 'BUTTON_A x3', [false]],
+    ['is off for all but the last step of a sequence', 'A, B, C', [false, false, true]],
+    ['is off for keys held together', 'A & B', [false, false]],
+    ['is on for a shortcut with a modifier', 'CTRL_LEFT & K', [true, true]],
+    ['is on for a floating button', 'long button:play', [true]],
   ])('%s', (_title, notation, expected) => {
     expect(getConsumeDefaults(notation)).toEqual(expected);
   });
 
   test.each([
-    ['A/LONG', 'EVERYWHERE', true],
-    ['A/LONG', 'TEXT_FIELDS', false],
-    ['scan:250/LONG', 'EVERYWHERE', false],
+    ['long A', 'EVERYWHERE', true],
+    ['long A', 'TEXT_FIELDS', false],
+    ['long scan:250', 'EVERYWHERE', false],
   ])('for %s, with other keys imitated %s, is %s', (notation, otherKeys, expected) => {
     expect(getConsumeDefaults(notation, { keyCodes: [], otherKeys })).toEqual([expected]);
   });
@@ -60,8 +60,8 @@ describe("a key's note", () => {
   }
 
   test.each([
-    ['VOLUME_DOWN/LONG', 'A short press still lowers the volume.'],
-    ['VOLUME_UP/DOUBLE', 'A single press still raises the volume.'],
+    ['long VOLUME_DOWN', 'A short press still lowers the volume.'],
+    ['double VOLUME_UP', 'A single press still raises the volume.'],
     ['VOLUME_UP', 'While this key map applies, the key no longer raises the volume.'],
   ])('for %s reads "%s"', (notation, text) => {
     expect(getFirstKeyNote(notation)).toEqual({ text, isWarning: false });
@@ -69,25 +69,25 @@ describe("a key's note", () => {
 
   test('names the key map that takes the short press', () => {
     const keyMaps = [buildNamedKeyMap('Next page', 'VOLUME_DOWN')];
-    expect(getFirstKeyNote('VOLUME_DOWN/LONG', { keyMaps }).text).toBe(
+    expect(getFirstKeyNote('long VOLUME_DOWN', { keyMaps }).text).toBe(
       'A short press runs “Next page”.',
     );
   });
 
   test('explains why a key is not consumed', () => {
-    expect(getFirstKeyNote('BUTTON_A/LONG', { consumeEvent: false }).text).toBe(
+    expect(getFirstKeyNote('long BUTTON_A', { consumeEvent: false }).text).toBe(
       "This phone can't give this key back, so every press also does its normal job.",
     );
   });
 
   test('warns that consuming the key loses presses', () => {
-    expect(getFirstKeyNote('BUTTON_A/LONG')).toEqual({
+    expect(getFirstKeyNote('long BUTTON_A')).toEqual({
       text: expect.stringContaining('is lost'),
       isWarning: true,
     });
   });
 
   test('is absent for a floating button, which has no normal function', () => {
-    expect(getFirstKeyNote('button:play/LONG')).toBeUndefined();
+    expect(getFirstKeyNote('long button:play')).toBeUndefined();
   });
 });

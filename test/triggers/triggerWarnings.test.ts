@@ -1,6 +1,6 @@
 import { areDuplicateTriggers } from '../../services/triggers/rivalry';
 import { findTriggerWarnings } from '../../services/triggers/triggerWarnings';
-import { buildNamedKeyMap, parseTrigger } from './notation';
+import { buildNamedKeyMap, parseTrigger } from '../support/triggerNotation';
 
 function getWarnings(draftNotation, otherNotation, draftOptions = {}, otherOptions = {}) {
   const draft = buildNamedKeyMap('Draft', draftNotation, draftOptions);
@@ -8,15 +8,15 @@ function getWarnings(draftNotation, otherNotation, draftOptions = {}, otherOptio
 }
 
 test.each([
-  ['A/LONG', 'A/LONG', true],
-  ['A+B', 'B+A', true],
-  ['A/DOUBLE', 'A*2', true],
+  ['long A', 'long A', true],
+  ['A & B', 'B & A', true],
+  ['double A', 'A x2', true],
   ['A@pad', 'A', true],
   ['A@pad', 'A@keyboard', false],
-  ['A B', 'B A', false],
-  ['A B', 'A+B', false],
-  ['A', 'A/LONG', false],
-  ['A+B', 'A/LONG+B/LONG', false],
+  ['A, B', 'B, A', false],
+  ['A, B', 'A & B', false],
+  ['A', 'long A', false],
+  ['A & B', 'long A & B', false],
 ])('%s and %s are duplicates: %s', (first, second, expected) => {
   expect(areDuplicateTriggers(parseTrigger(first), parseTrigger(second))).toBe(expected);
 });
@@ -41,28 +41,28 @@ test('1,000 duplicates give one warning', () => {
 });
 
 test.each([
-  ['A', 'A/DOUBLE', '300 ms because “X” uses a double press'],
-  ['A', 'A/LONG', 'until you let go because “X” uses a long press'],
-  ['A/DOUBLE', 'A*3', '300 ms because “X” uses more presses'],
-  ['A', 'A B', '1 s because “X” uses a longer sequence'],
-  ['A', 'B+A', '200 ms because “X” uses more keys together'],
-  ['A+B', 'A+B+C', '200 ms because “X” uses more keys together'],
-  ['A+B', 'A/LONG+B/LONG', 'until you let go because “X” uses a long press'],
+  ['A', 'double A', '300 ms because “X” uses a double press'],
+  ['A', 'long A', 'until you let go because “X” uses a long press'],
+  ['double A', 'A x3', '300 ms because “X” uses more presses'],
+  ['A', 'A, B', '1 s because “X” uses a longer sequence'],
+  ['A', 'B & A', '200 ms because “X” uses more keys together'],
+  ['A & B', 'A & B & C', '200 ms because “X” uses more keys together'],
+  ['A & B', 'long A & B', 'until you let go because “X” uses a long press'],
 ])('%s beside %s waits %s', (draft, other, expected) => {
   expect(getWarnings(draft, other)).toEqual([`This key map waits ${expected}.`]);
 });
 
 test('a draft that delays another key map says so', () => {
-  expect(getWarnings('A/DOUBLE', 'A')).toEqual([
+  expect(getWarnings('double A', 'A')).toEqual([
     '“X” waits 300 ms because this key map uses a double press.',
   ]);
 });
 
 test.each([
-  ['A/LONG', 'A/DOUBLE'],
-  ['B', 'A B'],
-  ['K', 'CTRL_LEFT+K'],
-  ['CTRL_LEFT', 'CTRL_LEFT+K'],
+  ['long A', 'double A'],
+  ['B', 'A, B'],
+  ['K', 'CTRL_LEFT & K'],
+  ['CTRL_LEFT', 'CTRL_LEFT & K'],
   ['', 'A'],
 ])('"%s" beside %s gets no warning', (draft, other) => {
   expect(getWarnings(draft, other)).toEqual([]);
@@ -77,17 +77,17 @@ test.each([
   ['opposite constraints', [{ type: 'LOCKED' }], [{ type: 'UNLOCKED' }]],
   ['a layer and no layer', [{ type: 'LAYER_ACTIVE', layer: 'Media' }], []],
 ])('key maps with %s do not wait for each other', (_title, constraints, otherConstraints) => {
-  expect(getWarnings('A', 'A/DOUBLE', { constraints }, { constraints: otherConstraints })).toEqual(
+  expect(getWarnings('A', 'double A', { constraints }, { constraints: otherConstraints })).toEqual(
     [],
   );
 });
 
 test('both volume keys together warn of the accessibility shortcut', () => {
-  expect(getWarnings('VOLUME_UP+VOLUME_DOWN', 'A')).toEqual([
+  expect(getWarnings('VOLUME_UP & VOLUME_DOWN', 'A')).toEqual([
     expect.stringContaining('accessibility shortcut'),
   ]);
 });
 
 test('both volume keys in sequence get no warning', () => {
-  expect(getWarnings('VOLUME_UP VOLUME_DOWN', 'A')).toEqual([]);
+  expect(getWarnings('VOLUME_UP, VOLUME_DOWN', 'A')).toEqual([]);
 });

@@ -16,45 +16,45 @@ export function isHoldControlEvent({ key, target }: KeyboardEvent): boolean {
 export function useHoldHandlers(startHold: () => (() => void) | undefined) {
   const endHold = useRef<() => void>(undefined);
 
-  function release() {
+  function releaseControl() {
     endHold.current?.();
     endHold.current = undefined;
   }
 
-  function press() {
-    release();
+  function pressControl() {
+    releaseControl();
     endHold.current = startHold();
   }
 
-  useEffect(() => release, []);
+  useEffect(() => releaseControl, []);
 
   const handlers: ComponentProps<'button'> = {
     onPointerDown(event) {
       if (event.button !== 0) return;
       if (event.isTrusted) event.currentTarget.setPointerCapture(event.pointerId);
-      press();
+      pressControl();
     },
-    onPointerUp: release,
-    onPointerCancel: release,
+    onPointerUp: releaseControl,
+    onPointerCancel: releaseControl,
     // A hardware key takes no focus from a text field.
     onMouseDown: (event) => event.preventDefault(),
     onContextMenu: (event) => event.preventDefault(),
     onKeyDown(event) {
       if (!ACTIVATION_KEYS.includes(event.key)) return;
       event.preventDefault();
-      if (!event.repeat) press();
+      if (!event.repeat) pressControl();
     },
     onKeyUp(event) {
       if (!ACTIVATION_KEYS.includes(event.key)) return;
       event.preventDefault();
-      release();
+      releaseControl();
     },
-    onBlur: release,
+    onBlur: releaseControl,
     onClick(event) {
       const isFromPointer = event.detail > 0;
       if (isFromPointer) return;
-      press();
-      release();
+      pressControl();
+      releaseControl();
     },
   };
   return { ...handlers, 'data-hold': true };

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import * as rootLayout from '../../../app/_layout';
 import { ServicesProvider } from '../../../contexts/ServicesContext';
-import { SECTIONS, serializeSection, STORAGE_KEYS } from '../../../services/storage/storedFormat';
 import { createStandIn } from '../../stand-in/createStandIn';
 import { FakeClock } from '../../stand-in/engine/clock';
 import { ALL_GRANTED } from '../../stand-in/phone/phoneState';
 import { MemoryDisk } from '../../stand-in/platform/MemoryDisk';
 import { buildAppData } from '../../support/builders';
+import { serializeStoredValues } from '../../support/storedValues';
 import { dpad } from './dpad';
 import { renderRouter } from './renderRouter';
 
@@ -16,10 +16,7 @@ const LOAD_TIMEOUT_MS = 30_000;
 
 /** Returns a simulated phone with all access, and a wrapper that provides its services. */
 function createPhone({ data = buildAppData(), state = {} }) {
-  const disk = new MemoryDisk();
-  for (const section of SECTIONS) {
-    disk.storedValues.set(STORAGE_KEYS[section], serializeSection(data, section));
-  }
+  const disk = new MemoryDisk(serializeStoredValues(data));
   const standIn = createStandIn(new FakeClock(), { state: { ...ALL_GRANTED, ...state } });
   const services = {
     input: standIn.input,

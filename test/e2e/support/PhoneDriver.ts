@@ -3,9 +3,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { AppData } from '../../../services/model/appData';
 import { DEFAULT_SETTINGS, type Settings } from '../../../services/model/settings';
 import type { FingerprintGesture } from '../../../services/model/trigger';
-import { SECTIONS, serializeSection, STORAGE_KEYS } from '../../../services/storage/storedFormat';
+import { SECTIONS, STORAGE_KEYS } from '../../../services/storage/storedFormat';
 import { createKey, type PhysicalKey } from '../../stand-in/phone/keys';
 import { ALL_GRANTED, type PhoneState } from '../../stand-in/phone/phoneState';
+import { serializeStoredValues } from '../../support/storedValues';
 import { type ColorScheme, expectNoViolations, setColorScheme } from './accessibility';
 
 /** Knurl's window, and the modals that react-native-web appends to the body. */
@@ -33,9 +34,7 @@ function serializeData(data: OpenOptions['data'] = {}): Record<string, string> {
     layouts: data.layouts ?? [],
     settings: { ...DEFAULT_SETTINGS, onboardingDone: true, ...data.settings },
   };
-  return Object.fromEntries(
-    SECTIONS.map((section) => [STORAGE_KEYS[section], serializeSection(appData, section)]),
-  );
+  return Object.fromEntries(serializeStoredValues(appData));
 }
 
 /** Operates the simulated phone. Each method first waits until the app has saved and pushed. */

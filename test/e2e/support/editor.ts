@@ -1,3 +1,4 @@
+import { buildAppData } from '../../support/builders';
 import { expect } from './fixture';
 
 export function getButton(scope, name: string | RegExp) {
@@ -14,7 +15,7 @@ export function openTab(app, title: 'Trigger' | 'Actions' | 'Constraints') {
 
 /** Opens the editor on the first of `keyMaps`. */
 export function openEditor(phone, keyMaps, { tab = 'trigger', layouts = [], ...options } = {}) {
-  const data = { keyMaps: keyMaps.map((keyMap, uid) => ({ ...keyMap, uid })), layouts };
+  const data = buildAppData(keyMaps, layouts);
   return phone.open({ path: `/keymap/${keyMaps[0].id}?tab=${tab}`, data, ...options });
 }
 

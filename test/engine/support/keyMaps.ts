@@ -1,34 +1,16 @@
-import { buildAction, buildKey, buildKeyMap } from '../../support/builders';
+import { buildAction, buildKeyMap } from '../../support/builders';
+import { parseTrigger } from '../../support/triggerNotation';
 
 export const READER = 'com.example.reader';
 export const IN_READER = { type: 'APP_FOREGROUND', packageName: READER };
 export const READER_OPEN = { foregroundApp: READER, isHomeScreen: false };
 export const READER_CLOSED = { foregroundApp: 'com.example.launcher', isHomeScreen: true };
 
-function parseStep(step) {
-  const [, clickType = 'short', keyList] = /^(?:(short|long|double) )?(.+)$/.exec(step);
-  return keyList.split(' & ').map((text) => {
-    const [, name, deviceId = 'ANY', passMark] = /^([^@?]+)(?:@(\w+))?(\?)?$/.exec(text);
-    return buildKey(name, {
-      clickType: clickType.toUpperCase(),
-      deviceId,
-      consumeEvent: !passMark,
-    });
-  });
-}
-
-/**
- * Builds a key map whose id is its trigger's notation: `A`, `long A`, `double A`, `A x3`, the
- * parallel `A & B` or `long A & B`, or the sequence `A, long B`. `A@pad` names a device, and `A?`
- * is not consumed.
- */
+/** Builds a key map whose id is `notation`, which `parseTrigger` reads. */
 export function defineMap(notation, { trigger, ...overrides } = {}) {
-  const [steps, pressCount = 1] = notation.split(' x');
-  const mode = notation.includes('&') ? { mode: 'PARALLEL' } : {};
   return buildKeyMap({
     id: notation,
-    keys: steps.split(', ').flatMap(parseStep),
-    trigger: { ...mode, pressCount: Number(pressCount), ...trigger },
+    trigger: parseTrigger(notation, trigger),
     actions: [defineToast('toast')],
     ...overrides,
   });

@@ -19,26 +19,27 @@ function parseToken(token) {
 }
 
 function summarizeEvents(events) {
-  const select = (name) => events.filter(({ event }) => event === name);
-  const format = (name, getLabel) => select(name).map((event) => `${getLabel(event)}@${event.t}`);
+  const selectEvents = (name) => events.filter(({ event }) => event === name);
+  const formatEvents = (name, getLabel) =>
+    selectEvents(name).map((event) => `${getLabel(event)}@${event.t}`);
   return {
     events,
-    fired: format('fired', ({ keyMap }) => keyMap),
-    stopped: format('stopped', ({ keyMap }) => keyMap),
-    ended: format('ended', ({ cause }) => cause),
-    ran: format('ran', ({ action }) => action),
-    runTimes: select('ran').map(({ t }) => t),
-    failed: format('failed', ({ action }) => action),
-    failureReasons: select('failed').map(({ reason }) => reason),
-    gaveBack: format('gaveBack', ({ keyCode }) => keyNamesByCode.get(keyCode)),
-    verdicts: select('verdict').map(({ consumed }) => consumed),
-    missReasons: select('missed').map(({ reason }) => reason),
-    calls: select('call').map(({ t, call }) => ({ t, ...call })),
-    sentKeys: select('call')
+    fired: formatEvents('fired', ({ keyMap }) => keyMap),
+    stopped: formatEvents('stopped', ({ keyMap }) => keyMap),
+    ended: formatEvents('ended', ({ cause }) => cause),
+    ran: formatEvents('ran', ({ action }) => action),
+    runTimes: selectEvents('ran').map(({ t }) => t),
+    failed: formatEvents('failed', ({ action }) => action),
+    failureReasons: selectEvents('failed').map(({ reason }) => reason),
+    gaveBack: formatEvents('gaveBack', ({ keyCode }) => keyNamesByCode.get(keyCode)),
+    verdicts: selectEvents('verdict').map(({ consumed }) => consumed),
+    missReasons: selectEvents('missed').map(({ reason }) => reason),
+    calls: selectEvents('call').map(({ t, call }) => ({ t, ...call })),
+    sentKeys: selectEvents('call')
       .filter(({ call }) => call.call === 'keyEvent')
       .map(({ t, call }) => `${keyNamesByCode.get(call.keyCode)} ${call.edge}@${t}`),
-    gestures: select('gesture'),
-    select,
+    gestures: selectEvents('gesture'),
+    selectEvents,
   };
 }
 

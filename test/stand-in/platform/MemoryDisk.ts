@@ -2,7 +2,7 @@ import type { KeyValueStorage, PrivateFiles } from '../../../services/Services';
 
 /** In-memory storage and private files. They share one write counter, for fault injection. */
 export class MemoryDisk {
-  readonly storedValues = new Map<string, string>();
+  readonly storedValues: Map<string, string>;
   readonly fileContents = new Map<string, string>();
   /** Reading one of these storage keys rejects. */
   readonly unreadableKeys = new Set<string>();
@@ -24,6 +24,10 @@ export class MemoryDisk {
     writeText: (fileName, text) => this.attemptWrite(() => this.fileContents.set(fileName, text)),
     deleteFile: (fileName) => this.attemptWrite(() => this.fileContents.delete(fileName)),
   };
+
+  constructor(storedValues: [storageKey: string, value: string][] = []) {
+    this.storedValues = new Map(storedValues);
+  }
 
   private async attemptWrite(applyWrite: () => void): Promise<void> {
     const writeIndex = this.writeCount++;

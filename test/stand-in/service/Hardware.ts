@@ -11,7 +11,7 @@ import { isAutoRepeated } from '../phone/defaultKeyEffect';
 import { getKeyId, type PhysicalKey } from '../phone/keys';
 import { isDeviceConnected } from '../phone/selectors';
 import type { SimulatedPhone } from '../phone/SimulatedPhone';
-import { findDeliveryObstacle, isHatKey } from './keyDelivery';
+import { explainUndeliveredKey, isHatKey } from './keyDelivery';
 import type { ServiceProcess } from './ServiceProcess';
 
 const ASSISTANT_HOLD_MS = 500;
@@ -57,12 +57,12 @@ export class Hardware {
     }
     if (isAssistantKey(key.keyCode)) return this.launchAssistant(key);
 
-    const obstacle = this.findObstacle(key);
-    if (obstacle) {
-      this.reportObstacle(key, obstacle);
+    const undeliveredReason = this.findUndeliveredReason(key);
+    if (undeliveredReason) {
+      this.reportUndeliveredKey(key, undeliveredReason);
       if (isHatKey(this.phone.state, key)) this.moveGamepad({ hat: 1 });
     }
-    const isConsumed = !obstacle && this.service.sendKey({ ...key, edge: 'down' });
+    const isConsumed = !undeliveredReason && this.service.sendKey({ ...key, edge: 'down' });
     if (!isConsumed && hasDefaultEffect) this.repeatDefaultEffect(key, FIRST_REPEAT_DELAY_MS);
     return isConsumed;
   }
@@ -76,7 +76,7 @@ export class Hardware {
       return false;
     }
     if (isHatKey(this.phone.state, key)) this.moveGamepad({});
-    if (isAssistantKey(key.keyCode) || this.findObstacle(key)) return false;
+    if (isAssistantKey(key.keyCode) || this.findUndeliveredReason(key)) return false;
     return this.service.sendKey({ ...key, edge: 'up' });
   }
 
@@ -97,13 +97,13 @@ export class Hardware {
     }
   }
 
-  private findObstacle(key: PhysicalKey): string | undefined {
-    return findDeliveryObstacle(this.phone.state, this.service.runtime.getState().status, key);
+  private findUndeliveredReason(key: PhysicalKey): string | undefined {
+    return explainUndeliveredKey(this.phone.state, this.service.runtime.getState().status, key);
   }
 
-  private reportObstacle(key: PhysicalKey, obstacle: string): void {
+  private reportUndeliveredKey(key: PhysicalKey, undeliveredReason: string): void {
     const keyName = getKeyName(key.keyCode, key.scanCode);
-    this.phone.effects.addFeedItem('KEY', `${keyName} can't be remapped. ${obstacle}`);
+    this.phone.effects.addFeedItem('KEY', `${keyName} can't be remapped. ${undeliveredReason}`);
   }
 
   private toggleScreen(): void {
@@ -118,7 +118,7 @@ export class Hardware {
       this.service.sendKey({ ...key, edge: 'up' });
       if (isConsumed) return true;
     } else {
-      this.reportObstacle(key, "Knurl isn't the phone's assistant app.");
+      this.reportUndeliveredKey(key, "Knurl isn't the phone's assistant app.");
     }
     this.phone.runOperation(({ state }) => openApp(state, PACKAGES.assistant));
     this.phone.effects.addFeedItem('KEY', 'Opened Assistant');

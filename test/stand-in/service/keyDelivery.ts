@@ -12,7 +12,7 @@ export function isHatKey(state: PhoneState, { keyCode, deviceId }: PhysicalKey):
 }
 
 /** Explains why Android keeps `key` from the service, or returns `undefined` if it is delivered. */
-export function findDeliveryObstacle(
+export function explainUndeliveredKey(
   state: PhoneState,
   status: EngineStatus | undefined,
   key: PhysicalKey,
