@@ -16,7 +16,7 @@ export type PointHandle = { label: string; xPath: ParamPath; yPath: ParamPath };
 /** The control that edits a param. The comment on each kind gives the stored value. */
 export type FieldControl =
   | ({ kind: 'number' } & NumberRules)
-  | ({ kind: 'numberList'; maxCount: number } & NumberRules) // number[]
+  | ({ kind: 'numberList'; itemNames: string[]; maxCount: number } & NumberRules) // number[]
   | {
       kind: 'text';
       format: 'LINE' | 'MULTILINE' | 'CODE' | 'URL' | 'PHONE' | 'EMAIL';

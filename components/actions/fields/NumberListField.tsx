@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 
+import { getItemLabel, getItemName } from '../../../services/macros/numberList';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field } from '../../ui';
 import { bindField, removeAtIndex, type ParamFieldProps } from './bindField';
@@ -13,7 +14,9 @@ export function NumberListField({ field, form }: ParamFieldProps<'numberList'>) 
     <Field label={label} isLabelHidden hint={hint} error={findErrorAt(form.errors, [field.name])}>
       <Column $gap="small">
         {numbers.map((number, index) => {
-          const itemLabel = hasSeveral ? `${label}, value ${index + 1}` : label;
+          const itemLabel = hasSeveral
+            ? getItemLabel(field.itemNames, index)
+            : getItemName(field.itemNames, index);
           return (
             // The length in the key discards an input's text when its row shifts.
             <FieldRow
@@ -35,7 +38,7 @@ export function NumberListField({ field, form }: ParamFieldProps<'numberList'>) 
         })}
         {numbers.length < field.maxCount && (
           <Button
-            label="Add a value"
+            label={`Add a ${getItemName(field.itemNames, numbers.length).toLowerCase()}`}
             variant="soft"
             icon={Plus}
             onPress={() => onChange([...numbers, NaN])}

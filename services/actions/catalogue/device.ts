@@ -98,6 +98,7 @@ export const DEVICE_ACTIONS = [
       pattern: preprocessParam(
         defineNumberList({
           label: 'Pattern',
+          itemNames: ['Vibration', 'Pause'],
           hint: 'Vibration and pause take turns, starting with a vibration.',
           min: 1,
           max: 10_000,

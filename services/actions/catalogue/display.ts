@@ -42,6 +42,7 @@ export const DISPLAY_ACTIONS = [
     params: {
       percents: defineNumberList({
         label: 'Levels',
+        itemNames: ['Level'],
         min: 0,
         max: 100,
         step: 5,
@@ -98,6 +99,7 @@ export const DISPLAY_ACTIONS = [
     params: {
       seconds: defineNumberList({
         label: 'Timeouts',
+        itemNames: ['Timeout'],
         min: 5,
         max: 86_400,
         step: 15,

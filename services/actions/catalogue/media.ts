@@ -185,6 +185,7 @@ export const MEDIA_ACTIONS = [
     params: {
       speeds: defineNumberList({
         label: 'Speeds',
+        itemNames: ['Speed'],
         min: 0.25,
         max: 4,
         step: 0.25,

@@ -72,6 +72,7 @@ export const VOLUME_ACTIONS = [
       stream: streamParam,
       percents: defineNumberList({
         label: 'Levels',
+        itemNames: ['Level'],
         min: 0,
         max: 100,
         step: 5,

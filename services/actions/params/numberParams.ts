@@ -41,17 +41,18 @@ export function defineNumber({
 }
 
 export function defineNumberList({
+  itemNames,
   min,
   max,
   step = 1,
   unit,
   maxCount = 10,
   ...options
-}: ParamOptions<number[]> & NumberRules & { maxCount?: number }) {
+}: ParamOptions<number[]> & NumberRules & { itemNames: string[]; maxCount?: number }) {
   const rules = { min, max, step, unit };
   return defineParam(
     { hint: CYCLE_HINT, ...options },
-    { kind: 'numberList', maxCount, ...rules },
+    { kind: 'numberList', itemNames, maxCount, ...rules },
     () =>
       z
         .array(createNumberSchema(rules), 'Enter a list of numbers')

@@ -1,5 +1,6 @@
 import { getDefaultParams } from '../../../services/actions/registry';
 import { getVisibleFields } from '../../../services/macros/actionForm';
+import { getItemLabel } from '../../../services/macros/numberList';
 import { getParam } from '../../../services/macros/paramPaths';
 import { PACKAGES } from '../../stand-in/phone/apps';
 import { SOUNDS, STOCK_KEYBOARD } from '../../stand-in/phone/content';
@@ -107,8 +108,8 @@ async function fillField(form, field, params) {
     case 'switch':
       return form.getByRole('switch', { name: label }).setChecked(value);
     case 'numberList':
-      await getButton(form, 'Add a value').click();
-      return typeValue(form, `${label}, value ${value.length}`, value.at(-1));
+      await getButton(form, /^Add a /).click();
+      return typeValue(form, getItemLabel(field.itemNames, value.length - 1), value.at(-1));
     case 'multiChoice':
       for (const option of field.options) {
         const chip = form.getByRole('checkbox', { name: option.label, exact: true });
