@@ -1,4 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
 import { useActionContext } from '../../hooks/useActionContext';
@@ -12,20 +13,19 @@ import { FormNumberField } from './fields/FormNumberField';
 import { FormSheet } from './FormSheet';
 import { ReleaseOption } from './ReleaseOption';
 
-const LOOP_TITLE = 'Loop the whole macro';
+const OPTIONS_TITLE = 'Loop options';
 const DEFAULT_LOOP: Loop = { stopOnRelease: true };
 
+type LoopSheetProps = { keyMap: KeyMap; onChange(loop: Loop): void; onClose(): void };
+
 /** Valid settings are kept however the sheet is closed. */
-function LoopSheet({ keyMap, onClose }: { keyMap: KeyMap; onClose(): void }) {
+function LoopSheet({ keyMap, onChange, onClose }: LoopSheetProps) {
   const context = useActionContext();
-  const updateDraft = useUpdateDraft();
-  const [isLooping, setIsLooping] = useState(keyMap.loop !== undefined);
   const [loop, setLoop] = useState(keyMap.loop ?? DEFAULT_LOOP);
-  const isValid = !isLooping || !Number.isNaN(loop.limit);
+  const isValid = !Number.isNaN(loop.limit);
 
   function closeSheet() {
-    const newLoop = isLooping ? loop : undefined;
-    if (isValid && newLoop !== keyMap.loop) updateDraft((draft) => ({ ...draft, loop: newLoop }));
+    if (isValid && loop !== keyMap.loop) onChange(loop);
     onClose();
   }
 
@@ -35,55 +35,57 @@ function LoopSheet({ keyMap, onClose }: { keyMap: KeyMap; onClose(): void }) {
 
   return (
     <FormSheet
-      title={LOOP_TITLE}
+      title={OPTIONS_TITLE}
       submitLabel="Done"
       hasUnsavedInput={!isValid}
       onSubmit={submitLoop}
       onClose={closeSheet}
     >
-      <SwitchRow
-        label="Loop"
-        subtitle="Starts again after the last action and its delay."
-        value={isLooping}
-        onChange={setIsLooping}
+      <FormNumberField
+        label="Loop limit"
+        unit="rounds"
+        emptyLabel="No limit"
+        range={RANGES.loopLimit}
+        value={loop.limit}
+        onChange={(limit) => setLoop({ ...loop, limit })}
       />
-      {isLooping && (
-        <>
-          <FormNumberField
-            label="Loop limit"
-            unit="rounds"
-            emptyLabel="No limit"
-            range={RANGES.loopLimit}
-            value={loop.limit}
-            onChange={(limit) => setLoop({ ...loop, limit })}
-          />
-          <ReleaseOption
-            label="Stop looping when trigger released"
-            canDetectRelease={canDetectRelease(keyMap, context)}
-            value={loop.stopOnRelease}
-            onChange={(stopOnRelease) => setLoop({ ...loop, stopOnRelease })}
-          />
-        </>
-      )}
+      <ReleaseOption
+        label="Stop looping when trigger released"
+        canDetectRelease={canDetectRelease(keyMap, context)}
+        value={loop.stopOnRelease}
+        onChange={(stopOnRelease) => setLoop({ ...loop, stopOnRelease })}
+      />
     </FormSheet>
   );
 }
 
 export function LoopCard({ keyMap }: { keyMap: KeyMap }) {
+  const updateDraft = useUpdateDraft();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const setLoop = (loop: Loop | undefined) => updateDraft((draft) => ({ ...draft, loop }));
   return (
     <>
       <ListCard>
-        <ListRow
+        <SwitchRow
           icon={Repeat}
-          iconTone={keyMap.loop ? 'accent' : 'neutral'}
-          title={LOOP_TITLE}
-          subtitle={describeLoop(keyMap.loop)}
-          hasChevron
-          onPress={() => setIsSheetOpen(true)}
+          label="Loop the whole macro"
+          value={keyMap.loop !== undefined}
+          onChange={(isLooping) => setLoop(isLooping ? DEFAULT_LOOP : undefined)}
         />
+        {keyMap.loop && (
+          <ListRow
+            icon={Timer}
+            iconTone="neutral"
+            title={OPTIONS_TITLE}
+            subtitle={describeLoop(keyMap.loop)}
+            hasChevron
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
       </ListCard>
-      {isSheetOpen && <LoopSheet keyMap={keyMap} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <LoopSheet keyMap={keyMap} onChange={setLoop} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

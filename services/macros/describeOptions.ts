@@ -31,8 +31,8 @@ export function describeAction(action: Action, names: NameLookup): string {
   return options ? `${summary} · ${options}` : summary;
 }
 
-export function describeLoop(loop: Loop | undefined): string {
-  return loop ? capitalizeFirstLetter(describeStopRule(loop, 'round')) : 'Off';
+export function describeLoop(loop: Loop): string {
+  return capitalizeFirstLetter(describeStopRule(loop, 'round'));
 }
 
 export function canHoldDown(action: Action): boolean {

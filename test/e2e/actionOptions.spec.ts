@@ -19,8 +19,9 @@ const buildTap = (overrides = {}) => buildAction('TAP', { x: 540, y: 1200 }, ove
 const getSwitch = (scope, name) => scope.getByRole('switch', { name });
 
 async function openLoopSheet(page) {
-  await getButton(page, /^Loop the whole macro/).click();
-  return getSheet(page, 'Loop the whole macro');
+  await getSwitch(page, 'Loop the whole macro').check();
+  await getButton(page, /^Loop options/).click();
+  return getSheet(page, 'Loop options');
 }
 
 test('acceptance 5: three actions with 500 ms delays run in order, 500 ms apart', async ({
@@ -133,11 +134,10 @@ test('a loop of three rounds runs the whole macro three times, in order', async 
   );
   await openActionsTab(phone, [buildKeyMap({ actions })]);
   const sheet = await openLoopSheet(page);
-  await getSwitch(sheet, /^Loop/).check();
   await getTextbox(sheet, 'Loop limit').fill('3');
   await getSwitch(sheet, 'Stop looping when trigger released').uncheck();
   await getButton(sheet, 'Done').click();
-  await expect(getButton(app, /^Loop the whole macro/)).toContainText('3 rounds');
+  await expect(getButton(app, /^Loop options/)).toContainText('3 rounds');
   await saveKeyMap(app, phone);
 
   await phone.pressKey('VOLUME_DOWN');
@@ -146,11 +146,9 @@ test('a loop of three rounds runs the whole macro three times, in order', async 
   expect(commands).toEqual(['NEXT', 'PREVIOUS', 'NEXT', 'PREVIOUS', 'NEXT', 'PREVIOUS']);
 });
 
-test('turning the loop off removes it', async ({ phone, app, page }) => {
+test('turning the loop off removes it', async ({ phone, app }) => {
   await openActionsTab(phone, [buildKeyMap({ loop: { limit: 5, stopOnRelease: true } })]);
-  const sheet = await openLoopSheet(page);
-  await getSwitch(sheet, /^Loop/).uncheck();
-  await getButton(sheet, 'Done').click();
+  await getSwitch(app, 'Loop the whole macro').uncheck();
   const [keyMap] = await saveKeyMap(app, phone);
   expect(keyMap.loop).toBeUndefined();
 });
@@ -186,7 +184,6 @@ test.describe('with a floating button as the trigger', () => {
   }) => {
     await openWithAction(phone, buildTap());
     const sheet = await openLoopSheet(page);
-    await getSwitch(sheet, /^Loop/).check();
     await expect(sheet).toContainText(FLOATING_EXPLANATION);
     await getButton(sheet, 'Done').click();
 

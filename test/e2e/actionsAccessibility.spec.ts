@@ -46,9 +46,9 @@ const TOURS = {
     await inspect(getButton(options, 'Done'));
     await closeSheet(options);
 
-    await getButton(app, /^Loop the whole macro/).click();
+    await getButton(app, /^Loop options/).click();
     await inspect(getTextbox(app, 'Loop limit'));
-    await closeSheet(getSheet(page, 'Loop the whole macro'));
+    await closeSheet(getSheet(page, 'Loop options'));
 
     await getButton(app, 'Test macro').click();
     await inspect(getButton(app, 'Stop'));
