@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, type FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
 import { useAppData } from '../../hooks/useAppData';
 import { useDraft } from '../../hooks/useDraft';
@@ -8,14 +8,15 @@ import { useScopedToast } from '../../hooks/useScopedToast';
 import { useServiceState } from '../../hooks/useServiceState';
 import type { RegisteredAction } from '../../services/actions/registry';
 import { searchActions } from '../../services/actions/search';
-import { ACTION_CATEGORIES, type ActionCategory } from '../../services/actions/types';
+import type { ActionCategory } from '../../services/actions/types';
 import { findUnavailability } from '../../services/macros/actionAvailability';
 import { hasFloatingButton } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { createAction } from '../../services/model/factories';
-import { Chip, EmptyState, ListSheet, Row, SearchField } from '../ui';
+import { EmptyState, ListSheet, SearchField } from '../ui';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionPickerRow } from './ActionPickerRow';
+import { CategoryChips } from './CategoryChips';
 
 type ActionPickerSheetProps = { onAdd(action: Action): void; onClose(): void };
 
@@ -33,6 +34,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
     () => searchActions(listFilter.query, listFilter.category),
     [listFilter],
   );
+  const hasSearchResults = listFilter.query !== '' && definitions.length > 0;
 
   const listRef = useRef<FlatList<RegisteredAction>>(null);
   useEffect(() => {
@@ -43,7 +45,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
     (definition: RegisteredAction) => {
       const unavailability = findUnavailability(definition, apiLevel, isFloatingTrigger);
       if (unavailability) {
-        showToast({ title: `Can’t add “${definition.label}”`, message: unavailability.message });
+        showToast({ title: `Can't add “${definition.label}”`, message: unavailability.message });
         return;
       }
       const action = createAction(definition.type, {}, settings);
@@ -64,22 +66,13 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
             value={filter.query}
             onChangeText={(query) => setFilter({ query })}
           />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-          >
-            <Row $gap="small" role="radiogroup" aria-label="Category">
-              {[undefined, ...ACTION_CATEGORIES].map((category) => (
-                <Chip
-                  key={category ?? 'All'}
-                  label={category ?? 'All'}
-                  isSelected={category === filter.category}
-                  onPress={() => setFilter({ query: '', category })}
-                />
-              ))}
-            </Row>
-          </ScrollView>
+          {/* Search results need the room above the keyboard, and come next in the focus order. */}
+          {!hasSearchResults && (
+            <CategoryChips
+              value={filter.category}
+              onChange={(category) => setFilter({ query: '', category })}
+            />
+          )}
         </>
       }
       list={{

@@ -53,9 +53,21 @@ test('the search forgives a typing mistake', async ({ phone, app, page }) => {
   await expect(getPickerRow(page, 'Flashlight toggle')).toBeVisible();
 });
 
-test('a search with no match says so', async ({ phone, app }) => {
+test('the first search result follows the search field in the focus order', async ({
+  phone,
+  app,
+  page,
+}) => {
+  await openPicker({ phone, app }, 'Flashlight toggle');
+  await expect(getRadio(app, 'All')).toBeHidden();
+  await getButton(app, 'Clear search').press('Tab');
+  await expect(getPickerRow(page, 'Flashlight toggle')).toBeFocused();
+});
+
+test('a search with no match says so, and offers the categories', async ({ phone, app }) => {
   await openPicker({ phone, app }, 'qqqqqq');
   await expect(app.getByText('No actions found')).toBeVisible();
+  await expect(getRadio(app, 'Media')).toBeVisible();
 });
 
 for (const [label, state, badge] of [
