@@ -1,4 +1,5 @@
 import { useDraft } from '../../hooks/useDraft';
+import { formatCount } from '../../services/common/format';
 import type { EditorTab } from '../../services/problems/problem';
 import { SegmentedControl } from '../ui';
 
@@ -6,8 +7,13 @@ export function parseEditorTab(value: string | undefined): EditorTab {
   return value === 'actions' || value === 'constraints' ? value : 'trigger';
 }
 
-function createOption(value: EditorTab, title: string, count: number) {
-  return { value, label: count > 0 ? `${title} · ${count}` : title };
+function createOption(value: EditorTab, title: string, count: number, itemName: string) {
+  if (count === 0) return { value, label: title };
+  return {
+    value,
+    label: `${title} · ${count}`,
+    accessibilityLabel: `${title}, ${formatCount(count, itemName)}`,
+  };
 }
 
 type EditorTabsProps = { value: EditorTab; onChange(tab: EditorTab): void };
@@ -21,9 +27,9 @@ export function EditorTabs({ value, onChange }: EditorTabsProps) {
       role="tab"
       label="Parts of the key map"
       options={[
-        createOption('trigger', 'Trigger', keyCount),
-        createOption('actions', 'Actions', actionCount),
-        createOption('constraints', 'Constraints', constraintCount),
+        createOption('trigger', 'Trigger', keyCount, 'key'),
+        createOption('actions', 'Actions', actionCount, 'action'),
+        createOption('constraints', 'Constraints', constraintCount, 'constraint'),
       ]}
       value={value}
       onChange={onChange}

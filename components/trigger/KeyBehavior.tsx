@@ -5,11 +5,17 @@ import { useAppData } from '../../hooks/useAppData';
 import { useDraft } from '../../hooks/useDraft';
 import { useServiceState } from '../../hooks/useServiceState';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
+import { RANGES } from '../../services/model/limits';
 import { CLICK_TYPES, type ClickType, type TriggerKey } from '../../services/model/trigger';
-import { getAllowedClickTypes, setClickType, updateKey } from '../../services/triggers/editTrigger';
+import {
+  getAllowedClickTypes,
+  setClickType,
+  setPressCount,
+  updateKey,
+} from '../../services/triggers/editTrigger';
 import { getKeyNote } from '../../services/triggers/keyNote';
-import { isModifierCondition } from '../../services/triggers/triggerShape';
-import { Banner, SegmentedControl, SwitchRow, Text } from '../ui';
+import { hasSingleShortKey, isModifierCondition } from '../../services/triggers/triggerShape';
+import { Banner, SegmentedControl, Slider, SwitchRow, Text } from '../ui';
 
 const CLICK_TYPE_LABELS: Record<ClickType, string> = {
   SHORT: 'Short',
@@ -19,7 +25,7 @@ const CLICK_TYPE_LABELS: Record<ClickType, string> = {
 
 type KeyBehaviorProps = { triggerKey: TriggerKey; keyName: string };
 
-/** The click type and consume switch of a key, with what they mean on this phone. */
+/** The click type, press count and consume switch of a key, with what they mean on this phone. */
 export function KeyBehavior({ triggerKey: key, keyName }: KeyBehaviorProps) {
   const draft = useDraft((keyMap) => keyMap);
   const keyMaps = useAppData((data) => data.keyMaps);
@@ -50,6 +56,14 @@ export function KeyBehavior({ triggerKey: key, keyName }: KeyBehaviorProps) {
           updateTrigger((trigger) => setClickType(trigger, key.id, clickType))
         }
       />
+      {hasSingleShortKey(draft.trigger) && (
+        <Slider
+          label="Press count"
+          value={draft.trigger.pressCount}
+          range={RANGES.pressCount}
+          onChange={(pressCount) => updateTrigger((trigger) => setPressCount(trigger, pressCount))}
+        />
+      )}
       {note && (
         <SwitchSlot>
           <SwitchRow

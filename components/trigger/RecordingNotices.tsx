@@ -35,8 +35,9 @@ const SETUP_ROWS = [
   { topic: 'mouse', icon: Mouse, title: 'Mouse', subtitle: 'Most buttons need mouse capture' },
 ] as const;
 
-function NoKeyHelp() {
-  const openInputSetup = useOpenInputSetup();
+type SetupTopic = (typeof SETUP_ROWS)[number]['topic'];
+
+function NoKeyHelp({ onOpenSetup }: { onOpenSetup(topic: SetupTopic): void }) {
   return (
     <>
       <Banner
@@ -46,7 +47,7 @@ function NoKeyHelp() {
       />
       <ListCard>
         {SETUP_ROWS.map(({ topic, ...rowProps }) => (
-          <ListRow key={topic} {...rowProps} hasChevron onPress={() => openInputSetup(topic)} />
+          <ListRow key={topic} {...rowProps} hasChevron onPress={() => onOpenSetup(topic)} />
         ))}
       </ListCard>
     </>
@@ -67,6 +68,12 @@ export function RecordingNotices({ recorder }: { recorder: TriggerRecorder }) {
   const openInputSetup = useOpenInputSetup();
   useAnnouncement(getAnnouncement(recorder));
 
+  // The notice is out of date once the user returns from the set-up.
+  function handleOpenSetup(topic: SetupTopic) {
+    recorder.clearNotices();
+    openInputSetup(topic);
+  }
+
   if (status === 'SERVICE_OFF') {
     const action = { label: 'Settings', onPress: () => requestAccess('ACCESSIBILITY') };
     return <Banner tone="warning" title={SERVICE_OFF_MESSAGE} action={action} />;
@@ -81,5 +88,5 @@ export function RecordingNotices({ recorder }: { recorder: TriggerRecorder }) {
       />
     );
   }
-  return status === 'ENDED' && !hasRecordedKey ? <NoKeyHelp /> : null;
+  return status === 'ENDED' && !hasRecordedKey ? <NoKeyHelp onOpenSetup={handleOpenSetup} /> : null;
 }

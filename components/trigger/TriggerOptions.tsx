@@ -4,8 +4,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
 import { RANGES } from '../../services/model/limits';
 import { DEFAULT_PARALLEL_WINDOW_MS, type Trigger } from '../../services/model/trigger';
-import { setPressCount } from '../../services/triggers/editTrigger';
-import { hasSingleShortKey, isParallelTrigger } from '../../services/triggers/triggerShape';
+import { isParallelTrigger } from '../../services/triggers/triggerShape';
 import { Card, SectionTitle, Slider, SwitchRow } from '../ui';
 
 type DurationField = Extract<keyof Trigger, `${string}Ms`>;
@@ -28,21 +27,6 @@ function DurationSlider({ label, field, step }: DurationSliderProps) {
   );
 }
 
-function PressCountSlider() {
-  const isAvailable = useDraft(({ trigger }) => hasSingleShortKey(trigger));
-  const pressCount = useDraft(({ trigger }) => trigger.pressCount);
-  const updateTrigger = useUpdateTrigger();
-  if (!isAvailable) return null;
-  return (
-    <Slider
-      label="Press count"
-      value={pressCount}
-      range={RANGES.pressCount}
-      onChange={(count) => updateTrigger((trigger) => setPressCount(trigger, count))}
-    />
-  );
-}
-
 export function TriggerOptions() {
   const isParallel = useDraft(({ trigger }) => isParallelTrigger(trigger));
   const vibrates = useDraft(({ trigger }) => trigger.vibrate);
@@ -51,7 +35,6 @@ export function TriggerOptions() {
     <>
       <SectionTitle>Options</SectionTitle>
       <OptionsCard>
-        <PressCountSlider />
         <DurationSlider label="Long-press delay" field="longPressMs" step={50} />
         <DurationSlider label="Double-press window" field="doublePressMs" step={25} />
         <DurationSlider label="Sequence timeout" field="sequenceTimeoutMs" step={100} />

@@ -46,6 +46,13 @@ test.describe('recording', () => {
     await expect(app.getByRole('textbox', { name: 'Press count' })).toHaveValue('3');
   });
 
+  test('a recorded press count is in view on a small phone', async ({ app, phone }) => {
+    await phone.open({ path: '/keymap/new', sizeDp: { width: 320, height: 568 } });
+    await recordKeys(app, phone, ['HEADSETHOOK', 'HEADSETHOOK']);
+
+    await expect(app.getByRole('textbox', { name: 'Press count' })).toBeInViewport();
+  });
+
   test('an eleventh key is refused with the limit', async ({ app, phone }) => {
     await recordKeys(app, phone, [...'ABCDEFGHIJK']);
 
@@ -64,6 +71,17 @@ test.describe('recording', () => {
     await getButton(app, /^Side key/).click();
 
     await expect(page).toHaveURL(/input-setup\?topic=side-key/);
+  });
+
+  test('"No key arrived" is gone after a visit to the set-up', async ({ app, phone }) => {
+    await getButton(app, 'Record').click();
+    await phone.advance(5000);
+    await getButton(app, /^Side key/).click();
+    await getButton(app, 'Add to assistants').click();
+    await getButton(app, 'Back').click();
+
+    await expect(getButton(app, 'Record')).toBeVisible();
+    await expect(app.getByText('No key arrived')).toBeHidden();
   });
 
   test('changing tab ends the recording, so that keys work again', async ({ app, phone }) => {
