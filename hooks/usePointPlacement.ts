@@ -2,11 +2,11 @@ import { ScreenshotContext } from '../contexts/ScreenshotContext';
 import { useRequiredContext } from '../contexts/useRequiredContext';
 import type { ActionParams, PointHandle } from '../services/actions/fieldTypes';
 import type { Point } from '../services/actions/nativeGesture';
-import type { ScreenSize } from '../services/common/screen';
+import { isLandscape, type ScreenSize } from '../services/common/screen';
 import type { Screenshot } from '../services/input/InputService';
 import { getFingerPaths } from '../services/macros/gesturePreview';
 import { getParam } from '../services/macros/paramPaths';
-import { isLandscape, rotateScreen } from '../services/macros/pointPlacement';
+import { rotateScreen } from '../services/macros/pointPlacement';
 import { useActionContext } from './useActionContext';
 import type { ActionForm } from './useActionForm';
 

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { isLandscape } from '../../services/macros/pointPlacement';
+import { isLandscape } from '../../services/common/screen';
 import { Button, DiscardDialog, Sheet, Text } from '../ui';
 
 type FormSheetProps = PropsWithChildren<{

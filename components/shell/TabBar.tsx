@@ -4,8 +4,10 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
+import { isLandscape } from '../../services/common/screen';
 import { Icon, Text, Touchable } from '../ui';
 
 const TABS = [
@@ -17,6 +19,8 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
+  // A label beside its icon leaves more of a short window for the screen.
+  const isCompact = isLandscape(useSafeAreaFrame());
   return (
     <Bar
       role="navigation"
@@ -33,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
+              $isCompact={isCompact}
             >
               <Indicator $isSelected={isSelected}>
                 <Icon icon={icon} color={color} />
@@ -61,10 +66,13 @@ const TabList = styled(View)`
   max-width: ${({ theme }) => theme.size.maxContentWidth}px;
 `;
 
-const Tab = styled(Touchable)`
+const Tab = styled(Touchable)<{ $isCompact: boolean }>`
   flex: 1;
+  flex-direction: ${({ $isCompact }) => ($isCompact ? 'row' : 'column')};
   align-items: center;
-  gap: 2px;
+  justify-content: center;
+  gap: ${({ $isCompact }) => ($isCompact ? 6 : 2)}px;
+  min-height: ${({ theme }) => theme.size.touchTarget}px;
   padding: 8px 0px 6px;
 `;
 

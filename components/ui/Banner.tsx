@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Icon } from './Icon';
@@ -18,6 +18,9 @@ const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
   danger: CircleAlert,
 };
 
+/** With less room beside the action, a message takes the whole width and the action wraps. */
+const MIN_CONTENT_WIDTH_DP = 180;
+
 type BannerProps = {
   tone: Tone;
   title?: string;
@@ -28,9 +31,13 @@ type BannerProps = {
 
 export function Banner({ tone, title, message, icon, action }: BannerProps) {
   const color = TONES[tone].foreground;
+  const { fontScale } = useWindowDimensions();
   return (
     <Container $tone={tone}>
-      <Content>
+      <Content
+        $hasAction={action !== undefined}
+        style={{ flexBasis: MIN_CONTENT_WIDTH_DP * fontScale }}
+      >
         <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? Info} color={color} />
         <Column $gap="none" $fill accessible aria-live="polite">
           {title ? (
@@ -68,10 +75,11 @@ const Container = styled(View)<{ $tone: Tone }>`
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].background]};
 `;
 
-const Content = styled(Row)`
-  flex: 1 1 180px;
+const Content = styled(Row)<{ $hasAction: boolean }>`
+  flex-grow: 1;
+  flex-shrink: 1;
   min-height: ${({ theme }) => theme.size.touchTarget}px;
-  padding: 10px 8px 10px 14px;
+  padding: 10px ${({ $hasAction }) => ($hasAction ? 8 : 14)}px 10px 14px;
 `;
 
 const ActionButton = styled(Touchable)`
