@@ -68,8 +68,8 @@ export function TestScreen({ target, isRunning, onReady, onClose }: TestScreenPr
       onClose={onClose}
     >
       <Text variant="caption" color="muted">
-        Touches and keys land here, so they can’t change your key map. Turning the screen off stops
-        any touches.
+        Touches and keys land here, so they can&apos;t change your key map. Turning the screen off
+        stops any touches.
       </Text>
       {target === 'TEXT_FIELD' && (
         <TextField label="Practice field" multiline autoFocus value={text} onChangeText={setText} />

@@ -51,7 +51,7 @@ export function LayoutListScreen() {
     <Banner
       tone="warning"
       message={`Floating buttons need “${ACCESS_LABELS.OVERLAY}”.`}
-      action={{ label: 'Allow', onPress: () => requestAccess('OVERLAY') }}
+      action={{ label: 'Grant', onPress: () => requestAccess('OVERLAY') }}
     />
   );
   const emptyState = (

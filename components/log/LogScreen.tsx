@@ -58,7 +58,7 @@ function LogList({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
         <EmptyState
           icon={Activity}
           title="Nothing logged yet"
-          message="Press a trigger to see what it ran, or why it didn’t fire. The log is never saved."
+          message="Press a trigger to see what it ran, or why it didn't fire. The log is never saved."
         />
       }
     />

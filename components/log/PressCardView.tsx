@@ -89,7 +89,7 @@ export const PressCardView = memo(function PressCardView({
         </Text>
       )}
       {occurrenceCount > 1 && (
-        <Text variant="captionStrong">{`${formatCount(occurrenceCount, 'time')} in a row`}</Text>
+        <Text variant="captionStrong">{`${formatCount(occurrenceCount, 'key press', 'key presses')} in a row`}</Text>
       )}
     </Card>
   );

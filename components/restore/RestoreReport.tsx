@@ -39,7 +39,7 @@ export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: R
   const listHeader = (
     <EmptyState
       title={title}
-      message="Knurl kept your earlier data. You can also undo this later, from Restore."
+      message="You can undo this now, or later from Restore."
       illustration={<IconTile icon={CircleCheck} tone="good" size={56} />}
     >
       <NoteCounts notes={imported.notes} />

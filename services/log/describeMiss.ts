@@ -49,7 +49,7 @@ export function describeMiss({ keyMap, reason, rival }: Miss, getAppName: GetApp
     case 'PARALLEL_TIMEOUT':
       return `Its keys were not all pressed within ${formatDuration(reason.limitMs)} of each other.`;
     case 'PARALLEL_RELEASED':
-      return 'A key was released before all of its keys were held together.';
+      return 'One of its keys was released before the rest were pressed.';
     case 'OTHER_KEY_PRESSED':
       return 'Another key was pressed before the trigger was complete.';
     case 'MODIFIER_HELD':

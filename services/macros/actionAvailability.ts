@@ -18,7 +18,7 @@ export function findUnavailability(
   if (maxApi !== undefined && apiLevel > maxApi) {
     return {
       label: `Up to Android ${getAndroidVersion(maxApi)}`,
-      message: `Apps can’t do this after Android ${getAndroidVersion(maxApi)}.`,
+      message: `Apps can't do this after Android ${getAndroidVersion(maxApi)}.`,
     };
   }
   return {

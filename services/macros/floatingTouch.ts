@@ -6,7 +6,7 @@ import type { Trigger } from '../model/trigger';
 import { findGestureCall } from './gesturePreview';
 
 export const FLOATING_TOUCH_EXPLANATION =
-  'Android ends your touch on a floating button as soon as Knurl touches the screen, so Knurl can’t tell when you let go.';
+  "Android ends your touch on a floating button as soon as Knurl touches the screen, so Knurl can't tell when you let go.";
 
 export function hasFloatingButton(trigger: Trigger): boolean {
   return trigger.keys.some((key) => key.source === 'FLOATING_BUTTON');

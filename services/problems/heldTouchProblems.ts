@@ -13,7 +13,7 @@ export function findHeldTouchProblems(action: Action, trigger: Trigger): Problem
   return [
     {
       kind: 'UNSUPPORTED',
-      label: 'Can’t hold a touch',
+      label: "Can't hold a touch",
       message: `${FLOATING_TOUCH_EXPLANATION} Use the Long press action instead.`,
       fix: { type: 'EDIT', tab: 'actions' },
     },

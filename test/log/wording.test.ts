@@ -28,7 +28,7 @@ describe('describeMiss', () => {
     [{ type: 'HELD_TOO_LONG', limitMs: 500 }, 'Held for 500 ms'],
     [{ type: 'NEXT_PRESS_TIMEOUT', pressCount: 2, limitMs: 1000 }, /2 presses.* within 1 s/],
     [{ type: 'PARALLEL_TIMEOUT', limitMs: 200 }, 'within 200 ms of each other'],
-    [{ type: 'PARALLEL_RELEASED' }, 'A key was released'],
+    [{ type: 'PARALLEL_RELEASED' }, 'released before the rest were pressed'],
     [{ type: 'OTHER_KEY_PRESSED' }, 'Another key was pressed'],
     [{ type: 'MODIFIER_HELD' }, 'Meta was held'],
     [{ type: 'MODIFIER_NOT_HELD' }, 'was not held'],
