@@ -86,7 +86,7 @@ export function HomeScreen() {
         isFiltered={matches.length < keyMaps.length}
         selectedIds={selectedIds}
         commands={commands}
-        getAppName={names.getAppName}
+        names={names}
         onToggleSelected={toggleSelected}
       />
       {hasKeyMaps && !selectedIds && <CreateButton onPress={() => openKeyMapEditor('new')} />}

@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { useProblemContext } from '../../hooks/useProblemContext';
-import type { GetAppName } from '../../services/constraints/types';
+import type { NameLookup } from '../../services/actions/types';
 import type { KeyMap } from '../../services/model/keyMap';
 import { CREATE_BUTTON_CLEARANCE_DP, EmptyState, useContentStyle } from '../ui';
 import { HomeEmptyState } from './HomeEmptyState';
@@ -16,7 +16,7 @@ type KeyMapListProps = {
   isFiltered: boolean;
   selectedIds: ReadonlySet<string> | undefined;
   commands: KeyMapCommands;
-  getAppName: GetAppName;
+  names: NameLookup;
   onToggleSelected(id: string): void;
 };
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { openKeyMapEditor, type KeyMapCommands } from '../../hooks/useKeyMapCommands';
+import type { NameLookup } from '../../services/actions/types';
 import { summarizeConstraints } from '../../services/constraints/describeConstraint';
-import type { GetAppName } from '../../services/constraints/types';
-import { describeActions } from '../../services/keyMaps/describeKeyMaps';
+import { describeActions, getTitleDetail } from '../../services/keyMaps/describeKeyMaps';
 import { getKeyMapTitle, type KeyMap } from '../../services/model/keyMap';
 import { findKeyMapProblems } from '../../services/problems/keyMapProblems';
 import type { ProblemContext } from '../../services/problems/problem';
@@ -23,6 +23,7 @@ import {
   Touchable,
 } from '../ui';
 import { KeyMapSentence } from './KeyMapSentence';
+import { getProblemTone } from './problemTone';
 
 type KeyMapRowProps = {
   keyMap: KeyMap;
@@ -30,7 +31,7 @@ type KeyMapRowProps = {
   isSelected: boolean | undefined;
   problemContext: ProblemContext;
   commands: KeyMapCommands;
-  getAppName: GetAppName;
+  names: NameLookup;
   onToggleSelected(id: string): void;
 };
 
@@ -39,7 +40,7 @@ export const KeyMapRow = memo(function KeyMapRow({
   isSelected,
   problemContext,
   commands,
-  getAppName,
+  names,
   onToggleSelected,
 }: KeyMapRowProps) {
   const { id, trigger, actions, loop } = keyMap;
@@ -48,14 +49,17 @@ export const KeyMapRow = memo(function KeyMapRow({
   const constraintSummary = summarizeConstraints(
     keyMap.constraints,
     keyMap.constraintMode,
-    getAppName,
+    names.getAppName,
   );
+  const titleDetail = getTitleDetail(keyMap, names);
+  const actionSummary = describeActions(keyMap);
   const spokenParts = [
     title,
+    titleDetail,
     describeTrigger(trigger, problemContext.buttons),
-    describeActions(keyMap),
+    actionSummary !== title && actionSummary,
     constraintSummary,
-  ];
+  ].filter(Boolean);
   const [problem, ...otherProblems] = useMemo(
     () => findKeyMapProblems(keyMap, problemContext),
     [keyMap, problemContext],
@@ -85,7 +89,13 @@ export const KeyMapRow = memo(function KeyMapRow({
             {isSelecting && <ChoiceMark role="checkbox" isChecked={isSelected} />}
           </ControlSlot>
         </Row>
-        <KeyMapSentence trigger={trigger} actions={actions} loop={loop} isFocusable={false} />
+        <KeyMapSentence
+          trigger={trigger}
+          actions={actions}
+          loop={loop}
+          detail={titleDetail}
+          isFocusable={false}
+        />
         <Text variant="caption" color="muted" numberOfLines={3}>
           {constraintSummary}
         </Text>
@@ -101,10 +111,7 @@ export const KeyMapRow = memo(function KeyMapRow({
         <ProblemRow $gap="small">
           <Column $fill $gap="tiny" accessible>
             <Row $wrap $gap="small">
-              <Badge
-                label={problem.label}
-                tone={problem.fix.type === 'EDIT' ? 'danger' : 'warning'}
-              />
+              <Badge label={problem.label} tone={getProblemTone(problem)} />
               {otherProblems.length > 0 && <Badge label={`+${otherProblems.length} more`} />}
             </Row>
             <Text variant="caption" color="muted">

@@ -13,6 +13,8 @@ const MAX_ICON_COUNT = 4;
 type KeyMapSentenceProps = Pick<KeyMap, 'trigger' | 'actions' | 'loop'> & {
   /** Defaults to the stored buttons. */
   buttons?: ButtonIndex;
+  /** Follows the action icons. */
+  detail?: string;
   isFocusable?: boolean;
 };
 
@@ -22,13 +24,14 @@ export const KeyMapSentence = memo(function KeyMapSentence({
   actions,
   loop,
   buttons,
+  detail,
   isFocusable,
 }: KeyMapSentenceProps) {
   const omittedCount = actions.length - MAX_ICON_COUNT;
   return (
     <Row $wrap $gap="small">
       <TriggerCaps trigger={trigger} buttons={buttons} isFocusable={isFocusable} />
-      <Row $gap="small">
+      <Row $gap="small" style={{ maxWidth: '100%' }}>
         <Icon icon={ArrowRight} color="muted" size={16} />
         {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (
           <ActionIcon key={id} type={type} />
@@ -38,6 +41,11 @@ export const KeyMapSentence = memo(function KeyMapSentence({
             +{omittedCount}
           </Text>
         )}
+        {detail ? (
+          <Text variant="control" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
         {loop && <Icon icon={Repeat} color="muted" size={16} />}
       </Row>
     </Row>

@@ -8,6 +8,7 @@ import type { Action } from '../../services/model/action';
 import { getKeyMapTitle } from '../../services/model/keyMap';
 import type { ButtonIndex } from '../../services/model/missingButtons';
 import { KeyMapSentence } from '../home/KeyMapSentence';
+import { getProblemTone } from '../home/problemTone';
 import { Badge, Card, Row, Text } from '../ui';
 import { Remark } from './Remark';
 import { EFFECT_LABELS, NOTE_BADGES } from './restoreTexts';
@@ -40,8 +41,13 @@ export const KeyMapEntryCard = memo(function KeyMapEntryCard({
         loop={keyMap.loop}
         buttons={buttons}
       />
-      {problems.map(({ label, message }) => (
-        <Remark key={message} label={label} tone="danger" messages={[message]} />
+      {problems.map((problem) => (
+        <Remark
+          key={problem.message}
+          label={problem.label}
+          tone={getProblemTone(problem)}
+          messages={[problem.message]}
+        />
       ))}
       {Object.entries(NOTE_BADGES).map(([kind, badge]) => (
         <Remark

@@ -1,6 +1,7 @@
 import { getActionDefinition } from '../actions/registry';
 import type { NameLookup } from '../actions/types';
 import { formatCount, formatDuration } from '../common/format';
+import { summarizePublicParams } from '../macros/summarizeParams';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
 import type { RunEnd, RunStep } from './logCard';
 
@@ -24,14 +25,11 @@ export function describeRunEnd(end: RunEnd): string {
   return `Stopped because ${END_CAUSE_CLAUSES[end]}.`;
 }
 
-/** Names a step's action. Text and sent keys may be a password, so their params are left out. */
 export function describeStepAction({ action }: RunStep, names: NameLookup): string {
   if (!action) return 'A deleted action';
-  const { label, fields, summarize } = getActionDefinition(action.type);
-  const isPrivate = fields.some((field) => field.kind === 'text' || field.kind === 'keyCode');
-  const summary = isPrivate ? '' : summarize(action.params, names);
-  const isRedundant = label.toLowerCase().endsWith(summary.toLowerCase());
-  return isRedundant ? label : `${label} · ${summary}`;
+  const { label } = getActionDefinition(action.type);
+  const summary = summarizePublicParams(action, names);
+  return summary ? `${label} · ${summary}` : label;
 }
 
 /** Returns "10 times in 900 ms", or an empty string for one uninterrupted execution. */

@@ -31,6 +31,18 @@ test('a row reads as its name, trigger, actions and constraints', async ({ phone
   await phone.checkAccessibility();
 });
 
+test('an unnamed key map shows which app it opens', async ({ phone, app }) => {
+  const actions = [buildAction('OPEN_APP', { packageName: PACKAGES.music })];
+  await phone.open({ data: buildAppData([buildKeyMap({ name: undefined, actions })]) });
+  await expect(getButton(app, 'Open app. Music. Volume down. Always')).toContainText('Music');
+});
+
+test('an unnamed key map does not show the text that it types', async ({ phone, app }) => {
+  const actions = [buildAction('TYPE_TEXT', { text: 'secret' })];
+  await phone.open({ data: buildAppData([buildKeyMap({ name: undefined, actions })]) });
+  await expect(getButton(app, 'Type text. Volume down. Always')).not.toContainText('secret');
+});
+
 test("a row's switch stops its key map from firing", async ({ phone, app }) => {
   await phone.open({ data });
   await app.getByRole('switch', { name: 'Torch' }).click();
