@@ -31,9 +31,9 @@ export class ScenarioPlayer {
       case 'repeat':
         return heldKey?.key.source === 'KEY' && this.#sendKey(heldKey, 'repeat');
       case 'up':
-        return heldKey && this.#sendKey(this.#forgetKey(heldKey), 'up');
+        return heldKey && this.#sendKey(this.#removeHeldKey(heldKey), 'up');
       case 'loseUp':
-        return heldKey && this.#keysWithLostUp.set(heldKey.id, this.#forgetKey(heldKey));
+        return heldKey && this.#keysWithLostUp.set(heldKey.id, this.#removeHeldKey(heldKey));
       case 'disconnect':
         return this.simulation.sendCommand('disconnect', { deviceId: step.deviceId });
       case 'setFacts':
@@ -65,7 +65,7 @@ export class ScenarioPlayer {
     // The log identifies a press by the time of its down.
     if (this.simulation.clock.getTimeMs() === this.#lastDownMs) this.simulation.clock.advanceBy(1);
     this.#lastDownMs = this.simulation.clock.getTimeMs();
-    const heldKey = this.#forgetKey({
+    const heldKey = this.#removeHeldKey({
       id: `${keyName}@${deviceId}`,
       key: buildKey(keyName),
       deviceId,
@@ -74,7 +74,7 @@ export class ScenarioPlayer {
     this.#sendKey(heldKey, 'down');
   }
 
-  #forgetKey(heldKey) {
+  #removeHeldKey(heldKey) {
     this.#heldKeys = this.#heldKeys.filter(({ id }) => id !== heldKey.id);
     return heldKey;
   }

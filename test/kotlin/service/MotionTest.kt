@@ -97,7 +97,7 @@ class MotionKeyTrackerTest {
     @Test
     fun `a forgotten key can go down again`() {
         moveHat(1.0, 0.0)
-        tracker.forgetKeys { it == "pad" }
+        tracker.clearKeys { it == "pad" }
         moveHat(1.0, 0.0)
         assertEquals(listOf(InputEdge.DOWN, InputEdge.DOWN), edges.map { it.second })
     }
