@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import type { ActionParams, ParamPath } from '../services/actions/fieldTypes';
 import { getActionDefinition, getDefaultParams } from '../services/actions/registry';
+import { getValueAtPath } from '../services/common/getValueAtPath';
 import { findActionErrors, resetHiddenParams } from '../services/macros/actionForm';
-import { getParam, setParam } from '../services/macros/paramPaths';
+import { setParam } from '../services/macros/paramPaths';
 import type { Action } from '../services/model/action';
 import { useActionContext } from './useActionContext';
 import { useAppData } from './useAppData';
@@ -31,7 +32,7 @@ export function useActionForm(action: Action, onSubmit: (action: Action) => void
     /** Before a submit, an empty field or half-typed text is not an error yet. */
     errors: wasSubmitted
       ? allErrors
-      : allErrors.filter(({ path }) => Number.isFinite(getParam(params, path))),
+      : allErrors.filter(({ path }) => Number.isFinite(getValueAtPath(params, path))),
     hasChanges: JSON.stringify(params) !== JSON.stringify(initialParams),
 
     setValue(path: ParamPath, value: unknown) {

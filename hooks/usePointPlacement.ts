@@ -2,16 +2,19 @@ import { ScreenshotContext } from '../contexts/ScreenshotContext';
 import { useRequiredContext } from '../contexts/useRequiredContext';
 import type { ActionParams, PointHandle } from '../services/actions/fieldTypes';
 import type { Point } from '../services/actions/nativeGesture';
+import { getValueAtPath } from '../services/common/getValueAtPath';
 import { isLandscape, type ScreenSize } from '../services/common/screen';
 import type { Screenshot } from '../services/input/InputService';
 import { getFingerPaths } from '../services/macros/gesturePreview';
-import { getParam } from '../services/macros/paramPaths';
 import { rotateScreen } from '../services/macros/pointPlacement';
 import { useActionContext } from './useActionContext';
 import type { ActionForm } from './useActionForm';
 
 function getPosition(params: ActionParams, { xPath, yPath }: PointHandle): Point | undefined {
-  const position = { x: Number(getParam(params, xPath)), y: Number(getParam(params, yPath)) };
+  const position = {
+    x: Number(getValueAtPath(params, xPath)),
+    y: Number(getValueAtPath(params, yPath)),
+  };
   return Number.isFinite(position.x) && Number.isFinite(position.y) ? position : undefined;
 }
 

@@ -39,14 +39,17 @@ function PressCaps({ card: { misses, giveBackFailure } }: { card: PressCard }) {
 }
 
 function MissList({ card, names }: Omit<PressCardViewProps, 'occurrenceCount'>) {
-  const isQuiet = card.outcome === 'USED';
+  const isSecondary = card.outcome === 'USED';
   return (
     <CollapsedList
       items={card.misses}
-      collapsedCount={isQuiet ? 1 : COLLAPSED_MISS_COUNT}
+      collapsedCount={isSecondary ? 1 : COLLAPSED_MISS_COUNT}
       renderItem={(miss, index) => (
-        <Column key={index} $gap={isQuiet ? 'none' : 'tiny'} accessible>
-          <Text variant={isQuiet ? 'captionStrong' : 'label'} color={isQuiet ? 'muted' : 'ink'}>
+        <Column key={index} $gap={isSecondary ? 'none' : 'tiny'} accessible>
+          <Text
+            variant={isSecondary ? 'captionStrong' : 'label'}
+            color={isSecondary ? 'muted' : 'ink'}
+          >
             {`${getLoggedKeyMapTitle(miss.keyMap)} did not fire`}
           </Text>
           <Text variant="caption" color="muted">
@@ -67,9 +70,9 @@ export const PressCardView = memo(function PressCardView({
   // Another key map fired for this press, and its card is the one to notice.
   if (outcome === 'USED') {
     return (
-      <QuietNote $gap="small" role="article">
+      <SecondaryNote $gap="small" role="article">
         <MissList card={card} names={names} />
-      </QuietNote>
+      </SecondaryNote>
     );
   }
   return (
@@ -95,6 +98,6 @@ export const PressCardView = memo(function PressCardView({
   );
 });
 
-const QuietNote = styled(Column)`
+const SecondaryNote = styled(Column)`
   padding: 0px ${({ theme }) => theme.space.large}px;
 `;

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { applyBackup } from '../../services/backup/applyBackup';
 import { BACKUP_REFUSAL_TITLE } from '../../services/backup/backup';
 import { readBackup } from '../../services/backup/readBackup';
+import { getErrorMessage } from '../../services/common/errorMessage';
 import { type AppData, EMPTY_APP_DATA } from '../../services/model/appData';
 import { parseScript, type ScriptStep } from './parseScript';
 import { ReplayError } from './ReplayError';
@@ -16,7 +17,7 @@ function readBytes(filePath: string): Uint8Array {
   try {
     return readFileSync(path.resolve(process.env.INIT_CWD ?? '', filePath));
   } catch (error) {
-    throw new ReplayError(`cannot read the file: ${(error as Error).message}`);
+    throw new ReplayError(`cannot read the file: ${getErrorMessage(error)}`);
   }
 }
 

@@ -5,7 +5,7 @@ export type NormalizedParams = { params: ActionParams; unknownNames: string[] };
 
 export type ChoiceOption = { value: string | number; label: string };
 
-type NumberRules = { min: number; max: number; step: number; unit?: string };
+export type NumberRules = { min: number; max: number; step: number; unit?: string };
 
 /** A path into an action's params, such as `['start', 'x']`. */
 export type ParamPath = readonly (string | number)[];

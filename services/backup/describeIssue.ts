@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { getActionDefinition } from '../actions/registry';
 import { capitalizeFirstLetter, formatCount, formatList, formatNumber } from '../common/format';
+import { getValueAtPath } from '../common/getValueAtPath';
 import type { Range } from '../common/schema';
 import type { Action } from '../model/action';
 import { ELEMENT_NAMES, FIELD_DESCRIPTIONS } from './fieldNames';
@@ -21,17 +22,13 @@ const TYPE_NAMES: Record<string, string> = {
   array: 'a list',
 };
 
-export function getValue(json: unknown, path: Path): unknown {
-  return path.reduce((value, key) => (value as Record<PropertyKey, unknown> | null)?.[key], json);
-}
-
 /** A path inside `params` refers to the normalized params, whose names and shapes may differ. */
 function getInvalidValue(json: unknown, path: Path): unknown {
   const paramsIndex = path.slice(0, -1).indexOf('params');
-  if (paramsIndex === -1) return getValue(json, path);
-  const { type, params } = getValue(json, path.slice(0, paramsIndex)) as Action;
+  if (paramsIndex === -1) return getValueAtPath(json, path);
+  const { type, params } = getValueAtPath(json, path.slice(0, paramsIndex)) as Action;
   const normalizedParams = getActionDefinition(type).normalizeParams(params ?? {}).params;
-  return getValue(normalizedParams, path.slice(paramsIndex + 1));
+  return getValueAtPath(normalizedParams, path.slice(paramsIndex + 1));
 }
 
 /** Describes a JSON value in a few words, however large it is. */
@@ -48,7 +45,7 @@ function describeLocation(json: unknown, path: Path): string {
   const parts = path.flatMap((key, index) => {
     const elementName = ELEMENT_NAMES.get(path[index - 1]);
     if (typeof key !== 'number' || !elementName) return [];
-    const name = getValue(json, [...path.slice(0, index + 1), 'name']);
+    const name = getValueAtPath(json, [...path.slice(0, index + 1), 'name']);
     const quotedName = typeof name === 'string' && name.trim() ? ` ${describeValue(name)}` : '';
     return `${elementName} ${key + 1}${quotedName}`;
   });

@@ -2,8 +2,9 @@ import type { ActionParams } from '../actions/fieldTypes';
 import { findIgnoredParams } from '../actions/params/ignoredParams';
 import { getActionDefinition } from '../actions/registry';
 import { formatCount, formatList, formatTruncatedList } from '../common/format';
+import { getValueAtPath } from '../common/getValueAtPath';
 import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
-import { describeValue, getValue } from './describeIssue';
+import { describeValue } from './describeIssue';
 import type { ImportNote } from './importNote';
 
 const MAX_LISTED_NAME_COUNT = 5;
@@ -12,7 +13,7 @@ const MAX_LISTED_ACTION_COUNT = 3;
 function describeIgnoredParams({ actions }: KeyMap, keyMapJson: unknown): string[] {
   const messages = actions.flatMap(({ type, params }, index) => {
     const definition = getActionDefinition(type);
-    const input = getValue(keyMapJson, ['actions', index, 'params']) ?? {};
+    const input = getValueAtPath(keyMapJson, ['actions', index, 'params']) ?? {};
     const names = findIgnoredParams(definition, input as ActionParams, params);
     if (names.length === 0) return [];
     const ignoredNames = formatTruncatedList(names, MAX_LISTED_NAME_COUNT, describeValue);

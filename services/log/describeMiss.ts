@@ -1,14 +1,14 @@
 import { formatCount, formatDuration } from '../common/format';
 import { explainConstraintFailure } from '../constraints/describeConstraint';
 import type { GetAppName } from '../constraints/types';
-import { getKeyMapTitle, type KeyMap } from '../model/keyMap';
+import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import type { MissReason } from '../model/logEntry';
 import { ANY_DEVICE } from '../model/trigger';
 import { END_CAUSE_CLAUSES } from './describeRun';
 import type { Miss } from './logCard';
 
 function getRivalName(rival: KeyMap | undefined): string {
-  return rival ? `“${getKeyMapTitle(rival)}”` : 'Another key map';
+  return rival ? quoteKeyMapTitle(rival) : 'Another key map';
 }
 
 function explainFailedConstraints(

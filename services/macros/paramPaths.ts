@@ -3,10 +3,6 @@ import type { ParamError } from '../actions/types';
 
 type Container = Record<string | number, unknown> | undefined;
 
-export function getParam(params: ActionParams, path: ParamPath): unknown {
-  return path.reduce<unknown>((container, key) => (container as Container)?.[key], params);
-}
-
 function setNestedValue(container: unknown, [key, ...rest]: ParamPath, value: unknown): unknown {
   if (key === undefined) return value;
   const child = setNestedValue((container as Container)?.[key], rest, value);

@@ -15,7 +15,7 @@ async function openPicker({ phone, app }, query = '', state = {}) {
   await getTextbox(app, 'Search actions').fill(query);
 }
 
-test('the picker offers the twelve categories of the specification', async ({ phone, app }) => {
+test('the picker offers twelve categories', async ({ phone, app }) => {
   await openPicker({ phone, app });
   await expect(app.getByRole('radiogroup', { name: 'Category' }).getByRole('radio')).toHaveText([
     'All',

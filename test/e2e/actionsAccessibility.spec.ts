@@ -28,8 +28,8 @@ async function closeSheet(sheet) {
   await expect(sheet).toBeHidden();
 }
 
-/** Each tour opens a group of screens and calls `inspect` on every one. */
-const TOURS = {
+/** Each scenario opens a group of screens and calls `inspect` on every one. */
+const SCENARIOS = {
   async 'the Actions tab and its sheets'({ phone, app, page }, openOptions, inspect) {
     const actions = [
       buildAction('KEY_EVENT', { keyCode: 24 }, { repeat: true, delayAfterMs: 500 }),
@@ -127,18 +127,18 @@ const SMALL_SCREENS = {
   'in landscape': { state: { rotationDegrees: 90 } },
 };
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`axe finds no violation in ${tourName}`, async ({ phone, app, page }) => {
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`axe finds no violation in ${scenarioName}`, async ({ phone, app, page }) => {
     test.slow();
-    await runTour({ phone, app, page }, {}, async (readyLocator) => {
+    await runScenario({ phone, app, page }, {}, async (readyLocator) => {
       await expect(readyLocator).toBeVisible();
       await phone.checkAccessibility();
     });
   });
 
   for (const [screenName, openOptions] of Object.entries(SMALL_SCREENS)) {
-    test(`nothing is clipped ${screenName} in ${tourName}`, async ({ phone, app, page }) => {
-      await runTour({ phone, app, page }, openOptions, async (readyLocator) => {
+    test(`nothing is clipped ${screenName} in ${scenarioName}`, async ({ phone, app, page }) => {
+      await runScenario({ phone, app, page }, openOptions, async (readyLocator) => {
         await expect(readyLocator).toBeVisible();
         await expectNothingClipped(page);
       });

@@ -1,4 +1,5 @@
 import { buildAction, buildButton, buildKeyMap, buildLayout } from '../support/builders';
+import { pickAction } from './support/actions';
 import {
   getButton,
   getRadio,
@@ -14,9 +15,7 @@ const MAX_TAB_PRESSES = 100;
 
 async function openActionForm(app, label) {
   await openTab(app, 'Actions');
-  await getButton(app, 'Add action').click();
-  await app.getByRole('textbox', { name: 'Search actions' }).fill(label);
-  await getButton(app, new RegExp(`^${label}\\.`)).click();
+  await pickAction(app.page(), label);
 }
 
 async function addFlashlightAction(app) {

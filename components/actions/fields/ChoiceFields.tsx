@@ -1,5 +1,6 @@
+import { toggleValue } from '../../../services/common/list';
 import { Field, SegmentedControl, Text } from '../../ui';
-import { bindField, toggleValue, type ParamFieldProps } from './bindField';
+import { bindField, type ParamFieldProps } from './bindField';
 import { ChipGroup, type ChoiceValue } from './ChipGroup';
 import { OptionField } from './OptionField';
 
@@ -41,6 +42,7 @@ export function ChoiceField({ field, form }: ParamFieldProps<'choice'>) {
   );
 }
 
+/** Keeps the order of choosing, which is the order of a cycle. */
 export function MultiChoiceField({ field, form }: ParamFieldProps<'multiChoice'>) {
   const { value: values = [], onChange, ...fieldProps } = bindField<ChoiceValue[]>(field, form);
   const labels = values.map(

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 
+import type { NumberRules } from '../../../services/actions/fieldTypes';
 import { NumberField } from '../../ui';
 
 type FormNumberFieldProps = Omit<
@@ -11,8 +12,6 @@ type FormNumberFieldProps = Omit<
   /** Receives NaN for invalid text, so that the form refuses to submit. */
   onChange(value: number | undefined): void;
 };
-
-type NumberRules = { min: number; max: number; step: number; unit?: string };
 
 export function getNumberFormat({ min, max, step, unit }: NumberRules) {
   return { range: { min, max }, unit, allowsDecimals: step < 1 };

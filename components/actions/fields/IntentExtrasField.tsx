@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { styled } from 'styled-components/native';
 
+import { removeAtIndex } from '../../../services/common/list';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field, SegmentedControl, TextField } from '../../ui';
-import { bindField, removeAtIndex, type ParamFieldProps } from './bindField';
+import { bindField, type ParamFieldProps } from './bindField';
 import { FieldRow } from './FieldRow';
 import { OptionField } from './OptionField';
 

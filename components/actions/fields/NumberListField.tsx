@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 
+import { removeAtIndex } from '../../../services/common/list';
 import { getItemLabel, getItemName } from '../../../services/macros/numberList';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field } from '../../ui';
-import { bindField, removeAtIndex, type ParamFieldProps } from './bindField';
+import { bindField, type ParamFieldProps } from './bindField';
 import { FieldRow } from './FieldRow';
 import { FormNumberField, getNumberFormat } from './FormNumberField';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { toggleValue } from '../../../services/common/list';
 import { OptionSheet, PickerField, type SheetOption } from '../../ui';
-import { toggleValue } from './bindField';
 
 type CommonProps<Value> = {
   label: string;

@@ -17,12 +17,3 @@ export function bindField<Value>(field: ActionField, form: ActionForm) {
     onChange: (value: Value | undefined) => form.setValue([field.name], value),
   };
 }
-
-/** Adds `value` at the end, because the order of choosing is the order of a cycle, or removes it. */
-export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}
-
-export function removeAtIndex<Item>(items: readonly Item[], index: number): Item[] {
-  return items.filter((_, itemIndex) => itemIndex !== index);
-}

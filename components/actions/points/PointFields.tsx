@@ -4,9 +4,11 @@ import type { ActionForm } from '../../../hooks/useActionForm';
 import { useReferenceScreen } from '../../../hooks/usePointPlacement';
 import type { ParamPath, PointHandle } from '../../../services/actions/fieldTypes';
 import type { Point } from '../../../services/actions/nativeGesture';
-import { findErrorAt, getParam } from '../../../services/macros/paramPaths';
+import { getValueAtPath } from '../../../services/common/getValueAtPath';
+import { removeAtIndex } from '../../../services/common/list';
+import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field } from '../../ui';
-import { bindField, removeAtIndex, type ParamFieldProps } from '../fields/bindField';
+import { bindField, type ParamFieldProps } from '../fields/bindField';
 import { FieldRow } from '../fields/FieldRow';
 import { FormNumberField } from '../fields/FormNumberField';
 import { PointPlacer } from './PointPlacer';
@@ -24,7 +26,7 @@ function CoordinateFields({ form, handles, onRemove }: CoordinateFieldsProps) {
     <Column $fill>
       <FormNumberField
         label={label}
-        value={getParam(form.params, path) as number | undefined}
+        value={getValueAtPath(form.params, path) as number | undefined}
         error={findErrorAt(form.errors, path)}
         onChange={(value) => {
           form.setValue(path, value);

@@ -1,7 +1,7 @@
 import { getDefaultParams } from '../../../services/actions/registry';
+import { getValueAtPath } from '../../../services/common/getValueAtPath';
 import { getVisibleFields } from '../../../services/macros/actionForm';
 import { getItemLabel } from '../../../services/macros/numberList';
-import { getParam } from '../../../services/macros/paramPaths';
 import { PACKAGES } from '../../stand-in/phone/apps';
 import { SOUNDS, STOCK_KEYBOARD } from '../../stand-in/phone/content';
 import { TEST_CONTEXT } from '../../support/builders';
@@ -122,8 +122,8 @@ async function fillField(form, field, params) {
       return typeValue(form, `${label} text`, value.text);
     case 'points':
       for (const handle of field.handles) {
-        await typeValue(form, `${handle.label} X`, getParam(params, handle.xPath));
-        await typeValue(form, `${handle.label} Y`, getParam(params, handle.yPath));
+        await typeValue(form, `${handle.label} X`, getValueAtPath(params, handle.xPath));
+        await typeValue(form, `${handle.label} Y`, getValueAtPath(params, handle.yPath));
       }
       return;
     case 'pointList':
