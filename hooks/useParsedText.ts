@@ -13,6 +13,8 @@ export type ParsedValueProps<Value> = {
    * the value from before the edit, so that "50000" never leaves its valid prefix 5000 behind.
    */
   onInvalid?(): void;
+  /** Identifies the record that `value` belongs to. Text typed for another record is discarded. */
+  recordId?: string;
 };
 
 type Edit<Value> = {
@@ -25,11 +27,16 @@ type Edit<Value> = {
 
 /** Holds the text of a field whose value is parsed from it. */
 export function useParsedText<Value extends string | number>(
-  { value, onChange, onClear, onInvalid }: ParsedValueProps<Value>,
+  { value, onChange, onClear, onInvalid, recordId }: ParsedValueProps<Value>,
   parseText: (text: string) => ParseResult<Value>,
 ) {
   const [edit, setEdit] = useState<Edit<Value>>();
   const [previousValue, setPreviousValue] = useState(value);
+  const [previousRecordId, setPreviousRecordId] = useState(recordId);
+  if (recordId !== previousRecordId) {
+    setPreviousRecordId(recordId);
+    setEdit(undefined);
+  }
   if (!Object.is(value, previousValue)) {
     setPreviousValue(value);
     if (!edit?.expectedValues.includes(value)) setEdit(undefined);

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 
 import { getActionDefinition, type ActionType } from '../../services/actions/registry';
 import { IconTile } from '../ui';
@@ -6,6 +6,6 @@ import { ACTION_ICONS } from './actionIcons';
 
 type ActionIconProps = { type: ActionType } & Omit<ComponentProps<typeof IconTile>, 'icon'>;
 
-export function ActionIcon({ type, ...tileProps }: ActionIconProps) {
+export const ActionIcon = memo(function ActionIcon({ type, ...tileProps }: ActionIconProps) {
   return <IconTile icon={ACTION_ICONS[getActionDefinition(type).icon]} {...tileProps} />;
-}
+});

@@ -1,6 +1,6 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useConstraintCommands } from '../../hooks/useConstraintCommands';
@@ -25,7 +25,7 @@ const MODE_HINTS = {
   OR: 'Runs when at least one constraint holds.',
 };
 
-export function ConstraintsTab() {
+export const ConstraintsTab = memo(function ConstraintsTab() {
   const contentStyle = useContentStyle();
   const constraints = useDraft((draft) => draft.constraints);
   const mode = useDraft((draft) => draft.constraintMode);
@@ -84,4 +84,4 @@ export function ConstraintsTab() {
       {isAdding && <AddConstraintSheet onSubmit={handleAdd} onClose={() => setIsAdding(false)} />}
     </ScrollView>
   );
-}
+});

@@ -1,45 +1,25 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { styled } from 'styled-components/native';
 
-import type { Range } from '../../services/common/schema';
+import type { UpdateButton } from '../../hooks/useLayoutDraft';
 import { findLabelError } from '../../services/layouts/editLayout';
+import { convertRangeToPercent, convertToPercent } from '../../services/layouts/percent';
 import type { Direction } from '../../services/layouts/placement';
 import type { FloatingButton } from '../../services/model/layout';
 import { RANGES } from '../../services/model/limits';
-import {
-  ColorField,
-  Column,
-  IconButton,
-  NumberField,
-  Row,
-  SegmentedControl,
-  Slider,
-  TextField,
-} from '../ui';
+import { Column, IconButton, NumberField, Row, TextField } from '../ui';
+import { ButtonAppearanceFields } from './ButtonAppearanceFields';
 import { ButtonKeyMaps } from './ButtonKeyMaps';
 import { NUDGES } from './CanvasButton';
-
-const SHAPE_OPTIONS = [
-  { value: 'CIRCLE', label: 'Circle' },
-  { value: 'SQUARE', label: 'Rounded square' },
-] as const;
 
 const POSITION_FIELDS = [
   { name: 'xPct', label: 'From left' },
   { name: 'yPct', label: 'From top' },
 ] as const;
 
-function convertToPercent(fraction: number): number {
-  return Math.round(fraction * 1000) / 10;
-}
-
-function convertRangeToPercent({ min, max }: Range): Range {
-  return { min: convertToPercent(min), max: convertToPercent(max) };
-}
-
 type ButtonPanelProps = {
   button: FloatingButton;
-  onChange(changes: Partial<FloatingButton>): void;
+  onChange: UpdateButton;
   onNudge(direction: Direction): void;
   onCreateKeyMap(): void;
   onDelete(): void;
@@ -62,36 +42,19 @@ export function ButtonPanel({
             placeholder="Label"
             value={button.label}
             error={findLabelError(button.label)}
-            onChangeText={(label) => onChange({ label })}
+            onChangeText={(label) => onChange(button.id, { label })}
           />
         </Column>
         <IconButton icon={Trash} color="danger" label="Delete button" onPress={onDelete} />
       </FieldRow>
       <ButtonKeyMaps buttonId={button.id} onCreate={onCreateKeyMap} />
-      <Slider
-        label="Size"
-        unit="dp"
-        value={button.sizeDp}
-        range={RANGES.buttonSizeDp}
-        step={2}
-        isLive
-        onChange={(sizeDp) => onChange({ sizeDp })}
-      />
-      <Slider
-        label="Opacity"
-        unit="%"
-        value={convertToPercent(button.opacity)}
-        range={convertRangeToPercent(RANGES.buttonOpacity)}
-        step={5}
-        isLive
-        onChange={(percent) => onChange({ opacity: percent / 100 })}
-      />
-      <ColorField label="Colour" value={button.color} onChange={(color) => onChange({ color })} />
-      <SegmentedControl
-        label="Shape"
-        options={SHAPE_OPTIONS}
-        value={button.shape}
-        onChange={(shape) => onChange({ shape })}
+      <ButtonAppearanceFields
+        buttonId={button.id}
+        sizeDp={button.sizeDp}
+        opacity={button.opacity}
+        color={button.color}
+        shape={button.shape}
+        onChange={onChange}
       />
       <FieldRow>
         {POSITION_FIELDS.map(({ name, label }) => (
@@ -100,9 +63,10 @@ export function ButtonPanel({
               label={label}
               unit="%"
               allowsDecimals
+              recordId={button.id}
               value={convertToPercent(button[name])}
               range={convertRangeToPercent(RANGES.buttonPosition)}
-              onChange={(percent) => onChange({ [name]: percent / 100 })}
+              onChange={(percent) => onChange(button.id, { [name]: percent / 100 })}
             />
           </Column>
         ))}

@@ -11,10 +11,10 @@ import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { useLayoutDraft } from '../../hooks/useLayoutDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceState } from '../../hooks/useServiceState';
+import { isLandscape } from '../../services/common/screen';
 import type { Screenshot } from '../../services/input/InputService';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
 import { getScreenSizeDp, nudgeButton, type Direction } from '../../services/layouts/placement';
-import { isLandscape } from '../../services/macros/pointPlacement';
 import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
 import { Button, DiscardDialog, EmptyState, IconButton, Screen, ToolButton } from '../ui';
@@ -68,9 +68,8 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
 
   const panel = selectedButton ? (
     <ButtonPanel
-      key={selectedButton.id}
       button={selectedButton}
-      onChange={(changes) => updateButton(selectedButton.id, changes)}
+      onChange={updateButton}
       onNudge={(direction) => handleNudge(selectedButton, direction)}
       onCreateKeyMap={() => handleCreateKeyMap(selectedButton.id)}
       onDelete={() => draft.deleteButton(selectedButton)}

@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -25,7 +25,11 @@ function getModeHint(trigger: Trigger): string {
   return "Press the keys one after another. These can't be held together.";
 }
 
-export function TriggerKeyList({ pressHistory }: { pressHistory: readonly RecordedPress[] }) {
+export const TriggerKeyList = memo(function TriggerKeyList({
+  pressHistory,
+}: {
+  pressHistory: readonly RecordedPress[];
+}) {
   const trigger = useDraft((draft) => draft.trigger);
   const problemContext = useProblemContext();
   const updateTrigger = useUpdateTrigger();
@@ -97,7 +101,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
       ))}
     </>
   );
-}
+});
 
 // The negative margins let the 48 dp swap button fill the gap between two cards.
 const Connector = styled(Row)`

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -27,7 +28,7 @@ function DurationSlider({ label, field, step }: DurationSliderProps) {
   );
 }
 
-export function TriggerOptions() {
+export const TriggerOptions = memo(function TriggerOptions() {
   const isParallel = useDraft(({ trigger }) => isParallelTrigger(trigger));
   const vibrates = useDraft(({ trigger }) => trigger.vibrate);
   const updateTrigger = useUpdateTrigger();
@@ -49,7 +50,7 @@ export function TriggerOptions() {
       </OptionsCard>
     </>
   );
-}
+});
 
 // The last row brings its own vertical padding.
 const OptionsCard = styled(Card)`

@@ -9,7 +9,7 @@ import { createTriggerKey } from '../../services/model/factories';
 import { LIMITS } from '../../services/model/limits';
 import type { KeyIdentity } from '../../services/model/trigger';
 import { appendKeys, isTriggerFull } from '../../services/triggers/editTrigger';
-import { Banner, Button, useContentStyle } from '../ui';
+import { Banner, Button, Deferred, useContentStyle } from '../ui';
 import { AddKeyButtons } from './AddKeyButtons';
 import { RecordingNotices } from './RecordingNotices';
 import { RecordingPanel } from './RecordingPanel';
@@ -54,7 +54,7 @@ export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
       />
       <RecordingNotices recorder={recorder} />
       {!isRecording && !isFull && <AddKeyButtons onAdd={handleAdd} />}
-      {!isRecording && <TriggerOptions />}
+      <Deferred>{!isRecording && <TriggerOptions />}</Deferred>
     </ScrollView>
   );
 }

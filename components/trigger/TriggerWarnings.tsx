@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
@@ -9,7 +9,7 @@ import { repairTrigger } from '../../services/triggers/editTrigger';
 import { findTriggerWarnings } from '../../services/triggers/triggerWarnings';
 import { Banner } from '../ui';
 
-export function TriggerWarnings() {
+export const TriggerWarnings = memo(function TriggerWarnings() {
   // Deferred, so that an edit is drawn before it is compared with every other key map.
   const draft = useDeferredValue(useDraft((keyMap) => keyMap));
   const keyMaps = useAppData((data) => data.keyMaps);
@@ -23,4 +23,4 @@ export function TriggerWarnings() {
     return <Banner tone="danger" message={defect} action={action} />;
   }
   return warnings.map((warning) => <Banner key={warning} tone="warning" message={warning} />);
-}
+});

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Icon } from './Icon';
@@ -8,7 +9,7 @@ import { TONES, type Tone } from './tone';
 
 type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon };
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const color = TONES[tone].foreground;
   return (
     <Pill $gap="tiny" $tone={tone}>
@@ -18,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </Text>
     </Pill>
   );
-}
+});
 
 const Pill = styled(Row)<{ $tone: Tone }>`
   flex-shrink: 1;

@@ -9,10 +9,12 @@ import {
   type FlatListProps,
   type Text as NativeText,
 } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { modalStyles, ModalWindow } from './ModalWindow';
@@ -22,7 +24,8 @@ import { Text } from './Text';
 
 /** The rest of the window keeps the screen behind in view. */
 const MAX_HEIGHT_FRACTION = 0.94;
-const ANIMATION_CONFIG = { duration: 220 };
+/** The default easing starts slowly, which keeps the sheet off the screen for its first frames. */
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 type SheetProps = {
   title: string;
@@ -158,14 +161,17 @@ export function ListSheet<Item>({
   if (!isOpen) return null;
   return (
     <SheetFrame isTall {...frameProps}>
-      <FlatList
-        testID="sheet-list"
-        contentContainerStyle={[contentStyle, { gap: 0 }]}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
-        {...list}
-      />
+      <Deferred>
+        <FlatList
+          testID="sheet-list"
+          contentContainerStyle={[contentStyle, { gap: 0 }]}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={8}
+          maxToRenderPerBatch={6}
+          windowSize={3}
+          {...list}
+        />
+      </Deferred>
       {children}
     </SheetFrame>
   );

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
@@ -14,24 +15,27 @@ function SheetHandle() {
 /** The look and gestures that every `BottomSheet` shares. */
 export function useBottomSheetProps() {
   const { colors, radius } = useTheme();
-  return {
-    handleComponent: SheetHandle,
-    backgroundComponent: null,
-    style: {
-      backgroundColor: colors.surface,
-      borderTopLeftRadius: radius.sheet,
-      borderTopRightRadius: radius.sheet,
-    },
-    // Sliders, canvases and lists in the content keep their own drags.
-    enableContentPanningGesture: false,
-    enableOverDrag: false,
-    // A KeyboardAvoidingView around the sheet resizes its container.
-    android_keyboardInputMode: 'adjustResize' as const,
-    // The library's defaults would present the whole sheet to screen readers as one slider.
-    accessible: false,
-    accessibilityRole: null,
-    accessibilityLabel: null,
-  };
+  return useMemo(
+    () => ({
+      handleComponent: SheetHandle,
+      backgroundComponent: null,
+      style: {
+        backgroundColor: colors.surface,
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+      },
+      // Sliders, canvases and lists in the content keep their own drags.
+      enableContentPanningGesture: false,
+      enableOverDrag: false,
+      // A KeyboardAvoidingView around the sheet resizes its container.
+      android_keyboardInputMode: 'adjustResize' as const,
+      // The library's defaults would present the whole sheet to screen readers as one slider.
+      accessible: false,
+      accessibilityRole: null,
+      accessibilityLabel: null,
+    }),
+    [colors, radius],
+  );
 }
 
 const Container = styled(View)`

@@ -5,7 +5,7 @@ import { PixelRatio, TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { useDpadCapture } from '../../hooks/useDpadCapture';
-import { useParsedText } from '../../hooks/useParsedText';
+import { useParsedText, type ParsedValueProps } from '../../hooks/useParsedText';
 import { parseNumber } from '../../services/common/parseInput';
 import { clampToRange, type Range } from '../../services/common/schema';
 import { Field } from './Field';
@@ -20,7 +20,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEP_KEYS = ['LEFT', 'RIGHT'] as const;
 const INPUT_WIDTH_DP = 56;
 
-type SliderProps = {
+type SliderProps = Pick<ParsedValueProps<number>, 'recordId'> & {
   label: string;
   value: number;
   range: Range;
@@ -44,13 +44,16 @@ export function Slider({
   hint,
   error,
   isLive,
+  recordId,
   onChange,
 }: SliderProps) {
   const labelId = useId();
   const [draggedValue, setDraggedValue] = useState<number>();
   const shownValue = draggedValue ?? value;
   const format = { range, unit, allowsDecimals: !Number.isInteger(step) };
-  const input = useParsedText({ value: shownValue, onChange }, (text) => parseNumber(text, format));
+  const input = useParsedText({ value: shownValue, recordId, onChange }, (text) =>
+    parseNumber(text, format),
+  );
 
   // toFixed removes the floating-point error of a fractional step.
   const roundToStep = (rawValue: number) =>

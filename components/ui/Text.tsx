@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -24,9 +24,14 @@ type TextProps = NativeTextProps & {
   ref?: Ref<NativeText>;
 };
 
-export function Text({ variant = 'body', color = 'ink', isCentered, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  isCentered,
+  ...props
+}: TextProps) {
   return <StyledText $variant={variant} $color={color} $isCentered={isCentered} {...props} />;
-}
+});
 
 const StyledText = styled(NativeText)<{
   $variant: Variant;

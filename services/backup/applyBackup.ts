@@ -16,6 +16,9 @@ type AppliedBackup = { data: AppData; imported: Backup };
 /** Gives a new id to each record whose id is in `existing`, and rewrites every reference to it. */
 export function replaceClashingIds(backup: Backup, existing: ExistingRecords): Backup {
   const { replacements, keyMaps, layouts } = assignUniqueRecordIds(backup, existing);
+  // Key maps that keep their identity keep their cached JSON and parsed params.
+  const hasClash = Object.values(replacements).some((newIds) => newIds.size > 0);
+  if (!hasClash) return { ...backup, layouts };
   return {
     ...backup,
     keyMaps: keyMaps.map((keyMap) => replaceReferences(keyMap, replacements)),

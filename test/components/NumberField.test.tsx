@@ -72,3 +72,10 @@ test('the input is linked to its visible label', () => {
   renderControl(<DelayField />);
   expect(getInput()).toHaveProp('aria-labelledby', screen.getByText('Delay').props.id);
 });
+
+test('invalid text is discarded when the field shows another record with the same value', () => {
+  renderControl(<DelayField recordId="first" />);
+  enterTexts('abc');
+  screen.rerender(<DelayField recordId="second" />);
+  expect(getInput()).toHaveDisplayValue('300');
+});

@@ -1,0 +1,7 @@
+import { useDeferredValue, type PropsWithChildren } from 'react';
+
+/** Mounts `children` in an interruptible render after the parent's, so that the parent shows sooner. */
+export function Deferred({ children }: PropsWithChildren) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
