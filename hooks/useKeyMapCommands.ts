@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { formatCount } from '../services/common/format';
@@ -10,20 +9,14 @@ import {
 } from '../services/keyMaps/keyMapList';
 import type { KeyMap } from '../services/model/keyMap';
 import { findUnusableReason } from '../services/model/unusableKeyMaps';
-import type { EditorTab, ProblemFix } from '../services/problems/problem';
+import type { ProblemFix } from '../services/problems/problem';
+import { openInputSetup, openKeyMapEditor } from './navigation';
 import { useAccessRequest } from './useAccessRequest';
 import { useAppState } from './useAppState';
 import { useToast } from './useToast';
 import { useUpdateAppData } from './useUpdateAppData';
 
 export type KeyMapCommands = ReturnType<typeof useKeyMapCommands>;
-
-export function openKeyMapEditor(
-  id: string,
-  params: { tab?: EditorTab; idea?: string; button?: string } = {},
-): void {
-  router.navigate({ pathname: '/keymap/[id]', params: { id, ...params } });
-}
 
 /** Returns the commands of the key map list. The result is stable, for memoised rows. */
 export function useKeyMapCommands() {
@@ -92,7 +85,7 @@ export function useKeyMapCommands() {
           case 'GRANT_ACCESS':
             return requestAccess(fix.access);
           case 'SET_UP_INPUT':
-            return router.navigate({ pathname: '/input-setup', params: { topic: fix.topic } });
+            return openInputSetup(fix.topic);
         }
       },
     };

@@ -4,9 +4,8 @@ import { useServiceState } from '../../hooks/useServiceState';
 import { ACCESS_LABELS } from '../../services/common/access';
 import { getVisibleFields, summarizeErrors } from '../../services/macros/actionForm';
 import type { Action } from '../../services/model/action';
-import { Banner, Text } from '../ui';
+import { Banner, FormSheet, Text } from '../ui';
 import { ParamField } from './fields/ParamField';
-import { FormSheet } from './FormSheet';
 
 type ActionFormSheetProps = {
   action: Action;

@@ -14,11 +14,10 @@ import { canHoldDown } from '../../services/macros/describeOptions';
 import { canDetectRelease, clearUndetectableReleases } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import type { KeyMap } from '../../services/model/keyMap';
-import { ListRow, Row, Text, ToolButton } from '../ui';
+import { FormSheet, ListRow, Row, Text, ToolButton } from '../ui';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionIcon } from './ActionIcon';
 import { ActionOptionFields } from './ActionOptionFields';
-import { FormSheet } from './FormSheet';
 import { TestPanel } from './TestPanel';
 
 type ActionOptionsSheetProps = {

@@ -8,9 +8,8 @@ import { describeLoop } from '../../services/macros/describeOptions';
 import { canDetectRelease } from '../../services/macros/floatingTouch';
 import type { KeyMap, Loop } from '../../services/model/keyMap';
 import { RANGES } from '../../services/model/limits';
-import { ListCard, ListRow, SwitchRow } from '../ui';
+import { FormSheet, ListCard, ListRow, SwitchRow } from '../ui';
 import { FormNumberField } from './fields/FormNumberField';
-import { FormSheet } from './FormSheet';
 import { ReleaseOption } from './ReleaseOption';
 
 const OPTIONS_TITLE = 'Loop options';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { getConstraintDefinition } from '../../services/constraints/registry';
 import { type ConstraintRule, constraintRuleSchema } from '../../services/constraints/schema';
-import { FormSheet } from '../actions/FormSheet';
 import { AppPickerSheet } from '../apps/AppPickerSheet';
+import { FormSheet } from '../ui';
 import { ConstraintForm } from './ConstraintForm';
 
 type ConstraintSheetProps = {

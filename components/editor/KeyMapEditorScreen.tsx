@@ -7,7 +7,8 @@ import { useActionContext } from '../../hooks/useActionContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useGoBack } from '../../hooks/useGoBack';
 import { formatCount } from '../../services/common/format';
-import { type DraftRequest, NEW_KEY_MAP_ID, openDraft } from '../../services/editor/openDraft';
+import { type DraftRequest, openDraft } from '../../services/editor/openDraft';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import { LIMITS } from '../../services/model/limits';
 import { Button, EmptyState, Screen } from '../ui';
 import { parseEditorTab } from './EditorTabs';
@@ -32,7 +33,7 @@ export function KeyMapEditorScreen({ params }: { params: EditorParams }) {
   const [initialData] = useState(() => dataStore.getState().data);
   const [initialDraft] = useState(() => openDraft(params, initialData, screen));
 
-  if (params.id === NEW_KEY_MAP_ID && initialData.keyMaps.length >= LIMITS.keyMapCount) {
+  if (params.id === NEW_RECORD_ID && initialData.keyMaps.length >= LIMITS.keyMapCount) {
     const message = `Knurl holds at most ${formatCount(LIMITS.keyMapCount, 'key map')}. Delete one to make room.`;
     return <EditorRefusal title="Limit reached" message={message} />;
   }

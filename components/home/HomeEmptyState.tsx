@@ -6,8 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
-import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
+import { openKeyMapEditor } from '../../hooks/navigation';
 import { IDEAS, type IdeaId } from '../../services/ideas/ideas';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import { Button, Column, EmptyState, KeyCap, ListCard, ListRow, Row, SectionTitle } from '../ui';
 
 const IDEA_ICONS: Record<IdeaId, LucideIcon> = {
@@ -32,7 +33,7 @@ export function HomeEmptyState() {
           </Row>
         }
       >
-        <Button icon={Plus} label="Create" onPress={() => openKeyMapEditor('new')} />
+        <Button icon={Plus} label="Create" onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
       </EmptyState>
       <SectionTitle>Or start from an idea</SectionTitle>
       <ListCard>
@@ -43,7 +44,7 @@ export function HomeEmptyState() {
             title={name}
             subtitle={description}
             hasChevron
-            onPress={() => openKeyMapEditor('new', { idea: id })}
+            onPress={() => openKeyMapEditor(NEW_RECORD_ID, { idea: id })}
           />
         ))}
       </ListCard>

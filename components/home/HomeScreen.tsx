@@ -5,14 +5,16 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState } from 'react';
 
+import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
 import { useBackButton } from '../../hooks/useBackButton';
-import { openKeyMapEditor, useKeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { useKeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { useKeyMapSearch } from '../../hooks/useKeyMapSearch';
 import { useNameLookup } from '../../hooks/useNameLookup';
 import { useSelection } from '../../hooks/useSelection';
 import { formatCount, formatNumber } from '../../services/common/format';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import { CreateButton, IconButton, Screen, SearchField } from '../ui';
 import { KeyMapList } from './KeyMapList';
 import { SelectionBar } from './SelectionBar';
@@ -89,7 +91,9 @@ export function HomeScreen() {
         names={names}
         onToggleSelected={toggleSelected}
       />
-      {hasKeyMaps && !selectedIds && <CreateButton onPress={() => openKeyMapEditor('new')} />}
+      {hasKeyMaps && !selectedIds && (
+        <CreateButton onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
+      )}
     </Screen>
   );
 }

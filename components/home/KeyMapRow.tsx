@@ -2,7 +2,8 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { openKeyMapEditor, type KeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { openKeyMapEditor } from '../../hooks/navigation';
+import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import type { NameLookup } from '../../services/actions/types';
 import { summarizeConstraints } from '../../services/constraints/describeConstraint';
 import { describeActions, getTitleDetail } from '../../services/keyMaps/describeKeyMaps';

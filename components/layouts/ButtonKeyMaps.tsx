@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 
+import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
-import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { describeActions } from '../../services/keyMaps/describeKeyMaps';
 import { findKeyMapsUsingButtons } from '../../services/layouts/layoutList';
 import { ActionIcon } from '../actions/ActionIcon';

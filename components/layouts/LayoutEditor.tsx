@@ -6,8 +6,8 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { openKeyMapEditor } from '../../hooks/navigation';
 import { useGoBack } from '../../hooks/useGoBack';
-import { openKeyMapEditor } from '../../hooks/useKeyMapCommands';
 import { useLayoutDraft } from '../../hooks/useLayoutDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServiceState } from '../../hooks/useServiceState';
@@ -15,6 +15,7 @@ import { isLandscape } from '../../services/common/screen';
 import type { Screenshot } from '../../services/input/InputService';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
 import { getScreenSizeDp, nudgeButton, type Direction } from '../../services/layouts/placement';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
 import { Button, DiscardDialog, EmptyState, IconButton, Screen, ToolButton } from '../ui';
@@ -63,7 +64,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
 
   // A key map can only refer to a stored button.
   function handleCreateKeyMap(buttonId: string) {
-    if (draft.saveDraft()) openKeyMapEditor('new', { button: buttonId, tab: 'actions' });
+    if (draft.saveDraft()) openKeyMapEditor(NEW_RECORD_ID, { button: buttonId, tab: 'actions' });
   }
 
   const panel = selectedButton ? (

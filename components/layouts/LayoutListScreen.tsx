@@ -2,12 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
+import { openLayoutEditor } from '../../hooks/navigation';
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAppData } from '../../hooks/useAppData';
 import { useServiceState } from '../../hooks/useServiceState';
 import { useToast } from '../../hooks/useToast';
 import { ACCESS_LABELS } from '../../services/common/access';
 import { createLayout } from '../../services/layouts/editLayout';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import { findLimitViolation } from '../../services/model/limitViolation';
 import {
   Banner,
@@ -21,7 +23,7 @@ import {
 } from '../ui';
 import { FloatingButtonFace } from './FloatingButtonFace';
 import { LayoutModal, type LayoutModalRequest } from './LayoutModal';
-import { LayoutRow, openLayoutEditor } from './LayoutRow';
+import { LayoutRow } from './LayoutRow';
 
 const ILLUSTRATION_BUTTONS = [
   { label: 'Play', color: '#1B7F52', shape: 'CIRCLE' },
@@ -44,7 +46,7 @@ export function LayoutListScreen() {
       layouts: [...layouts, createLayout(layouts)],
     });
     if (message) showToast({ title: 'Limit reached', message });
-    else openLayoutEditor('new');
+    else openLayoutEditor(NEW_RECORD_ID);
   }
 
   const overlayBanner = (

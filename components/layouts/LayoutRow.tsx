@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
+import { openLayoutEditor } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
 import { useServiceState } from '../../hooks/useServiceState';
 import { formatCount } from '../../services/common/format';
@@ -22,10 +22,6 @@ import {
 } from '../ui';
 import { useLayoutMenuItems, type SetLayoutModal } from './LayoutModal';
 import { LayoutThumbnail } from './LayoutThumbnail';
-
-export function openLayoutEditor(id: string): void {
-  router.navigate({ pathname: '/layout/[id]', params: { id } });
-}
 
 function useLayoutStatus(layout: FloatingLayout): { label: string; tone: Tone } {
   const keyMapCount = useAppData(

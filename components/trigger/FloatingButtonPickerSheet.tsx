@@ -2,7 +2,9 @@ import { useRouter } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { handleCreateLayout } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
+import { NEW_RECORD_ID } from '../../services/model/factories';
 import type { KeyIdentity } from '../../services/model/trigger';
 import { FloatingButtonFace } from '../layouts/FloatingButtonFace';
 import { Button, EmptyState, ListRow, ListSheet } from '../ui';
@@ -27,9 +29,9 @@ export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonP
     onClose();
   }
 
-  function openLayoutEditor() {
+  function handleCreateLayout() {
     onClose();
-    router.push('/layout/new');
+    router.push(`/layout/${NEW_RECORD_ID}`);
   }
 
   return (
@@ -37,7 +39,7 @@ export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonP
       title="Choose a floating button"
       onClose={onClose}
       footer={
-        <Button variant="soft" icon={Plus} label="Create a layout" onPress={openLayoutEditor} />
+        <Button variant="soft" icon={Plus} label="Create a layout" onPress={handleCreateLayout} />
       }
       list={{
         data: rows,

@@ -3,10 +3,11 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import Mouse from 'lucide-react-native/icons/mouse';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
+import { openInputSetup } from '../../hooks/navigation';
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOpenInputSetup } from '../../hooks/useOpenInputSetup';
 import type { TriggerRecorder } from '../../hooks/useTriggerRecorder';
+import type { InputSetupTopic } from '../../services/problems/problem';
 import { UNSUPPORTED_INPUT_MESSAGES } from '../../services/triggers/unsupportedInput';
 import { Banner, ListCard, ListRow } from '../ui';
 
@@ -35,9 +36,7 @@ const SETUP_ROWS = [
   { topic: 'mouse', icon: Mouse, title: 'Mouse', subtitle: 'Most buttons need mouse capture' },
 ] as const;
 
-type SetupTopic = (typeof SETUP_ROWS)[number]['topic'];
-
-function NoKeyHelp({ onOpenSetup }: { onOpenSetup(topic: SetupTopic): void }) {
+function NoKeyHelp({ onOpenSetup }: { onOpenSetup(topic: InputSetupTopic): void }) {
   return (
     <>
       <Banner
@@ -65,11 +64,10 @@ function getAnnouncement({ status, unsupportedInput, hasRecordedKey }: TriggerRe
 export function RecordingNotices({ recorder }: { recorder: TriggerRecorder }) {
   const { status, unsupportedInput, hasRecordedKey } = recorder;
   const requestAccess = useAccessRequest();
-  const openInputSetup = useOpenInputSetup();
   useAnnouncement(getAnnouncement(recorder));
 
   // The notice is out of date once the user returns from the set-up.
-  function handleOpenSetup(topic: SetupTopic) {
+  function handleOpenSetup(topic: InputSetupTopic) {
     recorder.clearNotices();
     openInputSetup(topic);
   }

@@ -147,18 +147,14 @@ export function Sheet({ isOpen = true, children, ...frameProps }: PropsWithChild
 }
 
 type ListSheetProps<Item> = PropsWithChildren<
-  SheetProps & { list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> } }
+  Omit<SheetProps, 'isOpen' | 'isTall'> & {
+    list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+  }
 >;
 
 /** A full-height sheet around a virtualised list. `children` is for sheets stacked on it. */
-export function ListSheet<Item>({
-  isOpen = true,
-  list,
-  children,
-  ...frameProps
-}: ListSheetProps<Item>) {
+export function ListSheet<Item>({ list, children, ...frameProps }: ListSheetProps<Item>) {
   const contentStyle = useContentStyle();
-  if (!isOpen) return null;
   return (
     <SheetFrame isTall {...frameProps}>
       <Deferred>

@@ -27,8 +27,6 @@ type SliderProps = Pick<ParsedValueProps<number>, 'recordId'> & {
   /** The granularity of dragging and stepping. A typed value may lie between steps. */
   step?: number;
   unit?: string;
-  hint?: string;
-  error?: string;
   /** Calls `onChange` during a drag, and not only at its end. */
   isLive?: boolean;
   onChange(value: number): void;
@@ -41,8 +39,6 @@ export function Slider({
   range,
   step = 1,
   unit,
-  hint,
-  error,
   isLive,
   recordId,
   onChange,
@@ -74,7 +70,7 @@ export function Slider({
   }
 
   return (
-    <Field label={label} isLabelHidden hint={hint} error={input.error ?? error}>
+    <Field label={label} isLabelHidden error={input.error}>
       <LabelRow $gap="none">
         <Column $fill>
           <Text id={labelId}>{label}</Text>

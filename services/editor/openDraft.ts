@@ -1,10 +1,8 @@
 import type { ScreenSize } from '../common/screen';
 import { createKeyMapFromIdea } from '../ideas/createFromIdea';
 import type { AppData } from '../model/appData';
-import { createKeyMap, createTriggerKey, getNextUid } from '../model/factories';
+import { createKeyMap, createTriggerKey, getNextUid, NEW_RECORD_ID } from '../model/factories';
 import type { KeyMap } from '../model/keyMap';
-
-export const NEW_KEY_MAP_ID = 'new';
 
 /** `idea` and `button` fill in a new key map from an idea or with a floating button. */
 export type DraftRequest = { id: string; idea?: string; button?: string };
@@ -15,7 +13,7 @@ export function openDraft(
   { keyMaps, settings }: AppData,
   screen: ScreenSize,
 ): KeyMap | undefined {
-  if (id !== NEW_KEY_MAP_ID) return keyMaps.find((keyMap) => keyMap.id === id);
+  if (id !== NEW_RECORD_ID) return keyMaps.find((keyMap) => keyMap.id === id);
 
   const uid = getNextUid(keyMaps);
   const draft = createKeyMapFromIdea(idea, uid, settings, screen) ?? createKeyMap(uid, settings);

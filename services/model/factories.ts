@@ -6,6 +6,9 @@ import type { Settings } from './settings';
 import { createTimestamp } from './timestamp';
 import { ANY_DEVICE, type KeyIdentity, type TriggerKey } from './trigger';
 
+/** The id with which an editor's route creates a key map or a layout. */
+export const NEW_RECORD_ID = 'new';
+
 const DEFAULT_SEQUENCE_TIMEOUT_MS = 1000;
 const DEFAULT_REPEAT_INTERVAL_MS = 100;
 

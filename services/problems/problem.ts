@@ -3,12 +3,13 @@ import type { ServiceState } from '../input/serviceState';
 import type { ButtonIndex } from '../model/missingButtons';
 
 export type EditorTab = 'trigger' | 'actions' | 'constraints';
+export type InputSetupTopic = 'side-key' | 'keyboard' | 'headset' | 'mouse';
 
 /** Where the user can resolve a problem. */
 export type ProblemFix =
   | { type: 'EDIT'; tab: EditorTab }
   | { type: 'GRANT_ACCESS'; access: Access }
-  | { type: 'SET_UP_INPUT'; topic: 'side-key' | 'keyboard' | 'mouse' };
+  | { type: 'SET_UP_INPUT'; topic: InputSetupTopic };
 
 /** A reason why a key map, or a part of it, can't work on this phone now. */
 export type Problem = {

@@ -2,6 +2,7 @@ import { applyBackup, replaceClashingIds, type RestoreMode } from '../backup/app
 import type { Backup } from '../backup/backup';
 import { getBackupFileName, serializeBackup } from '../backup/writeBackup';
 import type { AppData } from '../model/appData';
+import { NEW_RECORD_ID } from '../model/factories';
 import { findLimitViolation } from '../model/limitViolation';
 import {
   addRestorePoint,
@@ -17,8 +18,11 @@ type Failure = { ok: false; cause: string };
 type RestoreRequest = { backup: Backup; fileName: string; mode: RestoreMode };
 export type RestoreReceipt = { imported: Backup; restorePoint: RestorePoint };
 
-/** The editors' routes use the id "new" to create a record, so a record with it could not be opened. */
-const RESERVED_RECORDS = { keyMaps: [{ id: 'new' }], layouts: [{ id: 'new', buttons: [] }] };
+/** No editor could open a record whose id is `NEW_RECORD_ID`. */
+const RESERVED_RECORDS = {
+  keyMaps: [{ id: NEW_RECORD_ID }],
+  layouts: [{ id: NEW_RECORD_ID, buttons: [] }],
+};
 
 const STORAGE_FAILURE: Failure = {
   ok: false,

@@ -2,7 +2,10 @@ import { useState, type PropsWithChildren } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { isLandscape } from '../../services/common/screen';
-import { Button, DiscardDialog, Sheet, Text } from '../ui';
+import { Button } from './Button';
+import { DiscardDialog } from './Dialog';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 type FormSheetProps = PropsWithChildren<{
   title: string;
