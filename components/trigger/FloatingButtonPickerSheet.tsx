@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { handleCreateLayout } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
 import { NEW_RECORD_ID } from '../../services/model/factories';
 import type { KeyIdentity } from '../../services/model/trigger';
