@@ -6,6 +6,7 @@ import DraggableFlatList, {
 
 import type { ActionCommands } from '../../hooks/useActionCommands';
 import type { DraftLookups } from '../../hooks/useDraftLookups';
+import { useDragAutoScroll } from '../../hooks/useDragAutoScroll';
 import type { Action } from '../../services/model/action';
 import type { KeyMap } from '../../services/model/keyMap';
 import { useContentStyle } from '../ui';
@@ -26,6 +27,7 @@ type ActionListProps = {
 export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: ActionListProps) {
   const contentStyle = useContentStyle();
   const [isDragging, setIsDragging] = useState(false);
+  const autoScrollProps = useDragAutoScroll<Action>(isDragging);
   const { actions, trigger } = keyMap;
   const firstId = actions[0]?.id;
   const lastId = actions.at(-1)?.id;
@@ -61,6 +63,7 @@ export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: A
   return (
     <DraggableFlatList
       {...scrollGestureProps}
+      {...autoScrollProps}
       data={actions}
       keyExtractor={(action) => action.id}
       renderItem={renderItem}
@@ -68,7 +71,8 @@ export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: A
       onDragEnd={handleDragEnd}
       activationDistance={DRAG_ACTIVATION_DISTANCE_DP}
       initialNumToRender={8}
-      windowSize={5}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       containerStyle={CONTAINER_STYLE}
       contentContainerStyle={[contentStyle, { gap: 0 }]}
       // Touches in the footer's sheets pass through this list's responder.

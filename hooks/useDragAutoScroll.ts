@@ -1,0 +1,46 @@
+import { useEffect, useRef } from 'react';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+const EDGE_THRESHOLD_DP = 16;
+const SCROLL_STEP_DP = 80;
+const SCROLL_INTERVAL_MS = 150;
+/** No distance to an edge is negative. */
+const DISABLED_THRESHOLD = -1;
+
+type DragValues = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
+
+/** Returns -1 if the dragged row is at the list's top edge, 1 at its bottom edge, and else 0. */
+function getEdgeDirection(values: DragValues): number {
+  const topDistance = values.hoverOffset.value - values.scrollOffset.value;
+  const bottomDistance = values.containerSize.value - topDistance - values.activeCellSize.value;
+  if (topDistance <= EDGE_THRESHOLD_DP) return -1;
+  return bottomDistance <= EDGE_THRESHOLD_DP ? 1 : 0;
+}
+
+/**
+ * Returns the props that replace a draggable list's own auto-scroll. In the first frame of a drag,
+ * that one counts earlier scrolling as movement of the row, so a scrolled list jumps.
+ */
+export function useDragAutoScroll<Item>(isDragging: boolean) {
+  const listRef = useRef<FlatList<Item>>(null);
+  const valuesRef = useRef<DragValues>(undefined);
+
+  useEffect(() => {
+    const values = valuesRef.current;
+    if (!isDragging || !values) return undefined;
+    const timer = setInterval(() => {
+      const step = getEdgeDirection(values) * SCROLL_STEP_DP;
+      if (step !== 0) listRef.current?.scrollToOffset({ offset: values.scrollOffset.value + step });
+    }, SCROLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isDragging]);
+
+  return {
+    ref: listRef,
+    autoscrollThreshold: DISABLED_THRESHOLD,
+    onAnimValInit(values: DragValues) {
+      valuesRef.current = values;
+    },
+  };
+}
