@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { Column, ModalWindow, Row, Text } from '../ui';
+import { Column, MAX_TITLE_FONT_SCALE, ModalWindow, Row, Text } from '../ui';
 
 type FullScreenModalProps = PropsWithChildren<{
   title: string;
@@ -28,7 +28,7 @@ export function FullScreenModal({ title, button, children, ...windowProps }: Ful
           }}
         >
           <Row $justify="space-between">
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
             {button}

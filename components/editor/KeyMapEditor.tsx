@@ -12,7 +12,7 @@ import type { EditorTab } from '../../services/problems/problem';
 import { ActionsTab } from '../actions/ActionsTab';
 import { ConstraintsTab } from '../constraints/ConstraintsTab';
 import { TriggerTab } from '../trigger/TriggerTab';
-import { Banner, Button, DiscardDialog, Screen, Text } from '../ui';
+import { Banner, Button, DiscardDialog, MAX_TITLE_FONT_SCALE, Screen, Text } from '../ui';
 import { EditorTabs } from './EditorTabs';
 import { RenameButton } from './RenameButton';
 
@@ -56,7 +56,12 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
       actions={
         <>
           <RenameButton />
-          <Button label="Save" isDisabled={missingParts !== undefined} onPress={handleSave} />
+          <Button
+            label="Save"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            isDisabled={missingParts !== undefined}
+            onPress={handleSave}
+          />
         </>
       }
       header={

@@ -18,7 +18,15 @@ import { getScreenSizeDp, nudgeButton, type Direction } from '../../services/lay
 import { NEW_RECORD_ID } from '../../services/model/factories';
 import type { FloatingButton, FloatingLayout } from '../../services/model/layout';
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
-import { Button, DiscardDialog, EmptyState, IconButton, Screen, ToolButton } from '../ui';
+import {
+  Button,
+  DiscardDialog,
+  EmptyState,
+  IconButton,
+  MAX_TITLE_FONT_SCALE,
+  Screen,
+  ToolButton,
+} from '../ui';
 import { ButtonPanel } from './ButtonPanel';
 import { describeButton } from './CanvasButton';
 import { LayoutCanvas } from './LayoutCanvas';
@@ -96,7 +104,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
             label="Rename layout"
             onPress={() => setOpenModal('rename')}
           />
-          <Button label="Save" onPress={handleSave} />
+          <Button label="Save" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} onPress={handleSave} />
         </>
       }
     >

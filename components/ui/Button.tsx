@@ -22,6 +22,7 @@ type ButtonProps = {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   onPress(): void;
 };
 
@@ -31,6 +32,7 @@ export function Button({
   variant = 'filled',
   icon,
   isDisabled,
+  maxFontSizeMultiplier,
   onPress,
 }: ButtonProps) {
   const { foreground, background } = VARIANTS[variant];
@@ -43,7 +45,12 @@ export function Button({
       $background={background}
     >
       {icon && <Icon icon={icon} color={foreground} />}
-      <Text variant="label" color={foreground} isCentered>
+      <Text
+        variant="label"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Container>

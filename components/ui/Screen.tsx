@@ -14,9 +14,10 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
-const MAX_TITLE_FONT_SCALE = 1.4;
+/** A title row does not scroll, so its texts grow less than the body's. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
 /** Fits a word of about ten letters. With less room, the actions wrap below the title. */
-const MIN_TITLE_WIDTH_DP = 104;
+const MIN_TITLE_WIDTH_DP = 96;
 
 type ScreenProps = PropsWithChildren<{
   title?: string;

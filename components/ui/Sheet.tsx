@@ -18,7 +18,7 @@ import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { modalStyles, ModalWindow } from './ModalWindow';
-import { FixedFooter, FixedHeader, useContentStyle } from './Screen';
+import { FixedFooter, FixedHeader, MAX_TITLE_FONT_SCALE, useContentStyle } from './Screen';
 import { SHEET_HANDLE_HEIGHT_DP, useBottomSheetProps } from './SheetHandle';
 import { Text } from './Text';
 
@@ -110,7 +110,7 @@ function SheetFrame({
                     role="heading"
                     variant="heading"
                     numberOfLines={2}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                   >
                     {title}
                   </Text>

@@ -72,9 +72,9 @@ export function Slider({
   return (
     <Field label={label} isLabelHidden error={input.error}>
       <LabelRow $gap="none">
-        <Column $fill>
+        <LabelSlot $fill>
           <Text id={labelId}>{label}</Text>
-        </Column>
+        </LabelSlot>
         <ValueInput
           aria-label={label}
           aria-labelledby={labelId}
@@ -134,6 +134,11 @@ export function Slider({
 // The negative margins absorb the empty part of the 48 dp touch targets.
 const LabelRow = styled(Row)`
   margin: -10px 0px -14px;
+`;
+
+// The padding cancels those margins for a label that is taller than a touch target.
+const LabelSlot = styled(Column)`
+  padding: 12px 0px;
 `;
 
 const TrackRow = styled(Row)`

@@ -22,7 +22,7 @@ export { ModalWindow } from './ModalWindow';
 export { NumberField } from './NumberField';
 export { OptionSheet, type SheetOption } from './OptionSheet';
 export { PickerField } from './PickerField';
-export { Screen, useContentStyle } from './Screen';
+export { MAX_TITLE_FONT_SCALE, Screen, useContentStyle } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';

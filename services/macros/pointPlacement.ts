@@ -1,6 +1,6 @@
 import type { Point } from '../actions/nativeGesture';
 import { clampToRange } from '../common/schema';
-import type { ScreenSize } from '../common/screen';
+import { isLandscape, type ScreenSize } from '../common/screen';
 
 /** Allows for the rounding of a scaled screenshot. */
 const ASPECT_RATIO_TOLERANCE = 0.01;
@@ -11,10 +11,6 @@ export function clampToScreen({ x, y }: Point, { width, height }: ScreenSize): P
     x: clampToRange(Math.round(x), { min: 0, max: width - 1 }),
     y: clampToRange(Math.round(y), { min: 0, max: height - 1 }),
   };
-}
-
-export function isLandscape({ width, height }: ScreenSize): boolean {
-  return width > height;
 }
 
 export function rotateScreen(screen: ScreenSize, toLandscape: boolean): ScreenSize {
