@@ -31,7 +31,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     title: 'Replace a hard gesture',
     paragraphs: [
       "The Accessibility category has actions for TalkBack's gestures, such as next item, previous item, read on from here and the menu. Put them on a headset, volume or floating button.",
-      "Knurl draws TalkBack's default gesture for you. If you changed that gesture in TalkBack, use the action called Any screen reader gesture.",
+      "Knurl draws TalkBack's default gesture for you. If you changed that gesture in TalkBack, turn on “Use a different gesture” in the action's form.",
     ],
   },
   {
