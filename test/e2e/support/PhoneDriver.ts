@@ -7,7 +7,7 @@ import { SECTIONS, STORAGE_KEYS } from '../../../services/storage/storedFormat';
 import { createKey, type PhysicalKey } from '../../stand-in/phone/keys';
 import { ALL_GRANTED, type PhoneState } from '../../stand-in/phone/phoneState';
 import { serializeStoredValues } from '../../support/storedValues';
-import { type ColorScheme, expectNoViolations, setColorScheme } from './accessibility';
+import { expectNoViolations } from './accessibility';
 
 /** Knurl's window, and the modals that react-native-web appends to the body. */
 export const APP_SELECTOR = '[data-testid="knurl-app"], [aria-modal="true"]';
@@ -163,11 +163,6 @@ export class PhoneDriver {
   /** Runs axe in both colour schemes, and leaves the page in the light one. */
   checkAccessibility(selector = APP_SELECTOR) {
     return expectNoViolations(this.page, selector);
-  }
-
-  async saveScreenshot(path: string, colorScheme: ColorScheme = 'light') {
-    await setColorScheme(this.page, colorScheme);
-    await this.page.getByTestId('phone-screen').screenshot({ path });
   }
 
   private async waitUntilLoaded() {
