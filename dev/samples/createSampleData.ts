@@ -34,7 +34,7 @@ const PAGE_BUTTON: FloatingButton = {
   ...BUTTON_STYLE,
   id: 'sample-page-button',
   label: 'Next',
-  yPct: 0.83,
+  yPct: 0.79,
   color: '#1B6B45',
   shape: 'SQUARE',
 };
