@@ -13,7 +13,7 @@ import { findUnavailability } from '../../services/macros/actionAvailability';
 import { hasFloatingButton } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { createAction } from '../../services/model/factories';
-import { EmptyState, ListSheet, SearchField } from '../ui';
+import { Deferred, EmptyState, ListSheet, SearchField } from '../ui';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionPickerRow } from './ActionPickerRow';
 import { CategoryChips } from './CategoryChips';
@@ -35,6 +35,11 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
     [listFilter],
   );
   const hasSearchResults = listFilter.query !== '' && definitions.length > 0;
+
+  const selectCategory = useCallback(
+    (category?: ActionCategory) => setFilter({ query: '', category }),
+    [],
+  );
 
   const listRef = useRef<FlatList<RegisteredAction>>(null);
   useEffect(() => {
@@ -68,10 +73,9 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
           />
           {/* Search results need the room above the keyboard, and come next in the focus order. */}
           {!hasSearchResults && (
-            <CategoryChips
-              value={filter.category}
-              onChange={(category) => setFilter({ query: '', category })}
-            />
+            <Deferred>
+              <CategoryChips value={filter.category} onChange={selectCategory} />
+            </Deferred>
           )}
         </>
       }

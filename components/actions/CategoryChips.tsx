@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -10,7 +11,7 @@ type CategoryChipsProps = {
   onChange(category: ActionCategory | undefined): void;
 };
 
-export function CategoryChips({ value, onChange }: CategoryChipsProps) {
+export const CategoryChips = memo(function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { space } = useTheme();
   return (
     <ScrollView
@@ -33,4 +34,4 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps) {
       </Row>
     </ScrollView>
   );
-}
+});
