@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState } from 'react';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -10,6 +10,7 @@ import { useDragAutoScroll } from '../../hooks/useDragAutoScroll';
 import type { Action } from '../../services/model/action';
 import type { KeyMap } from '../../services/model/keyMap';
 import { useContentStyle } from '../ui';
+import { ActionListFooter } from './ActionListFooter';
 import { ActionRow, type ActionSheetRequest } from './ActionRow';
 
 /** Above Android's touch slop of 8 dp, so that the list scrolls before the drag gesture starts. */
@@ -20,11 +21,12 @@ type ActionListProps = {
   keyMap: KeyMap;
   lookups: DraftLookups;
   commands: ActionCommands;
-  footer: ReactElement;
+  onAddAction(): void;
   onOpenSheet(request: ActionSheetRequest): void;
 };
 
-export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: ActionListProps) {
+export const ActionList = memo(function ActionList(props: ActionListProps) {
+  const { keyMap, lookups, commands, onAddAction, onOpenSheet } = props;
   const contentStyle = useContentStyle();
   const [isDragging, setIsDragging] = useState(false);
   const autoScrollProps = useDragAutoScroll<Action>(isDragging);
@@ -77,7 +79,9 @@ export function ActionList({ keyMap, lookups, commands, footer, onOpenSheet }: A
       contentContainerStyle={[contentStyle, { gap: 0 }]}
       // Touches in the footer's sheets pass through this list's responder.
       keyboardShouldPersistTaps="handled"
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        <ActionListFooter keyMap={keyMap} names={lookups.names} onAddAction={onAddAction} />
+      }
     />
   );
-}
+});

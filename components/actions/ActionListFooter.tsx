@@ -1,5 +1,6 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 
 import { ACTION_LIMIT_MESSAGE } from '../../hooks/useActionCommands';
 import type { NameLookup } from '../../services/actions/types';
@@ -11,7 +12,11 @@ import { TestPanel } from './TestPanel';
 
 type ActionListFooterProps = { keyMap: KeyMap; names: NameLookup; onAddAction(): void };
 
-export function ActionListFooter({ keyMap, names, onAddAction }: ActionListFooterProps) {
+export const ActionListFooter = memo(function ActionListFooter({
+  keyMap,
+  names,
+  onAddAction,
+}: ActionListFooterProps) {
   const isEmpty = keyMap.actions.length === 0;
   const isFull = isActionListFull(keyMap.actions);
   return (
@@ -43,4 +48,4 @@ export function ActionListFooter({ keyMap, names, onAddAction }: ActionListFoote
       )}
     </Column>
   );
-}
+});

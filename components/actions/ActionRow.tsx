@@ -1,7 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import type { ActionCommands } from '../../hooks/useActionCommands';
@@ -75,10 +75,9 @@ export const ActionRow = memo(function ActionRow(props: ActionRowProps) {
           {/* Screen readers and keyboards reorder with Move up and Move down. */}
           <DragHandle
             aria-hidden
-            accessible={false}
-            tabIndex={-1}
             testID="drag-handle"
-            onPressIn={onDragStart}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={onDragStart}
           >
             <Icon icon={GripVertical} color="muted" />
           </DragHandle>
@@ -128,7 +127,7 @@ const Summary = styled(Touchable)`
   border-radius: ${({ theme }) => theme.radius.control}px;
 `;
 
-const DragHandle = styled(Pressable)`
+const DragHandle = styled(View)`
   align-self: stretch;
   align-items: center;
   justify-content: center;

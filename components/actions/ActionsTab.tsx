@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 
 import { useActionCommands } from '../../hooks/useActionCommands';
 import { useActionContext } from '../../hooks/useActionContext';
@@ -8,12 +8,11 @@ import { clearUndetectableReleases } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionList } from './ActionList';
-import { ActionListFooter } from './ActionListFooter';
 import { ActionOptionsSheet } from './ActionOptionsSheet';
 import { ActionPickerSheet } from './ActionPickerSheet';
 import type { ActionSheetRequest } from './ActionRow';
 
-export function ActionsTab() {
+export const ActionsTab = memo(function ActionsTab() {
   const draft = useDraft((keyMap) => keyMap);
   const context = useActionContext();
   const lookups = useDraftLookups();
@@ -25,6 +24,7 @@ export function ActionsTab() {
   const keyMap = useMemo(() => clearUndetectableReleases(draft, context), [draft, context]);
   const openAction = draft.actions.find(({ id }) => id === openSheet?.actionId);
   const closeSheet = () => setOpenSheet(undefined);
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
 
   const addAction = useCallback(
     (action: Action) => {
@@ -45,13 +45,7 @@ export function ActionsTab() {
         keyMap={keyMap}
         lookups={lookups}
         commands={commands}
-        footer={
-          <ActionListFooter
-            keyMap={keyMap}
-            names={lookups.names}
-            onAddAction={() => setIsPickerOpen(true)}
-          />
-        }
+        onAddAction={openPicker}
         onOpenSheet={setOpenSheet}
       />
       {isPickerOpen && (
@@ -76,4 +70,4 @@ export function ActionsTab() {
       )}
     </>
   );
-}
+});

@@ -4,9 +4,10 @@ import { FlatList } from 'react-native';
 
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { useProblemContext } from '../../hooks/useProblemContext';
+import { useViewableRange } from '../../hooks/useViewableRange';
 import type { NameLookup } from '../../services/actions/types';
 import type { KeyMap } from '../../services/model/keyMap';
-import { CREATE_BUTTON_CLEARANCE_DP, EmptyState, useContentStyle } from '../ui';
+import { CREATE_BUTTON_CLEARANCE_DP, DeferredUpdates, EmptyState, useContentStyle } from '../ui';
 import { HomeEmptyState } from './HomeEmptyState';
 import { KeyMapRow } from './KeyMapRow';
 import { ServiceBanners } from './ServiceBanners';
@@ -38,18 +39,22 @@ export const KeyMapList = memo(function KeyMapList({
 }: KeyMapListProps) {
   const problemContext = useProblemContext();
   const contentStyle = useContentStyle();
+  const [viewableRange, handleViewableItemsChanged] = useViewableRange();
   return (
     <FlatList
       testID="key-map-list"
       data={keyMaps}
-      renderItem={({ item }) => (
-        <KeyMapRow
-          keyMap={item}
-          isSelected={selectedIds?.has(item.id)}
-          problemContext={problemContext}
-          {...rowProps}
-        />
+      renderItem={({ item, index }) => (
+        <DeferredUpdates isEnabled={index < viewableRange.min || index > viewableRange.max}>
+          <KeyMapRow
+            keyMap={item}
+            isSelected={selectedIds?.has(item.id)}
+            problemContext={problemContext}
+            {...rowProps}
+          />
+        </DeferredUpdates>
       )}
+      onViewableItemsChanged={handleViewableItemsChanged}
       ListHeaderComponent={<ServiceBanners />}
       ListEmptyComponent={isFiltered ? NoMatches : HomeEmptyState}
       contentContainerStyle={[

@@ -6,7 +6,7 @@ export { ChoiceMark, ChoiceRow } from './ChoiceRow';
 export { ColorField } from './ColorField';
 export { CREATE_BUTTON_CLEARANCE_DP, CreateButton } from './CreateButton';
 export { getCustomActionProps, type CustomAction } from './customActions';
-export { Deferred } from './Deferred';
+export { Deferred, DeferredUpdates } from './Deferred';
 export { Dialog, DiscardDialog } from './Dialog';
 export { DotGrid } from './DotGrid';
 export { EmptyState } from './EmptyState';
