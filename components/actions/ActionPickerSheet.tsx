@@ -8,15 +8,14 @@ import { useScopedToast } from '../../hooks/useScopedToast';
 import { useServiceState } from '../../hooks/useServiceState';
 import type { RegisteredAction } from '../../services/actions/registry';
 import { searchActions } from '../../services/actions/search';
-import type { ActionCategory } from '../../services/actions/types';
+import { ACTION_CATEGORIES, type ActionCategory } from '../../services/actions/types';
 import { findUnavailability } from '../../services/macros/actionAvailability';
 import { hasFloatingButton } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { createAction } from '../../services/model/factories';
-import { Deferred, EmptyState, ListSheet, SearchField } from '../ui';
+import { Deferred, EmptyState, FilterChips, ListSheet, SearchField } from '../ui';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionPickerRow } from './ActionPickerRow';
-import { CategoryChips } from './CategoryChips';
 
 type ActionPickerSheetProps = { onAdd(action: Action): void; onClose(): void };
 
@@ -74,7 +73,12 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
           {/* Search results need the room above the keyboard, and come next in the focus order. */}
           {!hasSearchResults && (
             <Deferred>
-              <CategoryChips value={filter.category} onChange={selectCategory} />
+              <FilterChips
+                label="Category"
+                options={ACTION_CATEGORIES}
+                value={filter.category}
+                onChange={selectCategory}
+              />
             </Deferred>
           )}
         </>

@@ -1,10 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { searchKeys } from '../../services/keys/searchKeys';
 import { KEY_GROUPS, type KeyDefinition, type KeyGroup } from '../../services/keys/types';
-import { Chip, EmptyState, ListRow, ListSheet, Row, SearchField } from '../ui';
+import { EmptyState, FilterChips, ListRow, ListSheet, SearchField } from '../ui';
 import { KeyCodeCap } from './TriggerKeyCap';
 
 type KeyPickerSheetProps = {
@@ -40,22 +39,12 @@ export function KeyPickerSheet({ includesMouseButtons, onSelect, onClose }: KeyP
       header={
         <>
           <SearchField label="Search keys" value={query} onChangeText={handleQueryChange} />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-          >
-            <Row $gap="small" role="radiogroup" aria-label="Key group">
-              {[undefined, ...KEY_GROUPS].map((group) => (
-                <Chip
-                  key={group ?? 'All'}
-                  label={group ?? 'All'}
-                  isSelected={group === selectedGroup}
-                  onPress={() => setSelectedGroup(group)}
-                />
-              ))}
-            </Row>
-          </ScrollView>
+          <FilterChips<KeyGroup>
+            label="Key group"
+            options={KEY_GROUPS}
+            value={selectedGroup}
+            onChange={setSelectedGroup}
+          />
         </>
       }
       list={{

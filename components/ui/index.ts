@@ -11,6 +11,7 @@ export { Dialog, DiscardDialog } from './Dialog';
 export { DotGrid } from './DotGrid';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
+export { FilterChips } from './FilterChips';
 export { FormSheet } from './FormSheet';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

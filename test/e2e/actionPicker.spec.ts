@@ -60,6 +60,8 @@ test('the first search result follows the search field in the focus order', asyn
 }) => {
   await openPicker({ phone, app }, 'Flashlight toggle');
   await expect(getRadio(app, 'All')).toBeHidden();
+  // The rows for a query render later than the search field.
+  await getPickerRow(page, 'Flashlight toggle').waitFor();
   await getButton(app, 'Clear search').press('Tab');
   await expect(getPickerRow(page, 'Flashlight toggle')).toBeFocused();
 });
