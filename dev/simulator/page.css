@@ -56,6 +56,7 @@ body > div:not(#root):has([aria-modal]) {
   overflow: clip;
   border-radius: 34px;
   contain: strict;
+  visibility: var(--modal-visibility);
 }
 
 /* A browser scrolls a hidden overflow to reveal a focused child, which would displace a sheet. */
@@ -63,8 +64,9 @@ body > div:not(#root):has([aria-modal]) {
   overflow: clip !important;
 }
 
-body:has([data-testid='knurl-app'][inert]) > div:not(#root):has([aria-modal]) {
-  visibility: hidden;
+/* A combinator after :has() would make Chromium restyle every div whenever the app adds a node. */
+body:has([data-testid='knurl-app'][inert]) {
+  --modal-visibility: hidden;
 }
 
 @media (width >= 900px) {
