@@ -1,13 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
-import { FlatList } from 'react-native';
 
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { useProblemContext } from '../../hooks/useProblemContext';
 import { useViewableRange } from '../../hooks/useViewableRange';
 import type { NameLookup } from '../../services/actions/types';
 import type { KeyMap } from '../../services/model/keyMap';
-import { CREATE_BUTTON_CLEARANCE_DP, DeferredUpdates, EmptyState, useContentStyle } from '../ui';
+import { CardList, CREATE_BUTTON_CLEARANCE_DP, DeferredUpdates, EmptyState } from '../ui';
 import { HomeEmptyState } from './HomeEmptyState';
 import { KeyMapRow } from './KeyMapRow';
 import { ServiceBanners } from './ServiceBanners';
@@ -38,10 +37,9 @@ export const KeyMapList = memo(function KeyMapList({
   ...rowProps
 }: KeyMapListProps) {
   const problemContext = useProblemContext();
-  const contentStyle = useContentStyle();
   const [viewableRange, handleViewableItemsChanged] = useViewableRange();
   return (
-    <FlatList
+    <CardList
       testID="key-map-list"
       data={keyMaps}
       renderItem={({ item, index }) => (
@@ -57,10 +55,7 @@ export const KeyMapList = memo(function KeyMapList({
       onViewableItemsChanged={handleViewableItemsChanged}
       ListHeaderComponent={<ServiceBanners />}
       ListEmptyComponent={isFiltered ? NoMatches : HomeEmptyState}
-      contentContainerStyle={[
-        contentStyle,
-        keyMaps.length > 0 && { paddingBottom: CREATE_BUTTON_CLEARANCE_DP },
-      ]}
+      contentContainerStyle={keyMaps.length > 0 && { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       maxToRenderPerBatch={4}

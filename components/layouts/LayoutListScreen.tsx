@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { openLayoutEditor } from '../../hooks/navigation';
 import { useAccessRequest } from '../../hooks/useAccessRequest';
@@ -14,12 +13,12 @@ import { findLimitViolation } from '../../services/model/limitViolation';
 import {
   Banner,
   Button,
+  CardList,
   CREATE_BUTTON_CLEARANCE_DP,
   CreateButton,
   EmptyState,
   Row,
   Screen,
-  useContentStyle,
 } from '../ui';
 import { FloatingButtonFace } from './FloatingButtonFace';
 import { LayoutModal, type LayoutModalRequest } from './LayoutModal';
@@ -36,7 +35,6 @@ export function LayoutListScreen() {
   const isOverlayGranted = useServiceState((state) => state.overlayGranted);
   const requestAccess = useAccessRequest();
   const showToast = useToast();
-  const contentStyle = useContentStyle();
   const [modal, setModal] = useState<LayoutModalRequest>();
 
   // Checked here, so that nobody arranges a layout that can't be saved.
@@ -74,12 +72,12 @@ export function LayoutListScreen() {
 
   return (
     <Screen isTab isScrollable={false} title="Floating layouts">
-      <FlatList
+      <CardList
         data={layouts}
         renderItem={({ item }) => <LayoutRow layout={item} setModal={setModal} />}
         ListHeaderComponent={isOverlayGranted ? null : overlayBanner}
         ListEmptyComponent={emptyState}
-        contentContainerStyle={[contentStyle, { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }]}
+        contentContainerStyle={{ paddingBottom: CREATE_BUTTON_CLEARANCE_DP }}
         initialNumToRender={6}
         windowSize={3}
       />

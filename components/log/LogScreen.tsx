@@ -3,14 +3,13 @@ import Activity from 'lucide-react-native/icons/activity';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { useClearLog, useLog } from '../../hooks/useLog';
 import { useNameLookup } from '../../hooks/useNameLookup';
 import { useIsServiceRunning } from '../../hooks/useServiceState';
 import { buildLogRows } from '../../services/log/logRows';
 import { ServiceOffBanner } from '../access/ServiceOffBanner';
-import { Column, EmptyState, IconButton, ListCard, ListRow, Screen, useContentStyle } from '../ui';
+import { CardList, Column, EmptyState, IconButton, ListCard, ListRow, Screen } from '../ui';
 import { KeyTesterSheet } from './KeyTesterSheet';
 import { PressCardView } from './PressCardView';
 import { RunCardView } from './RunCardView';
@@ -38,9 +37,8 @@ function LogList({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
   const cards = useDeferredValue(useLog((state) => state.cards));
   const rows = useMemo(() => buildLogRows(cards), [cards]);
   const names = useNameLookup();
-  const contentStyle = useContentStyle();
   return (
-    <FlatList
+    <CardList
       data={rows}
       keyExtractor={({ card }) => card.id}
       renderItem={({ item: { card, occurrenceCount } }) =>
@@ -52,7 +50,6 @@ function LogList({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
       }
       initialNumToRender={6}
       windowSize={5}
-      contentContainerStyle={contentStyle}
       ListHeaderComponent={<LogHeader onOpenKeyTester={onOpenKeyTester} />}
       ListEmptyComponent={
         <EmptyState

@@ -1,6 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useMemo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
 import { useNameLookup } from '../../hooks/useNameLookup';
 import type { BackupEntries, KeyMapEntry } from '../../services/backup/backupEntries';
@@ -8,7 +7,7 @@ import type { ImportNote } from '../../services/backup/importNote';
 import { formatCount, formatNumber } from '../../services/common/format';
 import type { FloatingLayout } from '../../services/model/layout';
 import { indexButtons } from '../../services/model/missingButtons';
-import { Card, ListCard, ListRow, SectionTitle, Text, useContentStyle } from '../ui';
+import { Card, CardList, ListCard, ListRow, SectionTitle, Text } from '../ui';
 import { KeyMapEntryCard } from './KeyMapEntryCard';
 import { Remark } from './Remark';
 import { NOTE_BADGES } from './restoreTexts';
@@ -27,7 +26,6 @@ function createSection(title: string, items: readonly ListItem[]): ListItem[] {
 }
 
 export function BackupContentsList({ header, entries, layouts }: BackupContentsListProps) {
-  const contentStyle = useContentStyle();
   const names = useNameLookup();
   const buttons = useMemo(() => indexButtons(layouts), [layouts]);
   const { flaggedEntries, unflaggedEntries, generalNotes } = entries;
@@ -61,12 +59,11 @@ export function BackupContentsList({ header, entries, layouts }: BackupContentsL
   }
 
   return (
-    <FlatList
+    <CardList
       data={items}
       keyExtractor={(_, index) => String(index)}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      contentContainerStyle={contentStyle}
       initialNumToRender={5}
       windowSize={7}
       tabIndex={0}

@@ -1,6 +1,7 @@
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
+export { CardList } from './CardList';
 export { Chip } from './Chip';
 export { ChoiceMark, ChoiceRow } from './ChoiceRow';
 export { ColorField } from './ColorField';

@@ -136,6 +136,16 @@ test('a list of 1,000 key maps renders only the rows near the screen', async ({ 
   expect(await app.getByRole('switch').count()).toBeLessThan(30);
 });
 
+// FlatList renders every remaining row if its render window ends between two cells.
+test("the list's cells have no gap between them", async ({ phone, app }) => {
+  await phone.open({ data: buildAppData([buildKeyMap(), buildKeyMap()]) });
+  const [header, firstCell, secondCell] = await app
+    .getByTestId('key-map-list')
+    .locator(':scope > div > div')
+    .evaluateAll((cells) => cells.map((cell) => cell.getBoundingClientRect().toJSON()));
+  expect([firstCell.top, secondCell.top]).toEqual([header.bottom, firstCell.bottom]);
+});
+
 test.describe('ideas', () => {
   async function saveIdea(phone, app, name) {
     await phone.open();
