@@ -10,14 +10,12 @@ export function useOpenSettings(): (page: SettingsPage) => void {
   const showToast = useToast();
   return useCallback(
     (page) => {
-      input
-        .openSettings(page)
-        .catch(() =>
-          showToast({
-            title: "Couldn't open that page",
-            message: "Look for it in your phone's Settings app.",
-          }),
-        );
+      input.openSettings(page).catch(() =>
+        showToast({
+          title: "Couldn't open that page",
+          message: "Look for it in your phone's Settings app.",
+        }),
+      );
     },
     [input, showToast],
   );
