@@ -155,6 +155,13 @@ describe('time ranges', () => {
     ).toEqual([true, false]);
   });
 
+  test('a map becomes live when its range begins, with no other change', () => {
+    const keyMap = defineMap('A', { constraints: [workHours] });
+    expect(playTimeline([keyMap], 'A+0 A+60000', getOptionsAt('FRI', '08:59')).fired).toEqual([
+      'A@60000',
+    ]);
+  });
+
   test('the range is in local time', () => {
     expect(doesFire([workHours], getOptionsAt('FRI', '07:30', 2 * 3_600_000))).toBe(true);
   });
