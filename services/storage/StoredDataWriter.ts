@@ -30,7 +30,9 @@ export class StoredDataWriter {
     loaded: LoadedData,
   ) {
     this.writtenData = { ...loaded.data };
-    for (const section of loaded.unwrittenSections) delete this.writtenData[section];
+    for (const section of [...loaded.unwrittenSections, ...loaded.outdatedSections]) {
+      delete this.writtenData[section];
+    }
     this.unreadableSections = new Set(loaded.unreadableSections);
     this.hasWriteAheadFile = loaded.unwrittenSections.length > 0;
   }

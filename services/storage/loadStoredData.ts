@@ -23,11 +23,18 @@ export type LoadedData = {
   unreadableSections: Section[];
   /** The sections that came from the write-ahead file, and are not yet under their storage keys. */
   unwrittenSections: Section[];
+  /** The intact sections that another app version wrote. Writing them again spares later launches the validation. */
+  outdatedSections: Section[];
   /** The last good copies of sections that were unreadable, in this launch or an earlier one. */
   recoverableData: Partial<AppData>;
 };
 
-type LoadedSection = { isReadable: boolean; data?: Partial<AppData>; copy?: Partial<AppData> };
+type LoadedSection = {
+  isReadable: boolean;
+  isOutdated?: boolean;
+  data?: Partial<AppData>;
+  copy?: Partial<AppData>;
+};
 
 /** A file that cannot be read counts as absent, so that it never stops the app from starting. */
 function readOptionalFile({ files }: StorageServices, fileName: string): Promise<string | null> {
@@ -41,11 +48,11 @@ async function loadSection(services: StorageServices, section: Section): Promise
     readOptionalFile(services, getWriterVersionFileName(section)),
   ]);
   const text = result.status === 'fulfilled' ? result.value : null;
+  const isIntact = text !== null && text === lastGoodText;
   // Data is validated before it is written, so an intact value from this version needs no check.
-  const isValidated =
-    text !== null && text === lastGoodText && writerVersion === services.device.appVersion;
+  const isValidated = isIntact && writerVersion === services.device.appVersion;
   const data = isValidated ? parseValidatedSection(text, section) : parseSection(text, section);
-  if (data) return { isReadable: true, data };
+  if (data) return { isReadable: true, isOutdated: isIntact && !isValidated, data };
 
   // Android deletes a corrupt database, so an absent key that has a last good copy was lost.
   const wasNeverWritten =
@@ -73,16 +80,18 @@ export async function loadStoredData(services: StorageServices): Promise<LoadedD
     data: { ...EMPTY_APP_DATA, ...unwrittenData },
     unreadableSections: [],
     unwrittenSections: SECTIONS.filter((section) => section in unwrittenData),
+    outdatedSections: [],
     recoverableData: {},
   };
 
-  for (const [section, { isReadable, data, copy }, recoverableText] of storedSections) {
+  for (const [section, { isReadable, isOutdated, data, copy }, recoverableText] of storedSections) {
     Object.assign(loaded.recoverableData, parseSection(recoverableText, section));
     if (section in unwrittenData) continue;
 
     Object.assign(loaded.data, data);
     Object.assign(loaded.recoverableData, copy);
     if (!isReadable) loaded.unreadableSections.push(section);
+    if (isOutdated) loaded.outdatedSections.push(section);
   }
   return loaded;
 }

@@ -23,6 +23,15 @@ test('a value that another version wrote is validated', async () => {
   expect(parseKeyMaps).toHaveBeenCalledTimes(1);
 });
 
+test('only the first launch after an update validates the value', async () => {
+  const updatedDevice = { ...(await createDeviceWithSavedKeyMap()), appVersion: '1.1.0' };
+
+  await launchApp(updatedDevice);
+  await launchApp(updatedDevice);
+
+  expect(parseKeyMaps).toHaveBeenCalledTimes(1);
+});
+
 test('a value that became invalid after it was written is unreadable', async () => {
   const device = await createDeviceWithSavedKeyMap();
   const { storedValues } = device.disk;
