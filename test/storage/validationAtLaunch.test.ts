@@ -26,7 +26,7 @@ test('a value that another version wrote is validated', async () => {
 test('only the first launch after an update validates the value', async () => {
   const updatedDevice = { ...(await createDeviceWithSavedKeyMap()), appVersion: '1.1.0' };
 
-  await launchApp(updatedDevice);
+  await (await launchApp(updatedDevice)).synchronizer.synchronizeData();
   await launchApp(updatedDevice);
 
   expect(parseKeyMaps).toHaveBeenCalledTimes(1);
