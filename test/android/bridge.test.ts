@@ -103,7 +103,7 @@ test('Kotlin emits every event of InputService', () => {
 test.each([
   ['ServiceState', 'android/bridge/ServiceStateReader.kt', 'readState'],
   ['InputDevice', 'android/bridge/ServiceStateReader.kt', 'readInputDevices'],
-  ['RecordedKeyEvent', 'android/service/EngineReporter.kt', 'onKeyRecorded'],
+  ['RecordedKeyEvent', 'engine/RecordedKeyEvent.kt', 'encodeRecordedKey'],
   ['JournalEntry', 'engine/service/Journal.kt', 'encodeJournalEntries'],
   ['InstalledApp', 'android/bridge/InstalledContent.kt', 'listApps'],
   ['LabelledId', 'android/bridge/InstalledContent.kt', 'listKeyboards'],

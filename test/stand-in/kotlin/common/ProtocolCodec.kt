@@ -3,7 +3,6 @@ package app.knurl.standin
 import app.knurl.engine.EngineStatus
 import app.knurl.engine.Pause
 import app.knurl.engine.PhoneState
-import app.knurl.engine.RecordedKeyEvent
 import app.knurl.engine.Screen
 import app.knurl.engine.WallTime
 import app.knurl.engine.gestures.TouchStroke
@@ -55,13 +54,4 @@ internal fun encodeStroke(stroke: TouchStroke) = mapOf(
     "durationMs" to stroke.durationMs,
     "isContinuation" to stroke.isContinuation,
     "willContinue" to stroke.willContinue,
-)
-
-internal fun encodeRecordedKey(event: RecordedKeyEvent) = mapOf(
-    "keyCode" to event.keyCode,
-    "scanCode" to event.scanCode,
-    "fingerprintGesture" to event.swipeDirection?.name,
-    "deviceId" to event.deviceId,
-    "edge" to if (event.isDown) "down" else "up",
-    "timeMs" to event.timeMs,
 )

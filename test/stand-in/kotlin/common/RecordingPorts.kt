@@ -10,6 +10,7 @@ import app.knurl.engine.ResultCallback
 import app.knurl.engine.Scheduler
 import app.knurl.engine.WallTime
 import app.knurl.engine.calls.DeviceCall
+import app.knurl.engine.encodeRecordedKey
 import app.knurl.engine.gestures.TouchStroke
 import app.knurl.engine.log.LogEntry
 import app.knurl.engine.log.encodeLogEntry
@@ -75,5 +76,8 @@ internal class RecordingPorts :
     override fun onKeyMapEnabledChanged(keyMapId: String, isEnabled: Boolean) =
         addEffect("keyMapEnabled", "keyMapId" to keyMapId, "enabled" to isEnabled)
 
-    override fun onKeyRecorded(event: RecordedKeyEvent) = addEffect("keyRecorded", "event" to encodeRecordedKey(event))
+    override fun onKeyRecorded(event: RecordedKeyEvent) = addEffect(
+        "keyRecorded",
+        "event" to encodeRecordedKey(event, deviceName = null),
+    )
 }
