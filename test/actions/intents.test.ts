@@ -209,6 +209,14 @@ describe('common intents', () => {
     expect(compileCall('COMPOSE_EMAIL', { to }).data).toBe('mailto:ana@example.com,bo@example.com');
   });
 
+  test.each([
+    [27, 'android.settings.WIRELESS_SETTINGS'],
+    [28, 'android.settings.DATA_USAGE_SETTINGS'],
+  ])('on API %i the data usage page opens %s', (apiLevel, expectedAction) => {
+    const call = compileCall('OPEN_SETTINGS', { page: 'DATA_USAGE_SETTINGS' }, { apiLevel });
+    expect(call.action).toBe(expectedAction);
+  });
+
   testLimits([
     ['COMPOSE_EMAIL', 'to', 'ana@example.com', 'ana'],
     ['SEND_INTENT', 'flags', 2 ** 31 - 1, 2 ** 31],
