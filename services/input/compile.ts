@@ -8,7 +8,7 @@ import type { AppData } from '../model/appData';
 import type { KeyMap } from '../model/keyMap';
 import type { FloatingLayout } from '../model/layout';
 import { indexButtons, type ButtonIndex } from '../model/missingButtons';
-import { ANY_DEVICE, DEFAULT_PARALLEL_WINDOW_MS, type Trigger } from '../model/trigger';
+import { acceptsAnyDevice, DEFAULT_PARALLEL_WINDOW_MS, type Trigger } from '../model/trigger';
 import { findUnusableReason } from '../model/unusableKeyMaps';
 import { isParallelTrigger } from '../triggers/triggerShape';
 import {
@@ -57,7 +57,7 @@ function compileTrigger(trigger: Trigger): CompiledTrigger {
       scanCode: key.scanCode,
       floatingButtonId: key.floatingButtonId,
       fingerprintGesture: key.fingerprintGesture,
-      deviceId: key.source === 'KEY' && key.deviceId !== ANY_DEVICE ? key.deviceId : undefined,
+      deviceId: acceptsAnyDevice(key) ? undefined : key.deviceId,
       clickType: key.clickType,
       consumeEvent: key.consumeEvent,
     })),

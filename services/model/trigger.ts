@@ -53,7 +53,7 @@ export type KeyIdentity = Pick<
 export function getKeyIdentity(key: KeyIdentity): string {
   switch (key.source) {
     case 'KEY':
-      return key.keyCode ? `key:${key.keyCode}` : `scan:${key.scanCode ?? 0}`;
+      return key.keyCode ? String(key.keyCode) : `scan:${key.scanCode ?? 0}`;
     case 'FLOATING_BUTTON':
       return `button:${key.floatingButtonId}`;
     case 'FINGERPRINT':
@@ -61,9 +61,14 @@ export function getKeyIdentity(key: KeyIdentity): string {
   }
 }
 
+/** Floating buttons and swipes have no device, whatever their `deviceId`. */
+export function acceptsAnyDevice({ source, deviceId }: TriggerKey): boolean {
+  return source !== 'KEY' || deviceId === ANY_DEVICE;
+}
+
 /** Whether one physical press could match both keys. */
 export function canMatchSamePress(first: TriggerKey, second: TriggerKey): boolean {
-  const deviceIds = [first.deviceId, second.deviceId];
-  const sharesDevice = deviceIds.includes(ANY_DEVICE) || first.deviceId === second.deviceId;
+  const sharesDevice =
+    acceptsAnyDevice(first) || acceptsAnyDevice(second) || first.deviceId === second.deviceId;
   return sharesDevice && getKeyIdentity(first) === getKeyIdentity(second);
 }

@@ -1,100 +1,153 @@
 import {
+  acceptsAnyDevice,
   canMatchSamePress,
-  DEFAULT_PARALLEL_WINDOW_MS,
   type Trigger,
   type TriggerKey,
 } from '../model/trigger';
-import { getParallelPressKeys } from '../model/triggerDefect';
-import { isLongParallelTrigger, isParallelTrigger, isSingleShortPress } from './triggerShape';
+import { getPressPattern, type Gap, type PressPattern } from './pressPattern';
+import { canHoldKey } from './triggerShape';
+import { isTypingKey } from './typingKeys';
 
 /** How long a complete trigger waits for a rival (rule 9), and which feature of it is the cause. */
-export type Wait = {
-  durationMs: number;
-  cause: 'LONG_PRESS' | 'DOUBLE_PRESS' | 'PRESS_COUNT' | 'SEQUENCE' | 'PARALLEL';
-};
+export type Wait = { durationMs: number; cause: Gap['cause'] | 'LONG_PRESS' | 'PARALLEL' };
 
-/** One press of a trigger that is not parallel. `gap` is the time allowed for the next press. */
-type Step = { key: TriggerKey; isLong: boolean; gap: Wait };
+type Keys = readonly TriggerKey[];
 
-function flattenSteps({ keys, pressCount, doublePressMs, sequenceTimeoutMs }: Trigger): Step[] {
-  return keys.flatMap((key) => {
-    const isDouble = key.clickType === 'DOUBLE';
-    const repeatedStep: Step = {
-      key,
-      isLong: false,
-      gap: { durationMs: doublePressMs, cause: isDouble ? 'DOUBLE_PRESS' : 'PRESS_COUNT' },
-    };
-    const lastStep: Step = {
-      key,
-      isLong: key.clickType === 'LONG',
-      gap: { durationMs: sequenceTimeoutMs, cause: 'SEQUENCE' },
-    };
-    return [...Array<Step>(isDouble ? 1 : pressCount - 1).fill(repeatedStep), lastStep];
+function isLongKey(key: TriggerKey | undefined): boolean {
+  return key?.clickType === 'LONG';
+}
+
+/** Whether `keys` begins with the presses of `prefix`, each Long in both or in neither. */
+function startsWithKeys(keys: Keys, prefix: Keys): boolean {
+  return prefix.every((prefixKey, index) => {
+    const key = keys[index];
+    return key && isLongKey(key) === isLongKey(prefixKey) && canMatchSamePress(key, prefixKey);
   });
 }
 
-function isSameStep(step: Step, other: Step | undefined): boolean {
-  return other?.isLong === step.isLong && canMatchSamePress(step.key, other.key);
+function sortAnyDeviceLast(keys: Keys): TriggerKey[] {
+  return keys.filter((key) => !acceptsAnyDevice(key)).concat(keys.filter(acceptsAnyDevice));
 }
 
-function containsAllKeys(keys: readonly TriggerKey[], subset: readonly TriggerKey[]): boolean {
-  return subset.every((subsetKey) => keys.some((key) => canMatchSamePress(key, subsetKey)));
+/** Whether each key of `subset` matches a different one of `keys`, in any order. */
+function containsAllKeys(keys: Keys, subset: Keys): boolean {
+  if (subset.length < 2) {
+    return subset.every((subsetKey) => keys.some((key) => canMatchSamePress(key, subsetKey)));
+  }
+  // Keys with a device are paired first, so that none takes an any-device key that another needs.
+  const unpairedKeys = sortAnyDeviceLast(keys);
+  for (const subsetKey of sortAnyDeviceLast(subset)) {
+    const index = unpairedKeys.findIndex((key) => canMatchSamePress(key, subsetKey));
+    if (index === -1) return false;
+    unpairedKeys.splice(index, 1);
+  }
+  return true;
 }
 
 /** Whether the same presses complete both triggers. A double press equals a count of 2. */
-export function areDuplicateTriggers(first: Trigger, second: Trigger): boolean {
-  if (isParallelTrigger(first) !== isParallelTrigger(second)) return false;
-  if (isParallelTrigger(first)) {
-    return (
-      isLongParallelTrigger(first) === isLongParallelTrigger(second) &&
-      containsAllKeys(first.keys, second.keys) &&
-      containsAllKeys(second.keys, first.keys)
-    );
+export function areDuplicateTriggers(firstTrigger: Trigger, secondTrigger: Trigger): boolean {
+  const first = getPressPattern(firstTrigger);
+  const second = getPressPattern(secondTrigger);
+  if (first.isParallel !== second.isParallel || first.keys.length !== second.keys.length) {
+    return false;
   }
-  const firstSteps = flattenSteps(first);
-  const secondSteps = flattenSteps(second);
+  if (!first.isParallel) return startsWithKeys(first.keys, second.keys);
   return (
-    firstSteps.length === secondSteps.length &&
-    firstSteps.every((step, index) => isSameStep(step, secondSteps[index]))
+    first.modifiers.length === second.modifiers.length &&
+    first.keys.some(isLongKey) === second.keys.some(isLongKey) &&
+    containsAllKeys(firstTrigger.keys, secondTrigger.keys)
   );
 }
 
-function findWaitForSteps(trigger: Trigger, rival: Trigger): Wait | undefined {
-  const steps = flattenSteps(trigger);
-  const rivalSteps = flattenSteps(rival);
-  const lastStep = steps.at(-1);
-  const rivalStep = rivalSteps[steps.length - 1];
-  if (!lastStep || !rivalStep || !canMatchSamePress(lastStep.key, rivalStep.key)) return undefined;
-  if (!steps.slice(0, -1).every((step, index) => isSameStep(step, rivalSteps[index]))) {
-    return undefined;
-  }
-  if (rivalStep.isLong && !lastStep.isLong) {
-    return { durationMs: rival.longPressMs, cause: 'LONG_PRESS' };
-  }
-  const hasMoreSteps = rivalSteps.length > steps.length;
-  return hasMoreSteps && isSameStep(lastStep, rivalStep) ? rivalStep.gap : undefined;
+/** Rule 8: while a modifier is held, a typing key matches only the triggers that name it. */
+function isExcludedByModifier({ keys, modifiers }: PressPattern, rival: Trigger): boolean {
+  return (
+    modifiers.some(({ keyCode }) => !rival.keys.some((key) => key.keyCode === keyCode)) &&
+    keys.some(({ keyCode }) => isTypingKey(keyCode))
+  );
 }
 
-function findWaitForParallel(trigger: Trigger, rival: Trigger): Wait | undefined {
-  const completesAtLastDown = isParallelTrigger(trigger)
-    ? !isLongParallelTrigger(trigger)
-    : isSingleShortPress(trigger);
-  const pressKeys = getParallelPressKeys(trigger.keys);
-  const rivalPressKeys = getParallelPressKeys(rival.keys);
-  const rivalModifiers = rival.keys.filter((key) => !rivalPressKeys.includes(key));
-  const isPartOfRival =
-    containsAllKeys(rivalPressKeys, pressKeys) && containsAllKeys(trigger.keys, rivalModifiers);
-  if (!completesAtLastDown || !isPartOfRival) return undefined;
-
-  if (rivalPressKeys.length > pressKeys.length) {
-    return { durationMs: rival.parallelWindowMs ?? DEFAULT_PARALLEL_WINDOW_MS, cause: 'PARALLEL' };
-  }
-  if (isLongParallelTrigger(rival)) return { durationMs: rival.longPressMs, cause: 'LONG_PRESS' };
-  return undefined;
+/** Returns the time from the last down until the pattern is complete. */
+function getHoldMs({ keys, longPressMs }: PressPattern): number {
+  return isLongKey(keys.at(-1)) ? longPressMs : 0;
 }
 
-/** Returns how long `trigger`, once complete, waits while `rival` is live. */
-export function findWait(trigger: Trigger, rival: Trigger): Wait | undefined {
-  if (isParallelTrigger(rival)) return findWaitForParallel(trigger, rival);
-  return isParallelTrigger(trigger) ? undefined : findWaitForSteps(trigger, rival);
+/** Returns the part of `timeoutMs`, which starts at the last down, that outlasts `own`. */
+function findHeldWait(
+  own: PressPattern,
+  timeoutMs: number,
+  cause: Wait['cause'],
+): Wait | undefined {
+  const durationMs = timeoutMs - getHoldMs(own);
+  return durationMs > 0 ? { durationMs, cause } : undefined;
+}
+
+function findWaitForParallel(own: PressPattern, rival: PressPattern): Wait | undefined {
+  const isOwnLong = own.keys.some(isLongKey);
+  const isRivalLong = rival.keys.some(isLongKey);
+  const hasMoreKeys = rival.keys.length > own.keys.length;
+  const usesMore = isOwnLong ? isRivalLong && hasMoreKeys : isRivalLong || hasMoreKeys;
+  const isRival =
+    usesMore &&
+    own.isParallel &&
+    own.keys.every(canHoldKey) &&
+    containsAllKeys(own.modifiers, rival.modifiers) &&
+    containsAllKeys(rival.keys, own.keys);
+  if (!isRival) return undefined;
+  return hasMoreKeys
+    ? findHeldWait(own, rival.parallelWindowMs, 'PARALLEL')
+    : findHeldWait(own, rival.longPressMs, 'LONG_PRESS');
+}
+
+/** Counts the first steps of a sequence that the downs of `modifiers` can match. */
+function countModifierSteps(steps: Keys, modifiers: Keys): number {
+  let count = Math.min(steps.length, modifiers.length);
+  while (count > 0 && !containsAllKeys(modifiers, steps.slice(0, count))) count--;
+  return count;
+}
+
+/** Whether the presses of `own` take a sequence through `steps`, up to the down of the last one. */
+function canEnterSteps(own: PressPattern, steps: Keys): boolean {
+  const earlierSteps = steps.slice(0, -1);
+  if (!own.isParallel) {
+    return (
+      startsWithKeys(own.keys, earlierSteps) && containsAllKeys(own.keys.slice(-1), steps.slice(-1))
+    );
+  }
+  // Parallel keys go down together, and each stays down until the last one has.
+  return (
+    earlierSteps.every((key) => !isLongKey(key) && canHoldKey(key)) &&
+    containsAllKeys(own.keys, steps)
+  );
+}
+
+function findWaitForSequence(own: PressPattern, rival: PressPattern): Wait | undefined {
+  const startIndex = countModifierSteps(rival.keys, own.modifiers);
+  const lastIndex = startIndex + own.keys.length - 1;
+  const steps = rival.keys.slice(startIndex, lastIndex + 1);
+  const lastStep = rival.keys[lastIndex];
+  if (!lastStep || !canEnterSteps(own, steps)) return undefined;
+  if (isLongKey(lastStep) && !canHoldKey(lastStep)) return undefined;
+
+  const gap = rival.gaps[lastIndex];
+  const longPressWait = findHeldWait(own, rival.longPressMs, 'LONG_PRESS');
+  if (!isLongKey(own.keys.at(-1))) return isLongKey(lastStep) ? longPressWait : gap;
+
+  // A rival must take each Long press as Long, unless it began earlier, on one of the modifiers.
+  const isOlderAttempt = startIndex > 0;
+  if (!isOlderAttempt) return startsWithKeys(steps, own.keys) ? gap : undefined;
+  if (isLongKey(lastStep)) return gap ?? longPressWait;
+  // Rule 7 limits how long a Short step may be held.
+  return gap && Math.max(rival.longPressMs, gap.durationMs) > own.longPressMs ? gap : undefined;
+}
+
+/**
+ * Returns how long `trigger`, once complete, can wait while `rivalTrigger` is live. It assumes that
+ * parallel keys go down together, in any order, and that the presses of a sequence do not overlap.
+ */
+export function findWait(trigger: Trigger, rivalTrigger: Trigger): Wait | undefined {
+  const own = getPressPattern(trigger);
+  const rival = getPressPattern(rivalTrigger);
+  if (isExcludedByModifier(own, rivalTrigger)) return undefined;
+  return rival.isParallel ? findWaitForParallel(own, rival) : findWaitForSequence(own, rival);
 }

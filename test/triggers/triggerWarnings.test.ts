@@ -17,6 +17,8 @@ test.each([
   ['A, B', 'A & B', false],
   ['A', 'long A', false],
   ['A & B', 'long A & B', false],
+  ['A', 'CTRL_LEFT & A', false],
+  ['A@pad & A@keyboard & B', 'A & B', false],
 ])('%s and %s are duplicates: %s', (first, second, expected) => {
   expect(areDuplicateTriggers(parseTrigger(first), parseTrigger(second))).toBe(expected);
 });
@@ -48,8 +50,16 @@ test.each([
   ['A', 'B & A', '200 ms because “X” uses more keys together'],
   ['A & B', 'A & B & C', '200 ms because “X” uses more keys together'],
   ['A & B', 'long A & B', 'until you let go because “X” uses a long press'],
+  ['A & B', 'B, A, C', '1 s because “X” uses a longer sequence'],
+  ['CTRL_LEFT & F1', 'double F1', '300 ms because “X” uses a double press'],
 ])('%s beside %s waits %s', (draft, other, expected) => {
   expect(getWarnings(draft, other)).toEqual([`This key map waits ${expected}.`]);
+});
+
+test('the device of a floating button is ignored', () => {
+  expect(getWarnings('button:one@pad', 'double button:one@keyboard')).toEqual([
+    'This key map waits 300 ms because “X” uses a double press.',
+  ]);
 });
 
 test('a draft that delays another key map says so', () => {
