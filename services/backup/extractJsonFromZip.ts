@@ -3,10 +3,11 @@ import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
 import { formatMegabytes } from '../common/format';
 import { LIMITS } from '../model/limits';
 import { BackupError } from './backup';
+import { hasMatchingChecksum } from './zipChecksum';
 
 /** Deflate expands at most 1,032 times, so a chunk overshoots the size limit by at most 4 MB. */
 const CHUNK_BYTES = 4096;
-const DAMAGED_ZIP_CAUSE = 'The zip file is damaged or incomplete.';
+const DAMAGED_ZIP_CAUSE = 'The zip file is damaged or incomplete. Copy or export it again.';
 
 // Names that start with a dot are metadata, such as the "._data.json" that macOS adds.
 const JSON_ENTRY_PATTERN = /(^|\/)[^./][^/]*\.json$/i;
@@ -72,5 +73,7 @@ export function extractJsonFromZip(bytes: Uint8Array): Uint8Array {
   if (otherEntry) {
     throw new BackupError('The zip file holds several JSON files. Unpack it and choose one.');
   }
-  return joinChunks(entry);
+  const entryBytes = joinChunks(entry);
+  if (!hasMatchingChecksum(bytes, entryBytes)) throw new BackupError(DAMAGED_ZIP_CAUSE);
+  return entryBytes;
 }
