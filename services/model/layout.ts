@@ -18,7 +18,7 @@ export const floatingButtonSchema = z.object({
   id: idSchema,
   layoutId: idSchema,
   label: buttonLabelSchema,
-  /** The button's centre, as fractions of the screen's width and height. */
+  /** The button's center, as fractions of the screen's width and height. */
   xPct: positionSchema,
   yPct: positionSchema,
   sizeDp: createIntegerSchema(RANGES.buttonSizeDp),

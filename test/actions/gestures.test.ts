@@ -1,6 +1,6 @@
 import { compileCall, getErrorPaths, testCalls, testLimits, validateAction } from './actionCalls';
 
-const centre = { x: 500, y: 1000 };
+const center = { x: 500, y: 1000 };
 const LANDSCAPE = { width: 2400, height: 1080 };
 
 /** Returns each stroke as text such as "0,0 10,20". */
@@ -60,36 +60,36 @@ describe('geometry', () => {
   });
 
   test("a double tap's gap runs from the first lift to the second touch", () => {
-    const [first, second] = compileCall('DOUBLE_TAP', { ...centre, gapMs: 80 }).strokes;
+    const [first, second] = compileCall('DOUBLE_TAP', { ...center, gapMs: 80 }).strokes;
     expect(second.startMs - first.durationMs).toBe(80);
   });
 
   test('a long press lasts its duration', () => {
-    expect(compileCall('LONG_TAP', { ...centre, ms: 900 }).strokes).toMatchObject([
+    expect(compileCall('LONG_TAP', { ...center, ms: 900 }).strokes).toMatchObject([
       { durationMs: 900 },
     ]);
   });
 
   test('a held touch lasts until the release', () => {
-    expect(compileCall('TOUCH_HOLD', centre).untilRelease).toBe(true);
+    expect(compileCall('TOUCH_HOLD', center).untilRelease).toBe(true);
   });
 
   test('a multi-tap touches every point at once', () => {
-    expect(compileCall('MULTI_TAP', { points: [centre, { x: 1, y: 2 }] }).strokes).toMatchObject([
-      { points: [centre], startMs: 0 },
+    expect(compileCall('MULTI_TAP', { points: [center, { x: 1, y: 2 }] }).strokes).toMatchObject([
+      { points: [center], startMs: 0 },
       { points: [{ x: 1, y: 2 }], startMs: 0 },
     ]);
   });
 
   test('a swipe runs from start to end in its duration', () => {
     const end = { x: 100, y: 300 };
-    expect(compileCall('SWIPE', { start: centre, end, ms: 250 }).strokes).toMatchObject([
-      { points: [centre, end], durationMs: 250 },
+    expect(compileCall('SWIPE', { start: center, end, ms: 250 }).strokes).toMatchObject([
+      { points: [center, end], durationMs: 250 },
     ]);
   });
 
   test("a swipe's fingers lie across the movement, a tenth of the short side apart", () => {
-    expect(getPaths('SWIPE', { start: centre, end: { x: 500, y: 400 }, fingers: 3 })).toEqual([
+    expect(getPaths('SWIPE', { start: center, end: { x: 500, y: 400 }, fingers: 3 })).toEqual([
       '392,1000 392,400',
       '500,1000 500,400',
       '608,1000 608,400',
@@ -98,9 +98,9 @@ describe('geometry', () => {
 
   test('a drag rests before it moves', () => {
     const end = { x: 10, y: 10 };
-    expect(compileCall('DRAG', { start: centre, end, holdMs: 700, ms: 200 })).toMatchObject({
+    expect(compileCall('DRAG', { start: center, end, holdMs: 700, ms: 200 })).toMatchObject({
       holdBeforeMs: 700,
-      strokes: [{ points: [centre, end], durationMs: 200 }],
+      strokes: [{ points: [center, end], durationMs: 200 }],
     });
   });
 
@@ -108,11 +108,11 @@ describe('geometry', () => {
     ['IN', ['700,1000 520,1000', '300,1000 480,1000']],
     ['OUT', ['520,1000 700,1000', '480,1000 300,1000']],
   ])('a pinch %s moves between its distance and a tenth of it', (direction, paths) => {
-    expect(getPaths('PINCH', { centre, direction, distance: 400 })).toEqual(paths);
+    expect(getPaths('PINCH', { centre: center, direction, distance: 400 })).toEqual(paths);
   });
 
-  test("a pinch's fingers lie evenly around the centre", () => {
-    const starts = getPaths('PINCH', { centre, distance: 400, fingers: 4 }).map(
+  test("a pinch's fingers lie evenly around the center", () => {
+    const starts = getPaths('PINCH', { centre: center, distance: 400, fingers: 4 }).map(
       (path) => path.split(' ')[0],
     );
     expect(starts).toEqual(['700,1000', '500,1200', '300,1000', '500,800']);
@@ -123,14 +123,17 @@ describe('geometry', () => {
     [-90, '500,900', '500,1100'],
   ])('a twist of %i degrees ends at %s and %s', (degrees, ...ends) => {
     expect(
-      getPaths('TWIST', { centre, radius: 100, degrees }).map((path) => path.split(' ').at(-1)),
+      getPaths('TWIST', { centre: center, radius: 100, degrees }).map((path) =>
+        path.split(' ').at(-1),
+      ),
     ).toEqual(ends);
   });
 
   test('a twist stays on its circle', () => {
-    const { points } = compileCall('TWIST', { centre, radius: 100, degrees: 180 }).strokes[0];
+    const { points } = compileCall('TWIST', { centre: center, radius: 100, degrees: 180 })
+      .strokes[0];
     const deviations = points.map(({ x, y }) =>
-      Math.abs(Math.hypot(x - centre.x, y - centre.y) - 100),
+      Math.abs(Math.hypot(x - center.x, y - center.y) - 100),
     );
     expect(points).toHaveLength(19);
     expect(Math.max(...deviations)).toBeLessThan(1);
@@ -170,8 +173,8 @@ describe('screen bounds', () => {
     ['TOUCH_HOLD', 'x', 1079, 1080],
     ['LONG_TAP', 'ms', 1, 0],
     ['LONG_TAP', 'ms', 60_000, 60_001],
-    ['MULTI_TAP', 'points', [centre], []],
-    ['MULTI_TAP', 'points', Array(10).fill(centre), Array(11).fill(centre)],
+    ['MULTI_TAP', 'points', [center], []],
+    ['MULTI_TAP', 'points', Array(10).fill(center), Array(11).fill(center)],
     ['SWIPE', 'end', { x: 1079, y: 0 }, { x: 1080, y: 0 }],
     ['SWIPE', 'fingers', 10, 11],
     ['DRAG', 'start', { x: 0, y: 2399 }, { x: 0, y: 2400 }],
@@ -189,13 +192,13 @@ describe('screen bounds', () => {
   });
 
   test('the error names the point of a list that is outside', () => {
-    expect(getErrorPaths('MULTI_TAP', { points: [centre, { x: 0, y: 2400 }] })).toEqual([
+    expect(getErrorPaths('MULTI_TAP', { points: [center, { x: 0, y: 2400 }] })).toEqual([
       'points.1.y',
     ]);
   });
 
   test('a missing point reports both of its coordinates', () => {
-    expect(getErrorPaths('SWIPE', { start: centre })).toEqual(['end.x', 'end.y']);
+    expect(getErrorPaths('SWIPE', { start: center })).toEqual(['end.x', 'end.y']);
   });
 
   test.each([

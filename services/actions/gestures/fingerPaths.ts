@@ -22,8 +22,8 @@ function movePoint(origin: Point, degrees: number, distance: number): Point {
   };
 }
 
-/** Returns `count` offsets that are `spacing` apart and centred on 0. */
-export function getCentredOffsets(count: number, spacing: number): number[] {
+/** Returns `count` offsets that are `spacing` apart and centered on 0. */
+export function getCenteredOffsets(count: number, spacing: number): number[] {
   return Array.from({ length: count }, (_, index) => (index - (count - 1) / 2) * spacing);
 }
 
@@ -34,7 +34,7 @@ export function getSwipePaths(
 ): Point[][] {
   const normalDegrees = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI + 90;
   const spacing = Math.min(screen.width, screen.height) * FINGER_SPACING;
-  return getCentredOffsets(fingers, spacing).map((offset) =>
+  return getCenteredOffsets(fingers, spacing).map((offset) =>
     [start, end].map((point) => movePoint(point, normalDegrees, offset)),
   );
 }
@@ -71,7 +71,7 @@ export function getTwistPaths(twist: {
 /** Returns a path through the middle of the screen, in screen fractions. */
 export function getFlickPath(direction: Direction, percent: number): Point[] {
   const vector = DIRECTION_VECTORS[direction];
-  return getCentredOffsets(2, percent).map((offset) => ({
+  return getCenteredOffsets(2, percent).map((offset) => ({
     x: (50 + vector.x * offset) / 100,
     y: (50 + vector.y * offset) / 100,
   }));

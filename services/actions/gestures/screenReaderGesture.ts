@@ -2,9 +2,9 @@ import { capitalizeFirstLetter } from '../../common/format';
 import type { Direction } from '../nativeCall';
 import type { GestureCall, GestureStroke, Point } from '../nativeGesture';
 import { createGesture, DIRECTION_VECTORS } from './createGesture';
-import { getCentredOffsets } from './fingerPaths';
+import { getCenteredOffsets } from './fingerPaths';
 
-const SCREEN_CENTRE = { x: 0.5, y: 0.5, unit: 'FRACTION' } as const;
+const SCREEN_CENTER = { x: 0.5, y: 0.5, unit: 'FRACTION' } as const;
 const FINGER_SPACING_DP = 40;
 /** As a fraction of the screen's shorter side. */
 const SEGMENT_LENGTH = 0.4;
@@ -23,7 +23,7 @@ export type ScreenReaderGesture = {
   hold: boolean;
 };
 
-/** Returns the vertices of a swipe, with their bounding box centred on (0, 0). */
+/** Returns the vertices of a swipe, with their bounding box centered on (0, 0). */
 function getSwipeVertices(directions: Direction[]): Point[] {
   let position = { x: 0, y: 0 };
   const vertices = [position];
@@ -33,21 +33,21 @@ function getSwipeVertices(directions: Direction[]): Point[] {
     vertices.push(position);
   }
   const getMidpoint = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
-  const centreX = getMidpoint(vertices.map(({ x }) => x));
-  const centreY = getMidpoint(vertices.map(({ y }) => y));
+  const centerX = getMidpoint(vertices.map(({ x }) => x));
+  const centerY = getMidpoint(vertices.map(({ y }) => y));
   return vertices.map(({ x, y }) => ({
-    x: (x - centreX) * SEGMENT_LENGTH,
-    y: (y - centreY) * SEGMENT_LENGTH,
+    x: (x - centerX) * SEGMENT_LENGTH,
+    y: (y - centerY) * SEGMENT_LENGTH,
   }));
 }
 
 function createSwipeStrokes({ fingers, directions }: ScreenReaderGesture): GestureStroke[] {
   const vertices = getSwipeVertices(directions);
   const startsVertically = directions[0] === 'UP' || directions[0] === 'DOWN';
-  return getCentredOffsets(fingers, FINGER_SPACING_DP).map((offset) => {
+  return getCenteredOffsets(fingers, FINGER_SPACING_DP).map((offset) => {
     const dpOffset = startsVertically ? { x: offset, y: 0 } : { x: 0, y: offset };
     return {
-      points: vertices.map((shortSideOffset) => ({ ...SCREEN_CENTRE, dpOffset, shortSideOffset })),
+      points: vertices.map((shortSideOffset) => ({ ...SCREEN_CENTER, dpOffset, shortSideOffset })),
       startMs: 0,
       durationMs: directions.length * SEGMENT_DURATION_MS,
     };
@@ -56,8 +56,8 @@ function createSwipeStrokes({ fingers, directions }: ScreenReaderGesture): Gestu
 
 function createTapStrokes({ fingers, taps, hold }: ScreenReaderGesture): GestureStroke[] {
   return Array.from({ length: taps }, (_, tapIndex) =>
-    getCentredOffsets(fingers, FINGER_SPACING_DP).map((offset) => ({
-      points: [{ ...SCREEN_CENTRE, dpOffset: { x: offset, y: 0 } }],
+    getCenteredOffsets(fingers, FINGER_SPACING_DP).map((offset) => ({
+      points: [{ ...SCREEN_CENTER, dpOffset: { x: offset, y: 0 } }],
       startMs: tapIndex * TAP_PERIOD_MS,
       durationMs: hold && tapIndex === taps - 1 ? HOLD_DURATION_MS : TAP_DURATION_MS,
     })),

@@ -78,7 +78,7 @@ export function convertLayouts(backup: SourceBackup, notes: ImportNote[]): Float
     const buttons = source.buttons
       .slice(0, LIMITS.buttonsPerLayout)
       .map((button) => convertButton(button, findings));
-    // It is unconfirmed whether a source position is a button's corner or its centre.
+    // It is unconfirmed whether a source position is a button's corner or its center.
     if (buttons.length > 0)
       findings.addChange(
         "Its buttons have Knurl's colour and may sit slightly off their old positions.",
