@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { Access } from '../common/access';
-import { memoizeByIdentity } from '../common/memoizeByIdentity';
+import { createLazyValue } from '../common/createLazyValue';
 import type { ActionParams } from './fieldTypes';
 import type { NativeCall } from './nativeCall';
-import { normalizeParams } from './params/normalizeParams';
+import { isParamsObject, normalizeParams } from './params/normalizeParams';
 import { createObjectSchema, type ParamMap, type ParamValues } from './params/param';
 import type {
   ActionCategory,
@@ -54,7 +54,10 @@ export function reportIf(isInvalid: boolean, name: string, message: string): Par
   return isInvalid ? [{ path: [name], message }] : [];
 }
 
-function createParamsSchema({ params = {}, checkParams }: UntypedEntry): z.ZodType<ActionParams> {
+function createParamsSchema({
+  params = {},
+  checkParams,
+}: Partial<UntypedEntry>): z.ZodType<ActionParams> {
   const shape = Object.fromEntries(
     Object.entries(params).map(([name, param]) => [name, param.createSchema()]),
   );
@@ -67,6 +70,25 @@ function createParamsSchema({ params = {}, checkParams }: UntypedEntry): z.ZodTy
     }
     return values;
   });
+}
+
+const getEmptySchema = createLazyValue(() => createParamsSchema({}));
+
+/** An action's validation, summary, problems, accesses and native call all read the same params. */
+function createCachingParser(
+  getSchema: () => z.ZodType<ActionParams>,
+): ActionDefinition['parseParams'] {
+  const results = new WeakMap<ActionParams, z.ZodSafeParseResult<ActionParams>>();
+  return (input) => {
+    if (!isParamsObject(input)) return getSchema().safeParse(input);
+    const cachedResult = results.get(input);
+    if (cachedResult) return cachedResult;
+    const result = getSchema().safeParse(input);
+    results.set(input, result);
+    // The schema is idempotent, so this is also the result for its output.
+    if (result.success) results.set(result.data, result);
+    return result;
+  };
 }
 
 function describeParams(params: ParamMap, values: ActionParams, names: NameLookup): string {
@@ -86,10 +108,9 @@ function collectValues(params: ParamMap, property: 'defaultValue' | 'initialValu
 function createDefinition(category: ActionCategory, entry: UntypedEntry): ActionDefinition {
   const { params = {}, access, checkOnPhone, getExtraAccesses, summarize } = entry;
   const paramNames = Object.keys(params);
-  let cachedSchema: z.ZodType<ActionParams> | undefined;
-  const getSchema = () => (cachedSchema ??= createParamsSchema(entry));
-  // An action's summary, problems, accesses and native call all read the same params.
-  const parseParams = memoizeByIdentity((input: ActionParams) => getSchema().safeParse(input));
+  const getSchema =
+    paramNames.length > 0 ? createLazyValue(() => createParamsSchema(entry)) : getEmptySchema;
+  const parseParams = createCachingParser(getSchema);
 
   return {
     type: entry.type,
@@ -110,6 +131,7 @@ function createDefinition(category: ActionCategory, entry: UntypedEntry): Action
     get paramsSchema() {
       return getSchema();
     },
+    parseParams,
     normalizeParams: (input) => normalizeParams(input, paramNames, params),
     validate(input, context) {
       const result = parseParams(input);

@@ -54,6 +54,8 @@ export type ActionDefinition = {
   initialParams: ActionParams;
   paramNames: string[];
   paramsSchema: z.ZodType<ActionParams>;
+  /** As `paramsSchema.safeParse`, but parses neither the same object twice nor its own output. */
+  parseParams(params: unknown): z.ZodSafeParseResult<ActionParams>;
   /** Returns the values that `paramsSchema` validates, and the names that it drops. */
   normalizeParams(params: ActionParams): NormalizedParams;
   /** Accepts incomplete params. The remaining methods require params that passed it. */

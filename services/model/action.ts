@@ -9,7 +9,7 @@ export const actionSchema = z
   .object({
     id: idSchema,
     type: z.enum(ACTION_TYPES),
-    params: z.record(z.string(), z.unknown()).nullish(),
+    params: z.unknown().optional(),
     delayAfterMs: createIntegerSchema(RANGES.delayAfterMs),
     repeat: z.boolean(),
     repeatIntervalMs: createIntegerSchema(RANGES.repeatIntervalMs),
@@ -18,7 +18,7 @@ export const actionSchema = z
     holdDown: z.boolean(),
   })
   .transform((action, context) => {
-    const result = getActionDefinition(action.type).paramsSchema.safeParse(action.params ?? {});
+    const result = getActionDefinition(action.type).parseParams(action.params ?? {});
     if (result.success) return { ...action, params: result.data };
     for (const issue of result.error.issues) {
       context.addIssue({ ...issue, path: ['params', ...issue.path] });

@@ -86,6 +86,16 @@ test.each([
     null,
     'Key map 2 “Collect rewards”, constraint 1: app (packageName) is missing.',
   ],
+  [
+    'keyMaps.4.actions.0.params',
+    'none',
+    'Key map 5, action 1: the field “params” is “none”, but must be a group of fields.',
+  ],
+  [
+    'keyMaps.4.actions.0.params',
+    [],
+    'Key map 5, action 1: the field “params” is a list, but must be a group of fields.',
+  ],
   ['keyMaps.1', 7, 'Key map 2 is 7, but must be a group of fields.'],
   [
     'layouts.0.buttons.1.opacity',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLazyValue } from '../../common/createLazyValue';
 import { formatList } from '../../common/format';
 import type { AudioStream, Direction, SwitchMode } from '../nativeCall';
 import { defineParam, type ParamOptions } from './param';
@@ -78,11 +79,13 @@ export function defineMultiChoice<Value extends ChoiceValue>({
   );
 }
 
+const getSwitchSchema = createLazyValue(() => z.boolean('Use true or false'));
+
 export function defineSwitch(options: ParamOptions<boolean>) {
   return defineParam(
     { defaultValue: false, ...options },
     { kind: 'switch' },
-    () => z.boolean('Use true or false'),
+    getSwitchSchema,
     (isOn) => (isOn ? options.label : ''),
   );
 }

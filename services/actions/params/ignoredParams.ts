@@ -44,7 +44,11 @@ export function findIgnoredParams(
   input: ActionParams,
   stored: ActionParams,
 ): string[] {
-  return findUnknownPaths(definition.normalizeParams(input), stored)
+  const isStoredAsGiven = Object.keys(input).every((name) => input[name] === stored[name]);
+  const unknownPaths = isStoredAsGiven
+    ? []
+    : findUnknownPaths(definition.normalizeParams(input), stored);
+  return unknownPaths
     .filter((path) => path !== CONSTRAINT_ID_PATH)
     .concat(findInactiveOverrides(definition, input, stored));
 }

@@ -97,11 +97,10 @@ export function normalizeParams(
   rulesByName: InputRulesByName = {},
 ): NormalizedParams {
   const values: ValuesByName = new Map();
-  for (const name of Object.keys(input)) {
-    if (!isEmptyValue(input[name])) values.set(name, input[name]);
-  }
-  const listUnknownNames = () => [...values.keys()].filter((name) => !names.includes(name));
-  if (listUnknownNames().length > 0) {
+  const givenNames = Object.keys(input).filter((name) => !isEmptyValue(input[name]));
+  givenNames.forEach((name) => values.set(name, input[name]));
+  const otherNames = givenNames.filter((name) => !names.includes(name));
+  if (otherNames.length > 0) {
     resolveAliases(values, names);
     resolveUnnamedChoices(values, rulesByName);
   }
@@ -112,5 +111,5 @@ export function normalizeParams(
     const value = normalizeValue(values.get(name), rulesByName[name]);
     if (value !== undefined) params[name] = value;
   }
-  return { params, unknownNames: listUnknownNames() };
+  return { params, unknownNames: otherNames.filter((name) => values.has(name)) };
 }

@@ -10,10 +10,11 @@ function createNumberSchema({ min, max, step = 1 }: NumberRules) {
   const isInteger = step >= 1;
   const range = `from ${formatNumber(min)} to ${formatNumber(max)}`;
   const message = `Enter a ${isInteger ? 'whole number' : 'number'} ${range}`;
-  return z
+  const schema = z
     .number(message)
-    .refine((value) => value >= min && value <= max && (!isInteger || value % 1 === 0), message)
-    .refine((value) => min >= 0 || value !== 0, 'Enter a number above or below 0');
+    .refine((value) => value >= min && value <= max && (!isInteger || value % 1 === 0), message);
+  if (min >= 0) return schema;
+  return schema.refine((value) => value !== 0, 'Enter a number above or below 0');
 }
 
 function formatQuantity(value: number, { min, unit = '' }: NumberRules): string {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLazyValue } from '../../common/createLazyValue';
 import { capitalizeFirstLetter, formatCount } from '../../common/format';
 import { colorSchema, timeOfDaySchema } from '../../common/schema';
 import { describeConstraint } from '../../constraints/describeConstraint';
@@ -33,7 +34,7 @@ function getSelectorName({ text, description, viewId, className }: NodeSelector)
   return text ?? description ?? viewId ?? className;
 }
 
-function createSelectorSchema(): z.ZodType<NodeSelector> {
+const getSelectorSchema = createLazyValue((): z.ZodType<NodeSelector> => {
   const message = "Enter the item's text, description, view ID or class";
   const indexMessage = `Enter a whole number from 0 to ${MAX_SELECTOR_INDEX}`;
   const textSchema = z.string('Enter text').optional();
@@ -50,7 +51,7 @@ function createSelectorSchema(): z.ZodType<NodeSelector> {
       .optional(),
   };
   return createObjectSchema(shape, message).refine(getSelectorName, message);
-}
+});
 
 export function defineApp(label = 'App') {
   return defineParam(
@@ -82,7 +83,7 @@ export function defineAppShortcut() {
 }
 
 export function defineSelector(label: string) {
-  return defineParam({ label }, { kind: 'selector' }, createSelectorSchema, (selector) =>
+  return defineParam({ label }, { kind: 'selector' }, getSelectorSchema, (selector) =>
     abbreviateText(getSelectorName(selector) ?? ''),
   );
 }

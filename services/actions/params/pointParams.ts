@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLazyValue } from '../../common/createLazyValue';
 import type { ScreenSize } from '../../common/screen';
 import type { PointHandle } from '../fieldTypes';
 import { MAX_STROKE_COUNT } from '../gestures/createGesture';
@@ -17,29 +18,34 @@ function createPixelSchema(min: number) {
     .transform(Math.round);
 }
 
-function createPointSchema() {
-  return z.object({ x: createPixelSchema(0), y: createPixelSchema(0) }, 'Choose a point');
-}
+const getCoordinateSchema = createLazyValue(() => createPixelSchema(0));
+
+const getPointSchema = createLazyValue(() =>
+  z.object({ x: getCoordinateSchema(), y: getCoordinateSchema() }, 'Choose a point'),
+);
+
+const getScreenSchema = createLazyValue(() =>
+  z.object({ width: createPixelSchema(1), height: createPixelSchema(1) }).optional(),
+);
 
 export function formatPoint({ x, y }: Point): string {
   return `(${x}, ${y})`;
 }
 
 const coordinate: Param<number> = {
-  createSchema: () => createPixelSchema(0),
+  createSchema: getCoordinateSchema,
   describeValue: String,
 };
 
 const point: Param<Point> = {
   // An absent point reports both coordinates, which is where the form shows errors.
-  createSchema: () => z.preprocess((value) => value ?? {}, createPointSchema()),
+  createSchema: () => z.preprocess((value) => value ?? {}, getPointSchema()),
   describeValue: formatPoint,
 };
 
 /** The screen that the points were picked on. Absent means the current screen. */
 const screen: Param<ScreenSize | undefined> = {
-  createSchema: () =>
-    z.object({ width: createPixelSchema(1), height: createPixelSchema(1) }).optional(),
+  createSchema: getScreenSchema,
   describeValue: () => '',
 };
 
@@ -78,7 +84,7 @@ export const POINT_LIST_PARAMS = {
     { kind: 'pointList', minCount: 1, maxCount: MAX_STROKE_COUNT },
     () =>
       z
-        .array(createPointSchema(), 'Add a point')
+        .array(getPointSchema(), 'Add a point')
         .min(1, 'Add a point')
         .max(MAX_STROKE_COUNT, `Use at most ${MAX_STROKE_COUNT} points`),
     (points) => points.map(formatPoint).join(', '),

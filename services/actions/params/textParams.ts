@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLazyValue } from '../../common/createLazyValue';
 import { formatNumber } from '../../common/format';
 import type { FieldControl } from '../fieldTypes';
 import { isPhoneNumber } from '../intents/addresses';
@@ -20,6 +21,12 @@ export function abbreviateText(text: string): string {
   return `${characters.slice(0, MAX_SUMMARY_LENGTH - 1).join('')}…`;
 }
 
+const getTextSchema = createLazyValue(() =>
+  z
+    .string({ error: ({ input }) => (input === undefined ? 'Fill this in' : 'Enter text') })
+    .max(MAX_TEXT_LENGTH, `Use at most ${formatNumber(MAX_TEXT_LENGTH)} characters`),
+);
+
 export function defineText({
   format = 'LINE',
   placeholder,
@@ -28,9 +35,7 @@ export function defineText({
   ...options
 }: TextOptions) {
   function createSchema() {
-    const schema = z
-      .string({ error: ({ input }) => (input === undefined ? 'Fill this in' : 'Enter text') })
-      .max(MAX_TEXT_LENGTH, `Use at most ${formatNumber(MAX_TEXT_LENGTH)} characters`);
+    const schema = getTextSchema();
     return rule ? schema.pipe(z.string().refine(rule.isValid, rule.message)) : schema;
   }
   const control = { kind: 'text', format, placeholder, suggestions } as const;

@@ -25,7 +25,7 @@ function convertTypeAndParams(
   }
   const { type, params = {}, difference, change } = conversion;
   const definition = getActionDefinition(type);
-  const result = definition.paramsSchema.safeParse(params);
+  const result = definition.parseParams(params);
   if (!result.success) {
     const paramName = result.error.issues[0]?.path.join('.');
     findings.addDifference(
