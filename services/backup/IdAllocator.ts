@@ -12,9 +12,9 @@ export class IdAllocator {
     this.usedIds = new Set(existingRecords.map(({ id }) => id));
   }
 
-  /** Returns `records`, with a new id for each one whose id is already in use. */
-  assignUniqueIds<Item extends IdentifiedRecord>(records: readonly Item[]): Item[] {
-    return records.map((record) => {
+  /** Gives a new id to each record whose id is in use. Returns `records` itself if none is. */
+  assignUniqueIds<Item extends IdentifiedRecord>(records: Item[]): Item[] {
+    const uniqueRecords = records.map((record) => {
       if (!this.usedIds.has(record.id)) {
         this.usedIds.add(record.id);
         return record;
@@ -23,5 +23,7 @@ export class IdAllocator {
       this.replacements.set(record.id, id);
       return { ...record, id };
     });
+    const isUnchanged = uniqueRecords.every((record, index) => record === records[index]);
+    return isUnchanged ? records : uniqueRecords;
   }
 }

@@ -18,12 +18,18 @@ export function assignUniqueChildIds(
   const keyIds = new IdAllocator(existing.flatMap(({ trigger }) => trigger.keys));
   const actionIds = new IdAllocator(existing.flatMap(({ actions }) => actions));
   const constraintIds = new IdAllocator(existing.flatMap(({ constraints }) => constraints));
-  return keyMaps.map((keyMap) => ({
-    ...keyMap,
-    trigger: { ...keyMap.trigger, keys: keyIds.assignUniqueIds(keyMap.trigger.keys) },
-    actions: actionIds.assignUniqueIds(keyMap.actions),
-    constraints: constraintIds.assignUniqueIds(keyMap.constraints),
-  }));
+  return keyMaps.map((keyMap) => {
+    const keys = keyIds.assignUniqueIds(keyMap.trigger.keys);
+    const actions = actionIds.assignUniqueIds(keyMap.actions);
+    const constraints = constraintIds.assignUniqueIds(keyMap.constraints);
+    // A key map that keeps its identity keeps its cached JSON.
+    const isUnchanged =
+      keys === keyMap.trigger.keys &&
+      actions === keyMap.actions &&
+      constraints === keyMap.constraints;
+    if (isUnchanged) return keyMap;
+    return { ...keyMap, trigger: { ...keyMap.trigger, keys }, actions, constraints };
+  });
 }
 
 /**

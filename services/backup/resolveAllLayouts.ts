@@ -11,9 +11,9 @@ export function resolveAllLayouts(keyMaps: KeyMap[], layouts: FloatingLayout[]):
   const layoutIds = new Set<unknown>(layouts.map(({ id }) => id));
 
   function resolveAction(action: Action): Action {
+    if (!matchesSpelling(action.params.layoutId, 'All', 'All layouts')) return action;
     const { layoutId, ...params } = action.params;
-    const meansAll = matchesSpelling(layoutId, 'All', 'All layouts') && !layoutIds.has(layoutId);
-    return meansAll ? { ...action, params } : action;
+    return layoutIds.has(layoutId) ? action : { ...action, params };
   }
 
   return keyMaps.map((keyMap) => ({ ...keyMap, actions: keyMap.actions.map(resolveAction) }));

@@ -4,17 +4,20 @@ import { createId } from '../../common/createId';
 import { createIntegerSchema, idSchema, makeOptional } from '../../common/schema';
 import { RANGES } from '../../model/limits';
 
+const rawListSchema = z.array(z.unknown()).nullish();
+
 /** Key Mapper omits empty lists, and old files hold null entries. */
-const recordListSchema = z
-  .array(z.unknown())
-  .nullish()
-  .transform((items) => (items ?? []).filter((item) => item !== null));
+function getListItems(list: z.infer<typeof rawListSchema>): unknown[] {
+  return list?.filter((item) => item !== null) ?? [];
+}
+
+const recordListSchema = rawListSchema.transform(getListItems);
 
 /** Stops at the first invalid item. `z.array` would build an error for each, which is slow. */
 function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
-  return recordListSchema.transform((inputs, context) => {
+  return rawListSchema.transform((list, context) => {
     const items: Item[] = [];
-    for (const input of inputs) {
+    for (const input of getListItems(list)) {
       const result = itemSchema.safeParse(input);
       if (!result.success) {
         context.addIssue({ code: 'custom', path: result.error.issues[0]?.path });
