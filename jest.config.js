@@ -22,10 +22,10 @@ module.exports = {
       moduleNameMapper: {
         '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       },
-      // Lucide and Immer resolve to ES modules, which the preset does not transform.
+      // Immer resolves to an ES module, which the preset does not transform.
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|lucide-react-native|immer))',
+        '/node_modules/(?!(@?react-native|@?expo|standard-navigation|immer))',
         '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
       ],
     },

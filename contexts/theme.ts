@@ -46,6 +46,7 @@ export const FONTS = {
   semiBold: 'Figtree_600SemiBold',
   extraBold: 'Figtree_800ExtraBold',
   mono: 'JetBrainsMono_600SemiBold',
+  icon: 'Lucide',
 } as const;
 
 const tokens = {

@@ -13,6 +13,7 @@ export function useAppFonts(): boolean {
     [FONTS.semiBold]: Figtree_600SemiBold,
     [FONTS.extraBold]: Figtree_800ExtraBold,
     [FONTS.mono]: JetBrainsMono_600SemiBold,
+    [FONTS.icon]: require('../assets/icons/Lucide.ttf'),
   });
   return isLoaded || error !== null;
 }

@@ -1,8 +1,3 @@
-import AppWindow from 'lucide-react-native/icons/app-window';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Pointer from 'lucide-react-native/icons/pointer';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-
 import { DisclosureContext } from '../../contexts/DisclosureContext';
 import { useRequiredContext } from '../../contexts/useRequiredContext';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
@@ -33,22 +28,22 @@ export function DisclosureSheet() {
     >
       <Column $gap="none">
         <ListRow
-          icon={Keyboard}
+          icon="keyboard"
           title="Sees key presses"
           subtitle="From buttons, controllers and physical keyboards, to match your key maps."
         />
         <ListRow
-          icon={AppWindow}
+          icon="app-window"
           title="Sees the app in front"
           subtitle="To check constraints. It reads the screen only for actions you set up."
         />
         <ListRow
-          icon={Pointer}
+          icon="pointer"
           title="Acts when you press a key"
           subtitle="It taps, swipes and types for you, and draws your floating buttons."
         />
         <ListRow
-          icon={ShieldCheck}
+          icon="shield-check"
           iconTone="good"
           title="Nothing leaves this phone"
           subtitle="Knurl collects no data and has no internet access."

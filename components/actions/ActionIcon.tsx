@@ -2,10 +2,9 @@ import { memo, type ComponentProps } from 'react';
 
 import { getActionDefinition, type ActionType } from '../../services/actions/registry';
 import { IconTile } from '../ui';
-import { ACTION_ICONS } from './actionIcons';
 
 type ActionIconProps = { type: ActionType } & Omit<ComponentProps<typeof IconTile>, 'icon'>;
 
 export const ActionIcon = memo(function ActionIcon({ type, ...tileProps }: ActionIconProps) {
-  return <IconTile icon={ACTION_ICONS[getActionDefinition(type).icon]} {...tileProps} />;
+  return <IconTile icon={getActionDefinition(type).icon} {...tileProps} />;
 });

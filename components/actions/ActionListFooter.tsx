@@ -1,5 +1,3 @@
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 
 import { ACTION_LIMIT_MESSAGE } from '../../hooks/useActionCommands';
@@ -23,7 +21,7 @@ export const ActionListFooter = memo(function ActionListFooter({
     <Column>
       {isEmpty && (
         <EmptyState
-          icon={ListPlus}
+          icon="list-plus"
           title="No actions yet"
           message="Choose what the trigger does. Several actions run one after another."
         />
@@ -31,7 +29,7 @@ export const ActionListFooter = memo(function ActionListFooter({
       <Button
         label="Add action"
         variant={isEmpty ? 'filled' : 'soft'}
-        icon={Plus}
+        icon="plus"
         isDisabled={isFull}
         onPress={onAddAction}
       />

@@ -1,7 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { ActionCommands } from '../../hooks/useActionCommands';
@@ -99,21 +95,21 @@ export function ActionOptionsSheet({
       />
       <Row $wrap $gap="none" $justify="space-between">
         <ToolButton
-          icon={ArrowUp}
+          icon="arrow-up"
           label="Move up"
           tone="neutral"
           isDisabled={index === 0}
           onPress={() => commands.moveActionBy(action, -1)}
         />
         <ToolButton
-          icon={ArrowDown}
+          icon="arrow-down"
           label="Move down"
           tone="neutral"
           isDisabled={index === keyMap.actions.length - 1}
           onPress={() => commands.moveActionBy(action, 1)}
         />
-        <ToolButton icon={Copy} label="Duplicate" tone="neutral" onPress={duplicateAction} />
-        <ToolButton icon={Trash} label="Delete" tone="danger" onPress={deleteAction} />
+        <ToolButton icon="copy" label="Duplicate" tone="neutral" onPress={duplicateAction} />
+        <ToolButton icon="trash" label="Delete" tone="danger" onPress={deleteAction} />
       </Row>
       <ActionOptionFields
         options={options}

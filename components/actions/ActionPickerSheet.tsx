@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
@@ -97,7 +96,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
         ),
         ListEmptyComponent: (
           <EmptyState
-            icon={SearchX}
+            icon="search-x"
             title="No actions found"
             message="Try another word, or browse a category."
           />

@@ -1,5 +1,3 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -79,7 +77,7 @@ export const ActionRow = memo(function ActionRow(props: ActionRowProps) {
             onStartShouldSetResponder={() => true}
             onResponderGrant={onDragStart}
           >
-            <Icon icon={GripVertical} color="muted" />
+            <Icon icon="grip-vertical" color="muted" />
           </DragHandle>
         </Row>
         {problems.length > 0 && (
@@ -93,7 +91,7 @@ export const ActionRow = memo(function ActionRow(props: ActionRowProps) {
       </Surface>
       {hasDelay && (
         <Delay aria-hidden $gap="small">
-          <Icon icon={Timer} color="muted" size={16} />
+          <Icon icon="timer" color="muted" size={16} />
           <Text variant="caption" color="muted">
             wait{' '}
             <Text variant="mono" color="muted">

@@ -1,5 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
 import { useActionContext } from '../../hooks/useActionContext';
@@ -66,14 +64,14 @@ export function LoopCard({ keyMap }: { keyMap: KeyMap }) {
     <>
       <ListCard>
         <SwitchRow
-          icon={Repeat}
+          icon="repeat"
           label="Loop the whole macro"
           value={keyMap.loop !== undefined}
           onChange={(isLooping) => setLoop(isLooping ? DEFAULT_LOOP : undefined)}
         />
         {keyMap.loop && (
           <ListRow
-            icon={Timer}
+            icon="timer"
             iconTone="neutral"
             title={OPTIONS_TITLE}
             subtitle={describeLoop(keyMap.loop)}

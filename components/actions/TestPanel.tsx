@@ -1,5 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { styled } from 'styled-components/native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -29,12 +27,12 @@ export function TestPanel({ label, keyMap, names, isDisabled }: TestPanelProps) 
   return (
     <Column $gap="small">
       {test.isRunning ? (
-        <Button label="Stop test" variant="danger" icon={Square} onPress={test.stopTest} />
+        <Button label="Stop test" variant="danger" icon="square" onPress={test.stopTest} />
       ) : (
         <Button
           label={label}
           variant="text"
-          icon={Play}
+          icon="play"
           isDisabled={isDisabled}
           onPress={test.requestTest}
         />

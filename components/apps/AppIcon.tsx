@@ -1,4 +1,3 @@
-import AppWindow from 'lucide-react-native/icons/app-window';
 import { useCallback } from 'react';
 import { Image } from 'react-native';
 
@@ -12,6 +11,6 @@ export function AppIcon({ packageName, size = 36 }: { packageName: string; size?
   const { value: uri } = useLoadedValue(
     useCallback(() => input.getAppIcon(packageName), [input, packageName]),
   );
-  if (!uri) return <IconTile icon={AppWindow} tone="neutral" size={size} />;
+  if (!uri) return <IconTile icon="app-window" tone="neutral" size={size} />;
   return <Image aria-hidden source={{ uri }} style={{ width: size, height: size }} />;
 }

@@ -1,4 +1,3 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useMemo } from 'react';
 
 import { useInstalledApps } from '../../hooks/useInstalledApps';
@@ -37,7 +36,7 @@ export function AppPickerSheet({
       searchLabel="Search apps"
       options={options}
       selectedValues={selectedPackageName === undefined ? [] : [selectedPackageName]}
-      emptyOption={emptyOption && { ...emptyOption, leading: <IconTile icon={LayoutGrid} /> }}
+      emptyOption={emptyOption && { ...emptyOption, leading: <IconTile icon="layout-grid" /> }}
       noOptionsMessage={apps ? 'Android lists no apps on this phone.' : 'Loading your apps…'}
       onSelect={onSelect}
       onClose={onClose}

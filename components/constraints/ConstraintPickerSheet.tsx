@@ -1,5 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, useState } from 'react';
 
 import { useServiceState } from '../../hooks/useServiceState';
@@ -50,7 +48,7 @@ export function ConstraintPickerSheet({
                 trailing={
                   access &&
                   !grantedAccesses.includes(access) && (
-                    <Badge label="Needs access" tone="warning" icon={TriangleAlert} />
+                    <Badge label="Needs access" tone="warning" icon="triangle-alert" />
                   )
                 }
                 hasChevron={getConstraintFieldNames(type).length > 0}
@@ -60,7 +58,7 @@ export function ConstraintPickerSheet({
           </Column>
         ),
         ListEmptyComponent: (
-          <EmptyState icon={SearchX} title="No constraints found" message="Try another word." />
+          <EmptyState icon="search-x" title="No constraints found" message="Try another word." />
         ),
       }}
     >

@@ -1,5 +1,3 @@
-import Funnel from 'lucide-react-native/icons/funnel';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -49,7 +47,7 @@ export const ConstraintsTab = memo(function ConstraintsTab() {
     <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
       {constraints.length === 0 ? (
         <EmptyState
-          icon={Funnel}
+          icon="funnel"
           title="Always runs"
           message="Add a constraint to run this key map only in one app, while media plays, on the lock screen and more."
         />
@@ -80,7 +78,7 @@ export const ConstraintsTab = memo(function ConstraintsTab() {
           onRemove={() => removeConstraint(constraint, index)}
         />
       ))}
-      <Button variant="soft" icon={Plus} label="Add constraint" onPress={() => setIsAdding(true)} />
+      <Button variant="soft" icon="plus" label="Add constraint" onPress={() => setIsAdding(true)} />
       {isAdding && <AddConstraintSheet onSubmit={handleAdd} onClose={() => setIsAdding(false)} />}
     </ScrollView>
   );

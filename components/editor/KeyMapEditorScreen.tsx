@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 
 import { DraftProvider } from '../../contexts/DraftContext';
@@ -20,7 +19,7 @@ function EditorRefusal({ title, message }: { title: string; message: string }) {
   const goBack = useGoBack();
   return (
     <Screen title="Key map" onBack={goBack}>
-      <EmptyState icon={CircleAlert} title={title} message={message}>
+      <EmptyState icon="circle-alert" title={title} message={message}>
         <Button label="Go back" onPress={goBack} />
       </EmptyState>
     </Screen>

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { css, styled } from 'styled-components/native';
@@ -43,7 +41,7 @@ export function RemovableItemHeader(props: RemovableItemHeaderProps) {
             <Text variant="caption" color="muted">
               {subtitle}
             </Text>
-            {onPress && <Icon icon={ChevronDown} color="muted" size={16} />}
+            {onPress && <Icon icon="chevron-down" color="muted" size={16} />}
           </Row>
         ) : null}
       </Column>
@@ -61,7 +59,7 @@ export function RemovableItemHeader(props: RemovableItemHeaderProps) {
           {content}
         </StaticSummary>
       )}
-      <IconButton icon={X} label={`Remove ${title}`} color="muted" onPress={onRemove} />
+      <IconButton icon="x" label={`Remove ${title}`} color="muted" onPress={onRemove} />
     </Container>
   );
 }

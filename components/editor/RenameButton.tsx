@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
 import { useDraft, useUpdateDraft } from '../../hooks/useDraft';
@@ -38,7 +37,7 @@ export function RenameButton() {
   return (
     <>
       <IconButton
-        icon={Pencil}
+        icon="pencil"
         iconSize={20}
         color="muted"
         label="Rename"

@@ -1,8 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { Card, IconTile, Row, Text, type IconName } from '../ui';
 
-import { Card, IconTile, Row, Text } from '../ui';
-
-export type HelpTopic = { icon: LucideIcon; title: string; paragraphs: readonly string[] };
+export type HelpTopic = { icon: IconName; title: string; paragraphs: readonly string[] };
 
 /** Each paragraph is its own element, so that a screen reader can step through them. */
 export function TopicCard({ topic, headingLevel }: { topic: HelpTopic; headingLevel: number }) {

@@ -1,21 +1,15 @@
-import Eye from 'lucide-react-native/icons/eye';
-import Power from 'lucide-react-native/icons/power';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-
 import type { HelpTopic } from './TopicCard';
 
 export const PRIVACY_TOPICS: readonly HelpTopic[] = [
   {
-    icon: WifiOff,
+    icon: 'wifi-off',
     title: 'Nothing leaves this phone',
     paragraphs: [
       'Knurl collects no data and sends nothing over the internet. It has no internet permission, no accounts, no ads, no analytics and no crash reporting.',
     ],
   },
   {
-    icon: Eye,
+    icon: 'eye',
     title: 'What the service sees',
     paragraphs: [
       'It sees key presses and which app is in front, so that it can apply your key maps. It reads the screen only when an action needs that, or when you capture a screenshot.',
@@ -23,21 +17,21 @@ export const PRIVACY_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: Smartphone,
+    icon: 'smartphone',
     title: 'What is stored',
     paragraphs: [
       "Your key maps, layouts and settings, with copies for recovery and undo, in Knurl's private storage. They stay out of Android's cloud backup, and uninstalling deletes them.",
     ],
   },
   {
-    icon: Share2,
+    icon: 'share-2',
     title: 'What you can share',
     paragraphs: [
       "A backup or a device report goes only where you send it. A backup isn't encrypted, and holds any text and phone numbers in your actions.",
     ],
   },
   {
-    icon: Power,
+    icon: 'power',
     title: 'You stay in control',
     paragraphs: ["You can turn the service off at any time in Android's accessibility settings."],
   },

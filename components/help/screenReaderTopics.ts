@@ -1,16 +1,8 @@
-import Activity from 'lucide-react-native/icons/activity';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Headphones from 'lucide-react-native/icons/headphones';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Pointer from 'lucide-react-native/icons/pointer';
-
 import type { HelpTopic } from './TopicCard';
 
 export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
   {
-    icon: Keyboard,
+    icon: 'keyboard',
     title: 'Make a key map',
     paragraphs: [
       'On the Key maps tab, choose Create. The editor has three tabs at the top: Trigger, Actions and Constraints.',
@@ -19,7 +11,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: ListChecks,
+    icon: 'list-checks',
     title: 'Reorder, delete and adjust',
     paragraphs: [
       "Nothing needs dragging. Focus an action's row, open the TalkBack menu and choose Actions to find Move up, Move down and Delete.",
@@ -27,7 +19,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: Headphones,
+    icon: 'headphones',
     title: 'Replace a hard gesture',
     paragraphs: [
       "The Accessibility category has actions for TalkBack's gestures, such as next item, previous item, read on from here and the menu. Put them on a headset, volume or floating button.",
@@ -35,7 +27,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: CircleDot,
+    icon: 'circle-dot',
     title: 'Floating buttons',
     paragraphs: [
       "In the layout editor, focus a button and use its actions to move it, or open it and type its position. TalkBack reads a button's label, so give it a word rather than a symbol.",
@@ -43,7 +35,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: Pointer,
+    icon: 'pointer',
     title: 'Taps and swipes in macros',
     paragraphs: [
       'TalkBack takes the taps and swipes that a macro draws as your own, so a Tap may only move the focus.',
@@ -51,7 +43,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: Activity,
+    icon: 'activity',
     title: 'Know what happened',
     paragraphs: [
       'Turn on Vibrate on trigger, or add the action Say text, to feel or hear that a key map fired.',
@@ -59,7 +51,7 @@ export const SCREEN_READER_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: LifeBuoy,
+    icon: 'life-buoy',
     title: 'If a key map gets in your way',
     paragraphs: [
       "Choose Pause in Knurl's notification, in its Quick Settings tile, or at the top of the Key maps tab. Every button then works as usual.",

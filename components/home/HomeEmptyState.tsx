@@ -1,22 +1,24 @@
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import Layers from 'lucide-react-native/icons/layers';
-import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-
 import { openKeyMapEditor } from '../../hooks/navigation';
 import { IDEAS, type IdeaId } from '../../services/ideas/ideas';
 import { NEW_RECORD_ID } from '../../services/model/factories';
-import { Button, Column, EmptyState, KeyCap, ListCard, ListRow, Row, SectionTitle } from '../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  KeyCap,
+  ListCard,
+  ListRow,
+  Row,
+  SectionTitle,
+  type IconName,
+} from '../ui';
 
-const IDEA_ICONS: Record<IdeaId, LucideIcon> = {
-  flashlight: Flashlight,
-  'next-track': SkipForward,
-  'turn-pages': BookOpen,
-  'tap-loop': Repeat,
-  'music-layer': Layers,
+const IDEA_ICONS: Record<IdeaId, IconName> = {
+  flashlight: 'flashlight',
+  'next-track': 'skip-forward',
+  'turn-pages': 'book-open',
+  'tap-loop': 'repeat',
+  'music-layer': 'layers',
 };
 
 export function HomeEmptyState() {
@@ -33,7 +35,7 @@ export function HomeEmptyState() {
           </Row>
         }
       >
-        <Button icon={Plus} label="Create" onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
+        <Button icon="plus" label="Create" onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
       </EmptyState>
       <SectionTitle>Or start from an idea</SectionTitle>
       <ListCard>

@@ -1,8 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Search from 'lucide-react-native/icons/search';
-import SearchX from 'lucide-react-native/icons/search-x';
-import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState } from 'react';
 
 import { openKeyMapEditor } from '../../hooks/navigation';
@@ -45,21 +40,21 @@ export function HomeScreen() {
   const selectionActions = (
     <>
       <IconButton
-        icon={CheckCheck}
+        icon="check-check"
         label={areAllSelected ? 'Select none' : 'Select all'}
         onPress={() => selectIds(areAllSelected ? [] : matchingIds)}
       />
-      <IconButton icon={X} label="Cancel selection" onPress={endSelection} />
+      <IconButton icon="x" label="Cancel selection" onPress={endSelection} />
     </>
   );
   const listActions = (
     <>
       <IconButton
-        icon={isSearching ? SearchX : Search}
+        icon={isSearching ? 'search-x' : 'search'}
         label={isSearching ? 'Close search' : 'Search'}
         onPress={() => setQuery(isSearching ? undefined : '')}
       />
-      <IconButton icon={ListChecks} label="Select key maps" onPress={() => selectIds([])} />
+      <IconButton icon="list-checks" label="Select key maps" onPress={() => selectIds([])} />
     </>
   );
 

@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
 
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
@@ -23,7 +22,7 @@ type KeyMapListProps = {
 function NoMatches() {
   return (
     <EmptyState
-      icon={SearchX}
+      icon="search-x"
       title="No key maps match"
       message="Try a name, a key or an action."
     />

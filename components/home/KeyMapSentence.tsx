@@ -1,5 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
 
 import type { KeyMap } from '../../services/model/keyMap';
@@ -32,7 +30,7 @@ export const KeyMapSentence = memo(function KeyMapSentence({
     <Row $wrap $gap="small">
       <TriggerCaps trigger={trigger} buttons={buttons} isFocusable={isFocusable} />
       <Row $gap="small" style={{ maxWidth: '100%' }}>
-        <Icon icon={ArrowRight} color="muted" size={16} />
+        <Icon icon="arrow-right" color="muted" size={16} />
         {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (
           <ActionIcon key={id} type={type} />
         ))}
@@ -46,7 +44,7 @@ export const KeyMapSentence = memo(function KeyMapSentence({
             {detail}
           </Text>
         ) : null}
-        {loop && <Icon icon={Repeat} color="muted" size={16} />}
+        {loop && <Icon icon="repeat" color="muted" size={16} />}
       </Row>
     </Row>
   );

@@ -1,16 +1,11 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Power from 'lucide-react-native/icons/power';
-import PowerOff from 'lucide-react-native/icons/power-off';
-import Trash from 'lucide-react-native/icons/trash';
-
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { Column, Row, ToolButton } from '../ui';
 
 const TOOLS = [
-  { command: 'enableKeyMaps', label: 'Enable', icon: Power, tone: 'accent' },
-  { command: 'disableKeyMaps', label: 'Disable', icon: PowerOff, tone: 'accent' },
-  { command: 'duplicateKeyMaps', label: 'Duplicate', icon: Copy, tone: 'accent' },
-  { command: 'deleteKeyMaps', label: 'Delete', icon: Trash, tone: 'danger' },
+  { command: 'enableKeyMaps', label: 'Enable', icon: 'power', tone: 'accent' },
+  { command: 'disableKeyMaps', label: 'Disable', icon: 'power-off', tone: 'accent' },
+  { command: 'duplicateKeyMaps', label: 'Duplicate', icon: 'copy', tone: 'accent' },
+  { command: 'deleteKeyMaps', label: 'Delete', icon: 'trash', tone: 'danger' },
 ] as const;
 
 type SelectionBarProps = { ids: ReadonlySet<string>; commands: KeyMapCommands; onDone(): void };

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Layers from 'lucide-react-native/icons/layers';
 import { memo } from 'react';
 
 import { useServices } from '../../hooks/useServices';
@@ -46,7 +44,7 @@ function ServiceStateBanner() {
     return (
       <Banner
         tone="warning"
-        icon={CirclePause}
+        icon="circle-pause"
         title="Paused"
         action={{ label: 'Resume', onPress: togglePaused }}
       />
@@ -67,7 +65,7 @@ export const ServiceBanners = memo(function ServiceBanners() {
       {activeLayers.length > 0 && (
         <Banner
           tone="accent"
-          icon={Layers}
+          icon="layers"
           title={`${activeLayers.length === 1 ? 'Active layer' : 'Active layers'}: ${formatList(activeLayers)}`}
         />
       )}

@@ -1,20 +1,16 @@
 import { useRouter } from 'expo-router';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import Cable from 'lucide-react-native/icons/cable';
-import Mic from 'lucide-react-native/icons/mic';
-import Moon from 'lucide-react-native/icons/moon';
 
 import { TopicCard, type HelpTopic } from '../help/TopicCard';
 import { Button } from '../ui';
 
 const HEADSET_TOPICS: readonly HelpTopic[] = [
   {
-    icon: Cable,
+    icon: 'cable',
     title: 'Wired headsets',
     paragraphs: ['Their buttons arrive like any other key while the screen is on.'],
   },
   {
-    icon: Bluetooth,
+    icon: 'bluetooth',
     title: 'Bluetooth headsets',
     paragraphs: [
       'Android gives their buttons to the app that last played audio, so a music app can get them first.',
@@ -23,14 +19,14 @@ const HEADSET_TOPICS: readonly HelpTopic[] = [
     ],
   },
   {
-    icon: Moon,
+    icon: 'moon',
     title: 'With the screen off',
     paragraphs: [
       'Only volume and headset buttons can arrive, and not during a call. For a key map that runs only then, add the constraint Screen off.',
     ],
   },
   {
-    icon: Mic,
+    icon: 'mic',
     title: 'Holding the headset button',
     paragraphs: ['That starts your assistant, so it needs the same set-up as the side key.'],
   },

@@ -1,4 +1,3 @@
-import Mouse from 'lucide-react-native/icons/mouse';
 import { useState } from 'react';
 
 import { useInputSetup } from '../../hooks/useInputSetup';
@@ -30,7 +29,7 @@ export function MouseSetup() {
       )}
       <ListCard>
         <SwitchRow
-          icon={Mouse}
+          icon="mouse"
           label="Capture all buttons"
           subtitle="The pointer stops while this is on"
           value={mouseCapture !== 'OFF'}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 
 import { Badge, Card, Column, Row, Text } from '../ui';
@@ -18,7 +17,7 @@ export function SetupStep({ stepNumber, title, description, isDone, children }: 
           <Text role="heading" aria-level={3} variant="label">
             {`${stepNumber}. ${title}`}
           </Text>
-          {isDone && <Badge tone="good" icon={Check} label="Done" />}
+          {isDone && <Badge tone="good" icon="check" label="Done" />}
         </Row>
         <Text color="muted">{description}</Text>
       </Column>

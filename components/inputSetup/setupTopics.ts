@@ -1,8 +1,3 @@
-import Headphones from 'lucide-react-native/icons/headphones';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Mouse from 'lucide-react-native/icons/mouse';
-import Power from 'lucide-react-native/icons/power';
-
 import type { ServiceState } from '../../services/input/serviceState';
 import { HeadsetSetup } from './HeadsetSetup';
 import { KeyboardSetup } from './KeyboardSetup';
@@ -13,7 +8,7 @@ import { SideKeySetup } from './SideKeySetup';
 export const SETUP_TOPICS = [
   {
     id: 'side-key',
-    icon: Power,
+    icon: 'power',
     title: 'Side key',
     summary: 'Use it in place of the assistant',
     capLabels: ['Side key'],
@@ -24,7 +19,7 @@ export const SETUP_TOPICS = [
   },
   {
     id: 'keyboard',
-    icon: Keyboard,
+    icon: 'keyboard',
     title: 'Keyboard and D-pad',
     summary: 'Read any D-pad, send any key',
     capLabels: ['←', '→', 'Esc'],
@@ -36,7 +31,7 @@ export const SETUP_TOPICS = [
   },
   {
     id: 'headset',
-    icon: Headphones,
+    icon: 'headphones',
     title: 'Headset and screen off',
     summary: 'What works, and when',
     capLabels: ['Play', 'Vol +'],
@@ -47,7 +42,7 @@ export const SETUP_TOPICS = [
   },
   {
     id: 'mouse',
-    icon: Mouse,
+    icon: 'mouse',
     title: 'Mouse',
     summary: 'Map left, right and middle too',
     capLabels: ['L', 'M', 'R'],
@@ -56,4 +51,4 @@ export const SETUP_TOPICS = [
     isOn: (state: ServiceState) => state.mouseCapture === 'ON',
     Content: MouseSetup,
   },
-];
+] as const;

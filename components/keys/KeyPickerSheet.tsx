@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 
 import { searchKeys } from '../../services/keys/searchKeys';
@@ -61,7 +60,7 @@ export function KeyPickerSheet({ includesMouseButtons, onSelect, onClose }: KeyP
         ),
         ListEmptyComponent: (
           <EmptyState
-            icon={SearchX}
+            icon="search-x"
             title="No keys found"
             message="Try another name, or the key's code."
           />

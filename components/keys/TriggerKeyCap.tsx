@@ -1,5 +1,3 @@
-import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-
 import { getKeyDefinition } from '../../services/keys/catalogue';
 import type { FloatingButton } from '../../services/model/layout';
 import type { FingerprintGesture, KeyIdentity } from '../../services/model/trigger';
@@ -38,7 +36,7 @@ export function TriggerKeyCap({ identity, button, detail }: TriggerKeyCapProps) 
       return <FloatingButtonCap button={button} detail={detail} />;
     case 'FINGERPRINT': {
       const label = fingerprintGesture ? SWIPE_ARROWS[fingerprintGesture] : '?';
-      return <KeyCap icon={FingerprintPattern} label={label} detail={detail} />;
+      return <KeyCap icon="fingerprint-pattern" label={label} detail={detail} />;
     }
   }
 }

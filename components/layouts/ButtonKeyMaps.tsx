@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-
 import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
 import { describeActions } from '../../services/keyMaps/describeKeyMaps';
@@ -16,7 +14,7 @@ export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCrea
   if (keyMaps.length === 0) {
     return (
       <Column $gap="tiny">
-        <Button variant="soft" icon={Plus} label="Create key map" onPress={onCreate} />
+        <Button variant="soft" icon="plus" label="Create key map" onPress={onCreate} />
         <Text variant="caption" color="muted" isCentered>
           A button shows only once a key map uses it.
         </Text>

@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { styled } from 'styled-components/native';
 
 import type { UpdateButton } from '../../hooks/useLayoutDraft';
@@ -45,7 +44,7 @@ export function ButtonPanel({
             onChangeText={(label) => onChange(button.id, { label })}
           />
         </Column>
-        <IconButton icon={Trash} color="danger" label="Delete button" onPress={onDelete} />
+        <IconButton icon="trash" color="danger" label="Delete button" onPress={onDelete} />
       </FieldRow>
       <ButtonKeyMaps buttonId={button.id} onCreate={onCreateKeyMap} />
       <ButtonAppearanceFields

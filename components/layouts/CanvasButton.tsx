@@ -1,7 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, useState } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -17,11 +13,11 @@ import { FloatingButtonFace, getCornerRadius } from './FloatingButtonFace';
 const RING_OUTSET_DP = 4;
 
 export const NUDGES = [
-  { label: 'Move left', icon: ArrowLeft, dpadKey: 'LEFT', direction: { x: -1, y: 0 } },
-  { label: 'Move up', icon: ArrowUp, dpadKey: 'UP', direction: { x: 0, y: -1 } },
-  { label: 'Move down', icon: ArrowDown, dpadKey: 'DOWN', direction: { x: 0, y: 1 } },
-  { label: 'Move right', icon: ArrowRight, dpadKey: 'RIGHT', direction: { x: 1, y: 0 } },
-];
+  { label: 'Move left', icon: 'arrow-left', dpadKey: 'LEFT', direction: { x: -1, y: 0 } },
+  { label: 'Move up', icon: 'arrow-up', dpadKey: 'UP', direction: { x: 0, y: -1 } },
+  { label: 'Move down', icon: 'arrow-down', dpadKey: 'DOWN', direction: { x: 0, y: 1 } },
+  { label: 'Move right', icon: 'arrow-right', dpadKey: 'RIGHT', direction: { x: 1, y: 0 } },
+] as const;
 
 const MOVE_MODE_KEYS = ['LEFT', 'UP', 'DOWN', 'RIGHT', 'CENTER'] as const;
 

@@ -1,7 +1,3 @@
-import ImageIcon from 'lucide-react-native/icons/image';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -85,7 +81,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
     />
   ) : (
     <EmptyState title="No buttons yet" message="Add one, then drag it to where your thumb rests.">
-      <Button variant="soft" icon={Plus} label="Add the first button" onPress={handleAdd} />
+      <Button variant="soft" icon="plus" label="Add the first button" onPress={handleAdd} />
     </EmptyState>
   );
 
@@ -98,7 +94,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
       actions={
         <>
           <IconButton
-            icon={Pencil}
+            icon="pencil"
             iconSize={20}
             color="muted"
             label="Rename layout"
@@ -121,15 +117,11 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
           onNudge={handleNudge}
         />
         <Toolbar persistentScrollbar keyboardShouldPersistTaps="handled">
-          <ToolButton icon={Plus} label="Add" accessibilityLabel="Add button" onPress={handleAdd} />
+          <ToolButton icon="plus" label="Add" accessibilityLabel="Add button" onPress={handleAdd} />
           <PreviewToggle layout={layout} />
+          <ToolButton icon="image" label="Screenshot" onPress={() => setOpenModal('screenshot')} />
           <ToolButton
-            icon={ImageIcon}
-            label="Screenshot"
-            onPress={() => setOpenModal('screenshot')}
-          />
-          <ToolButton
-            icon={RotateCwSquare}
+            icon="rotate-cw-square"
             label="Landscape"
             isChecked={isCanvasLandscape}
             onPress={() => setIsCanvasLandscape(!isCanvasLandscape)}

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { openLayoutEditor } from '../../hooks/navigation';
@@ -66,7 +65,7 @@ export function LayoutListScreen() {
         </Row>
       }
     >
-      <Button icon={Plus} label="Create" onPress={handleCreate} />
+      <Button icon="plus" label="Create" onPress={handleCreate} />
     </EmptyState>
   );
 

@@ -1,7 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-
 import { useLayoutCommands } from '../../hooks/useLayoutCommands';
 import { getLayoutTitle } from '../../services/layouts/editLayout';
 import type { FloatingLayout } from '../../services/model/layout';
@@ -23,9 +19,9 @@ export function useLayoutMenuItems(layout: FloatingLayout, setModal: SetLayoutMo
   }
 
   return [
-    { label: 'Rename', icon: Pencil, onPress: openRenameDialog },
-    { label: 'Duplicate', icon: Copy, onPress: duplicateLayout },
-    { label: 'Delete', icon: Trash, iconTone: 'danger', onPress: openDeleteDialog },
+    { label: 'Rename', icon: 'pencil', onPress: openRenameDialog },
+    { label: 'Duplicate', icon: 'copy', onPress: duplicateLayout },
+    { label: 'Delete', icon: 'trash', iconTone: 'danger', onPress: openDeleteDialog },
   ] as const;
 }
 

@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -63,7 +62,7 @@ export const LayoutRow = memo(function LayoutRow({ layout, setModal }: LayoutRow
         </Column>
       </Summary>
       <IconButton
-        icon={EllipsisVertical}
+        icon="ellipsis-vertical"
         color="muted"
         label={`Options for ${title}`}
         onPress={() => setModal({ layout, kind: 'MENU' })}

@@ -1,5 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
-
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useLayoutPreview, type PreviewRequirement } from '../../hooks/useLayoutPreview';
 import { ACCESS_LABELS } from '../../services/common/access';
@@ -25,7 +23,7 @@ export function PreviewToggle({ layout }: { layout: FloatingLayout }) {
   return (
     <>
       <ToolButton
-        icon={Eye}
+        icon="eye"
         label="Preview"
         isChecked={isActive}
         onPress={() => setIsRequested(!isActive)}

@@ -1,7 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import Activity from 'lucide-react-native/icons/activity';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useClearLog, useLog } from '../../hooks/useLog';
@@ -21,7 +18,7 @@ function LogHeader({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
       {!isServiceRunning && <ServiceOffBanner message="The service is off, so nothing fires." />}
       <ListCard>
         <ListRow
-          icon={Keyboard}
+          icon="keyboard"
           title="Key tester"
           subtitle="See what a button reports"
           hasChevron
@@ -53,7 +50,7 @@ function LogList({ onOpenKeyTester }: { onOpenKeyTester(): void }) {
       ListHeaderComponent={<LogHeader onOpenKeyTester={onOpenKeyTester} />}
       ListEmptyComponent={
         <EmptyState
-          icon={Activity}
+          icon="activity"
           title="Nothing logged yet"
           message="Press a trigger to see what it ran, or why it didn't fire. The log is never saved."
         />
@@ -73,7 +70,7 @@ export function LogScreen() {
       isTab
       isScrollable={false}
       actions={
-        <IconButton icon={Eraser} label="Clear log" isDisabled={!hasCards} onPress={clearLog} />
+        <IconButton icon="eraser" label="Clear log" isDisabled={!hasCards} onPress={clearLog} />
       }
     >
       {/* A hidden tab stays mounted, and would render every batch of entries. */}

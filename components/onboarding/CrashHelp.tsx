@@ -1,6 +1,3 @@
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useServiceState } from '../../hooks/useServiceState';
 import { Banner, ListCard, ListRow } from '../ui';
@@ -21,14 +18,14 @@ export function CrashHelp() {
       />
       <ListCard>
         <ListRow
-          icon={RotateCcw}
+          icon="rotate-ccw"
           title="Restart the service"
           subtitle="Turn Knurl off, then on again"
           hasChevron
           onPress={() => openSettings('ACCESSIBILITY')}
         />
         <ListRow
-          icon={BatteryWarning}
+          icon="battery-warning"
           title="Remove battery limits"
           subtitle={
             isBatteryRestricted

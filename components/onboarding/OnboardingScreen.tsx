@@ -1,5 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -47,8 +45,8 @@ export function OnboardingScreen() {
     <Screen footer={<Button label="Continue" onPress={handleContinue} />}>
       <Row aria-hidden $wrap $justify="center" style={{ paddingVertical: isShortScreen ? 12 : 56 }}>
         <KeyCap label="Vol -" detail="hold" size="large" />
-        <Icon icon={ArrowRight} color="muted" size={24} />
-        <IconTile icon={Flashlight} size={58} />
+        <Icon icon="arrow-right" color="muted" size={24} />
+        <IconTile icon="flashlight" size={58} />
       </Row>
       <Text role="heading" variant="title">
         {'Give every button\na second job'}

@@ -1,7 +1,3 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
-import Bell from 'lucide-react-native/icons/bell';
-import Layers from 'lucide-react-native/icons/layers';
-
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useOpenSettings } from '../../hooks/useOpenSettings';
 import { useServiceState } from '../../hooks/useServiceState';
@@ -11,19 +7,19 @@ import { Badge, ListCard, ListRow } from '../ui';
 const PERMISSIONS = [
   {
     access: 'ACCESSIBILITY',
-    icon: Accessibility,
+    icon: 'accessibility',
     title: 'Accessibility service',
     purpose: 'Sees keys, runs actions',
   },
   {
     access: 'OVERLAY',
-    icon: Layers,
+    icon: 'layers',
     title: ACCESS_LABELS.OVERLAY,
     purpose: 'Shows floating buttons',
   },
   {
     access: 'LISTENER',
-    icon: Bell,
+    icon: 'bell',
     title: ACCESS_LABELS.LISTENER,
     purpose: 'Knows when media plays',
   },

@@ -1,4 +1,3 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useMemo, type ReactElement } from 'react';
 
 import { useNameLookup } from '../../hooks/useNameLookup';
@@ -50,7 +49,7 @@ export function BackupContentsList({ header, entries, layouts }: BackupContentsL
     return (
       <ListCard>
         <ListRow
-          icon={CircleDot}
+          icon="circle-dot"
           title={item.name}
           subtitle={formatCount(item.buttons.length, 'button')}
         />

@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
 import type { RestoreFlow } from '../../hooks/useRestoreFlow';
@@ -28,7 +27,7 @@ export function RestorePointList({ flow }: { flow: RestoreFlow }) {
         {points.map((point) => (
           <ListRow
             key={point.id}
-            icon={Undo2}
+            icon="undo-2"
             title={`Before ${point.backupFileName ?? 'an undo'}`}
             subtitle={describePoint(point)}
             isDisabled={flow.isBusy}

@@ -1,4 +1,3 @@
-import FileBraces from 'lucide-react-native/icons/file-braces';
 import { useMemo, useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -41,7 +40,7 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
   const listHeader = (
     <Column>
       <ListCard>
-        <ListRow icon={FileBraces} title={fileName} subtitle={describeBackup(backup)} />
+        <ListRow icon="file-braces" title={fileName} subtitle={describeBackup(backup)} />
       </ListCard>
       {sensitiveEntries.length > 0 && (
         <Banner

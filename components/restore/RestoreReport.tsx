@@ -1,6 +1,4 @@
 import { useRouter } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -40,7 +38,7 @@ export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: R
     <EmptyState
       title={title}
       message="You can undo this now, or later from Restore."
-      illustration={<IconTile icon={CircleCheck} tone="good" size={56} />}
+      illustration={<IconTile icon="circle-check" tone="good" size={56} />}
     >
       <NoteCounts notes={imported.notes} />
     </EmptyState>
@@ -56,7 +54,7 @@ export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: R
         <Row $gap="small">
           <Button
             variant="soft"
-            icon={Undo2}
+            icon="undo-2"
             label="Undo"
             isDisabled={flow.isBusy}
             onPress={() => flow.revertData(restorePoint)}

@@ -1,6 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRestoreFlow } from '../../hooks/useRestoreFlow';
@@ -23,12 +20,12 @@ export function RestoreScreen() {
       <StorageBanners />
       {error && <Banner tone="danger" {...error} />}
       <EmptyState
-        icon={ArchiveRestore}
+        icon="archive-restore"
         title="Open a backup"
         message="Choose a file from Knurl or Key Mapper. Nothing changes until you have seen it."
       >
         <Button
-          icon={FolderOpen}
+          icon="folder-open"
           label="Choose file"
           isDisabled={flow.isBusy}
           onPress={flow.chooseFile}

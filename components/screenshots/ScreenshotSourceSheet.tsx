@@ -1,7 +1,3 @@
-import ImageIcon from 'lucide-react-native/icons/image';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Scan from 'lucide-react-native/icons/scan';
-
 import { CAPTURE_DELAY_MS, useScreenshotSources } from '../../hooks/useScreenshotSources';
 import { useIsServiceRunning } from '../../hooks/useServiceState';
 import type { Screenshot } from '../../services/input/InputService';
@@ -33,14 +29,14 @@ export function ScreenshotSourceSheet({
     <Sheet title="Use a screenshot" onClose={onClose}>
       <Column $gap="none">
         <ListRow
-          icon={ImageIcon}
+          icon="image"
           title="Choose a picture"
           subtitle="A screenshot that you already took"
           isDisabled={isPending}
           onPress={pickScreenshot}
         />
         <ListRow
-          icon={Scan}
+          icon="scan"
           title="Capture another app"
           subtitle={
             isCaptureSupported
@@ -52,7 +48,7 @@ export function ScreenshotSourceSheet({
         />
         {hasScreenshot && (
           <ListRow
-            icon={ImageOff}
+            icon="image-off"
             iconTone="neutral"
             title="Remove screenshot"
             onPress={() => submitScreenshot(undefined)}

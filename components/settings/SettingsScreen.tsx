@@ -1,13 +1,4 @@
 import { useRouter } from 'expo-router';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Bell from 'lucide-react-native/icons/bell';
-import Download from 'lucide-react-native/icons/download';
-import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import Info from 'lucide-react-native/icons/info';
-import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Upload from 'lucide-react-native/icons/upload';
-import Vibrate from 'lucide-react-native/icons/vibrate';
 
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -31,7 +22,7 @@ export function SettingsScreen() {
       <DefaultsCard />
       <ListCard>
         <SwitchRow
-          icon={Vibrate}
+          icon="vibrate"
           label="Vibration"
           subtitle="Vibrate when a trigger fires"
           value={settings.vibrate}
@@ -43,21 +34,21 @@ export function SettingsScreen() {
       {settings.showServiceNotification && <NotificationsBlockedBanner />}
       <ListCard>
         <SwitchRow
-          icon={Bell}
+          icon="bell"
           label="Show notification for service"
           subtitle="Pause and resume from any app"
           value={settings.showServiceNotification}
           onChange={(showServiceNotification) => updateSettings({ showServiceNotification })}
         />
         <ListRow
-          icon={ShieldCheck}
+          icon="shield-check"
           title="Permissions"
           subtitle="What Knurl may do, and why"
           hasChevron
           onPress={() => router.push('/onboarding')}
         />
         <ListRow
-          icon={Gamepad2}
+          icon="gamepad-2"
           title="Input set-up"
           subtitle="Side key, keyboard, headset, mouse"
           hasChevron
@@ -68,13 +59,13 @@ export function SettingsScreen() {
       <SectionTitle>Your data</SectionTitle>
       <ListCard>
         <ListRow
-          icon={Upload}
+          icon="upload"
           title="Backup"
           subtitle="Export everything to a JSON file"
           onPress={shareBackup}
         />
         <ListRow
-          icon={Download}
+          icon="download"
           title="Restore"
           subtitle="Import a Knurl or Key Mapper file"
           hasChevron
@@ -85,20 +76,20 @@ export function SettingsScreen() {
       <SectionTitle>Help</SectionTitle>
       <ListCard>
         <ListRow
-          icon={AudioLines}
+          icon="audio-lines"
           title="Screen reader help"
           subtitle="Using Knurl with TalkBack"
           hasChevron
           onPress={() => router.push('/screen-reader-help')}
         />
         <ListRow
-          icon={MessageSquareWarning}
+          icon="message-square-warning"
           title="Report device problem"
           subtitle="For a button that doesn't work"
           onPress={shareDeviceReport}
         />
         <ListRow
-          icon={Info}
+          icon="info"
           title="About"
           subtitle={`Version ${device.appVersion} and privacy`}
           hasChevron

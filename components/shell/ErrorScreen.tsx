@@ -1,6 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 
 import { SystemThemeProvider } from '../../contexts/ThemeContext';
@@ -16,7 +15,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
     <SystemThemeProvider>
       <Screen title="Knurl" footer={<Button label="Try again" onPress={retry} />}>
         <EmptyState
-          icon={CircleAlert}
+          icon="circle-alert"
           title="Something went wrong"
           message="This screen couldn't be shown. Your saved key maps are unchanged."
         />

@@ -1,8 +1,4 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import Activity from 'lucide-react-native/icons/activity';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -11,11 +7,11 @@ import { isLandscape } from '../../services/common/screen';
 import { Icon, Text, Touchable } from '../ui';
 
 const TABS = [
-  { routeName: 'index', label: 'Key maps', icon: Keyboard },
-  { routeName: 'floating', label: 'Floating', icon: CircleDot },
-  { routeName: 'log', label: 'Test log', icon: Activity },
-  { routeName: 'settings', label: 'Settings', icon: Settings },
-];
+  { routeName: 'index', label: 'Key maps', icon: 'keyboard' },
+  { routeName: 'floating', label: 'Floating', icon: 'circle-dot' },
+  { routeName: 'log', label: 'Test log', icon: 'activity' },
+  { routeName: 'settings', label: 'Settings', icon: 'settings' },
+] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;

@@ -1,4 +1,3 @@
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useState } from 'react';
 
 import { useAppState } from '../../hooks/useAppState';
@@ -21,7 +20,7 @@ export function RecoveryCard({ contents }: { contents: string }) {
   return (
     <Card>
       <Row>
-        <IconTile icon={LifeBuoy} tone="warning" />
+        <IconTile icon="life-buoy" tone="warning" />
         <Text variant="label">Recover your data?</Text>
       </Row>
       <Text color="muted">

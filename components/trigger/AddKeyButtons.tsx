@@ -1,6 +1,3 @@
-import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import List from 'lucide-react-native/icons/list';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
 import { useServiceState } from '../../hooks/useServiceState';
@@ -17,21 +14,21 @@ export function AddKeyButtons({ onAdd }: { onAdd(identity: KeyIdentity): void })
     <>
       <Button
         variant="soft"
-        icon={Plus}
+        icon="plus"
         label="Add floating button"
         onPress={() => setPickerSource('FLOATING_BUTTON')}
       />
       <Row $wrap $gap="none" $justify="center">
         <Button
           variant="text"
-          icon={List}
+          icon="list"
           label="Choose a key"
           onPress={() => setPickerSource('KEY')}
         />
         {supportsSwipes && (
           <Button
             variant="text"
-            icon={FingerprintPattern}
+            icon="fingerprint-pattern"
             label="Fingerprint"
             accessibilityLabel="Add fingerprint swipe"
             onPress={() => setPickerSource('FINGERPRINT')}

@@ -1,6 +1,3 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { KeyIdentity } from '../../services/model/trigger';
@@ -20,19 +17,19 @@ export function FixKeySheet({ onReplace, onRemove, onClose }: FixKeySheetProps) 
     <Sheet title="Fix this key" onClose={onClose}>
       <Column $gap="none">
         <ListRow
-          icon={CircleDot}
+          icon="circle-dot"
           title="Replace with a floating button"
           hasChevron
           onPress={() => setPickerSource('FLOATING_BUTTON')}
         />
         <ListRow
-          icon={Keyboard}
+          icon="keyboard"
           title="Replace with a key"
           hasChevron
           onPress={() => setPickerSource('KEY')}
         />
         <ListRow
-          icon={Trash}
+          icon="trash"
           iconTone="danger"
           title="Remove from the trigger"
           onPress={onRemove}

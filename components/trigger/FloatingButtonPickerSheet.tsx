@@ -1,6 +1,4 @@
 import { useRouter } from 'expo-router';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Plus from 'lucide-react-native/icons/plus';
 
 import { useAppData } from '../../hooks/useAppData';
 import { NEW_RECORD_ID } from '../../services/model/factories';
@@ -38,7 +36,7 @@ export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonP
       title="Choose a floating button"
       onClose={onClose}
       footer={
-        <Button variant="soft" icon={Plus} label="Create a layout" onPress={handleCreateLayout} />
+        <Button variant="soft" icon="plus" label="Create a layout" onPress={handleCreateLayout} />
       }
       list={{
         data: rows,
@@ -54,7 +52,7 @@ export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonP
         ),
         ListEmptyComponent: (
           <EmptyState
-            icon={CircleDot}
+            icon="circle-dot"
             title="No floating buttons"
             message="Create a layout with a button. This key map waits here until you come back."
           />

@@ -1,8 +1,3 @@
-import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import Headphones from 'lucide-react-native/icons/headphones';
-import Mouse from 'lucide-react-native/icons/mouse';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-
 import { openInputSetup } from '../../hooks/navigation';
 import { useAccessRequest } from '../../hooks/useAccessRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -17,23 +12,23 @@ const NO_KEY_TITLE = 'No key arrived';
 const SETUP_ROWS = [
   {
     topic: 'side-key',
-    icon: Smartphone,
+    icon: 'smartphone',
     title: 'Side key',
     subtitle: 'Android sends it to the assistant app',
   },
   {
     topic: 'keyboard',
-    icon: Gamepad2,
+    icon: 'gamepad-2',
     title: 'D-pad',
     subtitle: "Many D-pads need Knurl's keyboard",
   },
   {
     topic: 'headset',
-    icon: Headphones,
+    icon: 'headphones',
     title: 'Headset',
     subtitle: 'A music app may get the press first',
   },
-  { topic: 'mouse', icon: Mouse, title: 'Mouse', subtitle: 'Most buttons need mouse capture' },
+  { topic: 'mouse', icon: 'mouse', title: 'Mouse', subtitle: 'Most buttons need mouse capture' },
 ] as const;
 
 function NoKeyHelp({ onOpenSetup }: { onOpenSetup(topic: InputSetupTopic): void }) {

@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { Fragment, memo } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -82,7 +81,7 @@ export const TriggerKeyList = memo(function TriggerKeyList({
                 {trigger.mode === 'PARALLEL' ? 'together with' : 'then'}
               </Text>
               <IconButton
-                icon={ArrowUpDown}
+                icon="arrow-up-down"
                 iconSize={18}
                 color="muted"
                 label={`Swap keys ${index} and ${index + 1}`}

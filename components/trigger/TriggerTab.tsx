@@ -1,5 +1,3 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
 import { ScrollView } from 'react-native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -47,7 +45,7 @@ export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
       )}
       {/* Record and Stop are one element, so that it keeps the focus. */}
       <Button
-        icon={isRecording ? Square : CircleDot}
+        icon={isRecording ? 'square' : 'circle-dot'}
         label={isRecording ? 'Stop' : 'Record'}
         isDisabled={isFull && !isRecording}
         onPress={isRecording ? recorder.stopRecording : recorder.startRecording}

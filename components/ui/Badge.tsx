@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { TONES, type Tone } from './tone';
 
-type BadgeProps = { label: string; tone?: Tone; icon?: LucideIcon };
+type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
 
 export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const color = TONES[tone].foreground;

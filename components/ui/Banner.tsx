@@ -1,21 +1,16 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWindowDimensions, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TONES, type Tone } from './tone';
 import { Touchable } from './Touchable';
 
-const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
-  good: CircleCheck,
-  warning: TriangleAlert,
-  danger: CircleAlert,
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  good: 'circle-check',
+  warning: 'triangle-alert',
+  danger: 'circle-alert',
 };
 
 /** With less room beside the action, a message takes the whole width and the action wraps. */
@@ -25,7 +20,7 @@ type BannerProps = {
   tone: Tone;
   title?: string;
   message?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   action?: { label: string; accessibilityLabel?: string; onPress(): void };
 };
 
@@ -38,7 +33,7 @@ export function Banner({ tone, title, message, icon, action }: BannerProps) {
         $hasAction={action !== undefined}
         style={{ flexBasis: MIN_CONTENT_WIDTH_DP * fontScale }}
       >
-        <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? Info} color={color} />
+        <Icon icon={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={color} />
         <Column $gap="none" $fill accessible aria-live="polite">
           {title ? (
             <Text variant="label" color={color}>

@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { styled } from 'styled-components/native';
 
 import type { ColorName } from '../../contexts/theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +19,7 @@ type ButtonProps = {
   /** Replaces `label` for screen readers where that alone is ambiguous. */
   accessibilityLabel?: string;
   variant?: ButtonVariant;
-  icon?: LucideIcon;
+  icon?: IconName;
   isDisabled?: boolean;
   maxFontSizeMultiplier?: number;
   onPress(): void;

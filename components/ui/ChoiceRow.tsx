@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -11,7 +10,7 @@ type ChoiceMarkProps = { role: 'checkbox' | 'radio'; isChecked: boolean };
 export function ChoiceMark({ role, isChecked }: ChoiceMarkProps) {
   return (
     <Mark $isRound={role === 'radio'} $isChecked={isChecked}>
-      {isChecked && <Icon icon={Check} color="onAccent" size={16} />}
+      {isChecked && <Icon icon="check" color="onAccent" size={16} />}
     </Mark>
   );
 }

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -11,7 +10,7 @@ export const CREATE_BUTTON_CLEARANCE_DP = 88;
 export function CreateButton({ onPress }: { onPress(): void }) {
   return (
     <Anchor>
-      <Button icon={Plus} label="Create" onPress={onPress} />
+      <Button icon="plus" label="Create" onPress={onPress} />
     </Anchor>
   );
 }

@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ type EmptyStateProps = PropsWithChildren<{
   title: string;
   /** Says what to do next. */
   message: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** Replaces the icon tile. */
   illustration?: ReactNode;
 }>;

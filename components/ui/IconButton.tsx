@@ -1,12 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { styled } from 'styled-components/native';
 
 import type { ColorName } from '../../contexts/theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type IconButtonProps = {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   color?: ColorName;
   iconSize?: number;

@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const SIZES = {
@@ -30,7 +29,7 @@ type KeyCapProps = {
   label: string;
   /** The click type or count, drawn in the accent colour. */
   detail?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** For a gamepad's face buttons. */
   isRound?: boolean;
   size?: keyof typeof SIZES;

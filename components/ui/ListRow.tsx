@@ -1,10 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { css, styled } from 'styled-components/native';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -16,7 +14,7 @@ export type ListRowProps = {
   subtitle?: string;
   /** Replaces the row's texts for screen readers. */
   accessibilityLabel?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   iconTone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
@@ -46,7 +44,7 @@ export function ListRow(props: ListRowProps) {
         </Texts>
         {trailing}
       </Row>
-      {hasChevron && <Icon icon={ChevronRight} color="muted" />}
+      {hasChevron && <Icon icon="chevron-right" color="muted" />}
     </>
   );
   if (!onPress) return <StaticRow>{content}</StaticRow>;

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -35,7 +34,7 @@ export function PickerField({
         <Column $fill>
           <Text color={value ? 'ink' : 'muted'}>{value || placeholder}</Text>
         </Column>
-        <Icon icon={ChevronDown} color="muted" />
+        <Icon icon="chevron-down" color="muted" />
       </Box>
     </Field>
   );

@@ -1,4 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -72,7 +71,7 @@ export function Screen({
       >
         {title !== undefined && (
           <TitleRow $wrap $justify="flex-end" $gap="tiny" $hasBackButton={onBack !== undefined}>
-            {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
+            {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
             <Column $fill style={{ flexBasis: MIN_TITLE_WIDTH_DP * titleFontScale }}>
               <Text
                 role="heading"

@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
@@ -19,7 +17,7 @@ export function SearchField(props: SearchFieldProps) {
     <TextField
       {...props}
       isLabelHidden
-      icon={Search}
+      icon="search"
       placeholder={props.label}
       enterKeyHint="search"
       autoCapitalize="none"
@@ -28,7 +26,7 @@ export function SearchField(props: SearchFieldProps) {
         props.value !== '' && (
           <ClearSlot>
             <IconButton
-              icon={X}
+              icon="x"
               label="Clear search"
               color="muted"
               iconSize={18}

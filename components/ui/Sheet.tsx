@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import {
   AccessibilityInfo,
@@ -116,7 +115,7 @@ function SheetFrame({
                   </Text>
                 </Column>
                 {actions}
-                <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+                <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
               </TitleRow>
               {header ? <FixedHeader>{header}</FixedHeader> : null}
               {children}

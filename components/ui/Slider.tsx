@@ -1,7 +1,5 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useId, useState } from 'react';
-import { PixelRatio, TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { useDpadCapture } from '../../hooks/useDpadCapture';
@@ -44,6 +42,7 @@ export function Slider({
   onChange,
 }: SliderProps) {
   const labelId = useId();
+  const { fontScale } = useWindowDimensions();
   const [draggedValue, setDraggedValue] = useState<number>();
   const shownValue = draggedValue ?? value;
   const format = { range, unit, allowsDecimals: !Number.isInteger(step) };
@@ -83,7 +82,7 @@ export function Slider({
           onBlur={input.handleBlur}
           keyboardType={getNumberKeyboardType(format)}
           disableFullscreenUI
-          style={{ width: INPUT_WIDTH_DP * PixelRatio.getFontScale() }}
+          style={{ width: INPUT_WIDTH_DP * fontScale }}
         />
         {unit ? (
           <Text variant="mono" color="muted">
@@ -93,7 +92,7 @@ export function Slider({
       </LabelRow>
       <TrackRow $gap="none">
         <IconButton
-          icon={Minus}
+          icon="minus"
           iconSize={18}
           color="muted"
           label={`Decrease ${label}`}
@@ -120,7 +119,7 @@ export function Slider({
           onSlideEnd={handleSlideEnd}
         />
         <IconButton
-          icon={Plus}
+          icon="plus"
           iconSize={18}
           color="muted"
           label={`Increase ${label}`}

@@ -1,16 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { useId, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../../contexts/theme';
 import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
     value: string;
-    icon?: LucideIcon;
+    icon?: IconName;
     trailing?: ReactNode;
     /** For numbers and identifiers: mono type, with no autocorrection or capitalisation. */
     isCode?: boolean;

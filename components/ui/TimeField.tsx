@@ -1,5 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
-
 import { useParsedText, type ParsedValueProps } from '../../hooks/useParsedText';
 import { parseTimeOfDay } from '../../services/common/parseInput';
 import type { FieldProps } from './Field';
@@ -18,7 +16,7 @@ export function TimeField(props: FieldProps & ParsedValueProps<string>) {
       value={input.text}
       onChangeText={input.handleChangeText}
       onBlur={input.handleBlur}
-      icon={Clock}
+      icon="clock"
       isCode
     />
   );

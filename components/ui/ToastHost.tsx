@@ -1,5 +1,4 @@
 import { useSegments } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -65,7 +64,7 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
         </ActionButton>
       )}
       <IconButton
-        icon={X}
+        icon="x"
         iconSize={18}
         color="background"
         label="Dismiss"

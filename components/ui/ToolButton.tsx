@@ -1,13 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { styled } from 'styled-components/native';
 
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tone';
 import { Touchable } from './Touchable';
 
 type ToolButtonProps = {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   accessibilityLabel?: string;
   tone?: Tone;

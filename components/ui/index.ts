@@ -14,7 +14,7 @@ export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FilterChips } from './FilterChips';
 export { FormSheet } from './FormSheet';
-export { Icon } from './Icon';
+export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { KeyCap } from './KeyCap';

@@ -17,8 +17,8 @@ const MAX_BUNDLE_BYTES = 5_500_000;
 const LISTED_CONTRIBUTOR_COUNT = 10;
 
 const DEV_SOURCE_PATTERN = /^\/(dev|test|build)\//;
-/** Each of these modules brings in a whole icon set. */
-const ICON_SET_PATTERN = /\/(lucide-react-native\.[cm]?js$|expo-symbols\/|[\w-]*vector-icons\/)/;
+/** The app's icons are in `assets/icons`, so each of these packages is an unused icon set. */
+const ICON_SET_PATTERN = /\/(lucide[\w-]*\/|expo-symbols\/|[\w-]*vector-icons\/)/;
 
 const PLAIN_EXPORT_DIRECTORY = 'build/android-bundle/plain';
 const MAPPED_EXPORT_DIRECTORY = 'build/android-bundle/mapped';
@@ -87,7 +87,7 @@ const violations = {
   'Development code in the bundle': sourceMap.sources.filter((source) =>
     DEV_SOURCE_PATTERN.test(source),
   ),
-  'Whole icon set in the bundle': sourceMap.sources.filter((source) =>
+  'Unused icon set in the bundle': sourceMap.sources.filter((source) =>
     ICON_SET_PATTERN.test(source),
   ),
   'Unused font in the assets': listUnusedFonts(readJson(MAPPED_EXPORT_DIRECTORY, 'assetmap.json')),

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { styled } from 'styled-components/native';
 
@@ -17,7 +16,7 @@ export function FieldRow({ removeLabel, onRemove, children }: FieldRowProps) {
           <Text aria-hidden variant="captionStrong">
             {'\u00A0'}
           </Text>
-          <IconButton icon={X} label={removeLabel} color="muted" onPress={onRemove} />
+          <IconButton icon="x" label={removeLabel} color="muted" onPress={onRemove} />
         </Column>
       )}
     </TopAlignedRow>

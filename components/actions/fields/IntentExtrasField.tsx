@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { styled } from 'styled-components/native';
 
 import { removeAtIndex } from '../../../services/common/list';
@@ -100,7 +99,7 @@ export function IntentExtrasField({ field, form }: ParamFieldProps<'intentExtras
         <Button
           label="Add extra"
           variant="soft"
-          icon={Plus}
+          icon="plus"
           onPress={() => onChange([...extras, NEW_EXTRA])}
         />
       </Column>

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-
 import { removeAtIndex } from '../../../services/common/list';
 import { getItemLabel, getItemName } from '../../../services/macros/numberList';
 import { findErrorAt } from '../../../services/macros/paramPaths';
@@ -41,7 +39,7 @@ export function NumberListField({ field, form }: ParamFieldProps<'numberList'>) 
           <Button
             label={`Add a ${getItemName(field.itemNames, numbers.length).toLowerCase()}`}
             variant="soft"
-            icon={Plus}
+            icon="plus"
             onPress={() => onChange([...numbers, NaN])}
           />
         )}

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-
 import type { ActionForm } from '../../../hooks/useActionForm';
 import { useReferenceScreen } from '../../../hooks/usePointPlacement';
 import type { ParamPath, PointHandle } from '../../../services/actions/fieldTypes';
@@ -92,7 +90,7 @@ export function PointListField({ field, form }: ParamFieldProps<'pointList'>) {
           <Button
             label="Add a point"
             variant="soft"
-            icon={Plus}
+            icon="plus"
             onPress={() => onChange([...points, {}])}
           />
         )}

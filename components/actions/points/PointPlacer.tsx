@@ -1,6 +1,3 @@
-import ImageIcon from 'lucide-react-native/icons/image';
-import Maximize from 'lucide-react-native/icons/maximize-2';
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -51,18 +48,14 @@ export function PointPlacer({ form, handles, getSymbol }: PointPlacerProps) {
       <Row $gap="small">
         <View style={{ flex: 1, height: frame.height * CANVAS_HEIGHT_FRACTION }}>{canvas}</View>
         <Column $gap="tiny" style={isLandscape(frame) && { flexDirection: 'row' }}>
+          <ToolButton icon="image" label="Screenshot" onPress={() => setOpenModal('SCREENSHOT')} />
           <ToolButton
-            icon={ImageIcon}
-            label="Screenshot"
-            onPress={() => setOpenModal('SCREENSHOT')}
-          />
-          <ToolButton
-            icon={RectangleHorizontal}
+            icon="rectangle-horizontal"
             label="Landscape"
             isChecked={isLandscape(screen)}
             onPress={placement.toggleOrientation}
           />
-          <ToolButton icon={Maximize} label="Enlarge" onPress={() => setOpenModal('ENLARGED')} />
+          <ToolButton icon="maximize-2" label="Enlarge" onPress={() => setOpenModal('ENLARGED')} />
         </Column>
       </Row>
       <Text variant="caption" color="muted">
