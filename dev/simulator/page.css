@@ -64,20 +64,20 @@ body > div:not(#root):has([aria-modal]) {
   overflow: clip !important;
 }
 
-/* A combinator after :has() would make Chromium restyle every div whenever the app adds a node. */
-body:has([data-testid='knurl-app'][inert]) {
+/* Attributes, because a :has() on an ancestor of Knurl searches the page whenever it adds a node. */
+body[data-knurl-visible='false'] {
   --modal-visibility: hidden;
 }
 
 @media (width >= 900px) {
-  .simulator:not(:has([data-landscape='true'])) {
+  .simulator[data-landscape='false'] {
     --panel-overflow: auto;
     grid-template: 100dvh / minmax(max-content, 1fr) minmax(0, min(round(64vw, 2px), 1080px));
   }
 }
 
 @media (width >= 1260px) {
-  .simulator:has([data-landscape='true']) {
+  .simulator[data-landscape='true'] {
     --panel-overflow: auto;
     grid-template: 100dvh / max-content minmax(0, 1fr);
   }

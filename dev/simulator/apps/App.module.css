@@ -6,6 +6,16 @@
   flex-direction: column;
 }
 
+.knurl {
+  contain: strict;
+}
+
+/* As on Android, a covered screen keeps its layout, and its views report no size of zero. */
+.knurl [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 .knurl[inert] {
   visibility: hidden;
   opacity: 0;

@@ -2,7 +2,7 @@ import './backButton';
 import './modalFocus';
 
 import { ExpoRoot } from 'expo-router';
-import { createContext, memo, useContext, useMemo } from 'react';
+import { createContext, memo, useContext, useLayoutEffect, useMemo } from 'react';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import * as rootLayoutModule from '../../../app/_layout';
@@ -43,6 +43,11 @@ type KnurlAppProps = { size: ScreenSize; isVisible: boolean };
 
 /** Stays mounted in the background, as the app's activity does. */
 export const KnurlApp = memo(function KnurlApp({ size, isVisible }: KnurlAppProps) {
+  // Knurl's modals are children of the body.
+  useLayoutEffect(() => {
+    document.body.dataset.knurlVisible = String(isVisible);
+  }, [isVisible]);
+
   return (
     <div data-testid="knurl-app" inert={!isVisible} className={styles.knurl}>
       <ScreenSizeContext value={size}>{appElement}</ScreenSizeContext>
