@@ -18,7 +18,7 @@ import { checkPoint, getReferenceScreen, leavesScreen } from '../gestures/screen
 import type { Point } from '../nativeGesture';
 import { defineChoice, DIRECTION_LABELS } from '../params/choiceParams';
 import { defineGestureDuration, defineNumber } from '../params/numberParams';
-import { CENTRE_PARAMS, formatPoint, MAX_PIXELS, PATH_PARAMS } from '../params/pointParams';
+import { CENTER_PARAMS, formatPoint, MAX_PIXELS, PATH_PARAMS } from '../params/pointParams';
 import type { ParamError } from '../types';
 
 const defineAction = createActionFactory('Screen tap/gesture');
@@ -41,13 +41,13 @@ function checkSegment({ start, end }: Segment, screen: ScreenSize): ParamError[]
 
 /** Reports a centre outside `screen`, or else the size param `name` if a finger leaves it. */
 function checkCircularPaths(
-  centre: Point,
+  center: Point,
   paths: Point[][],
   screen: ScreenSize,
   name: 'distance' | 'radius',
 ): ParamError[] {
-  const centreErrors = checkPoint(centre, screen, ['centre']);
-  if (centreErrors.length > 0) return centreErrors;
+  const centerErrors = checkPoint(center, screen, ['centre']);
+  if (centerErrors.length > 0) return centerErrors;
   const message = `A finger would go outside the screen. Use a smaller ${name} or move the centre`;
   return reportIf(leavesScreen(paths, screen), name, message);
 }
@@ -164,7 +164,7 @@ export const SWIPE_ACTIONS = [
     icon: 'minimize-2',
     searchWords: 'zoom in out spread',
     params: {
-      ...CENTRE_PARAMS,
+      ...CENTER_PARAMS,
       direction: defineChoice({
         label: 'Direction',
         hint: 'In brings the fingers together. Out spreads them.',
@@ -205,7 +205,7 @@ export const SWIPE_ACTIONS = [
     icon: 'rotate-cw',
     searchWords: 'twist spin turn',
     params: {
-      ...CENTRE_PARAMS,
+      ...CENTER_PARAMS,
       radius: defineNumber({
         label: 'Radius',
         min: 10,

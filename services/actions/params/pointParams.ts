@@ -67,7 +67,7 @@ export const POSITION_PARAMS = {
   screen,
 };
 
-export const CENTRE_PARAMS = {
+export const CENTER_PARAMS = {
   centre: attachHandles(point, 'Position', [createHandle('Centre', 'centre')]),
   screen,
 };
