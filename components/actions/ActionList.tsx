@@ -74,7 +74,6 @@ export const ActionList = memo(function ActionList(props: ActionListProps) {
       activationDistance={DRAG_ACTIVATION_DISTANCE_DP}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={3}
       containerStyle={CONTAINER_STYLE}
       contentContainerStyle={[contentStyle, { gap: 0 }]}
       // Touches in the footer's sheets pass through this list's responder.

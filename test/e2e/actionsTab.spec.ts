@@ -99,6 +99,22 @@ test.describe('a macro of 100 actions', () => {
     await expect.poll(() => phone.getAnnouncements()).toContain('Moved Home to position 7 of 100');
   });
 
+  test('keeps the dragged row in view while the list scrolls by several screens', async ({
+    app,
+    page,
+  }) => {
+    const firstRow = getActionRows(app).first();
+    const handle = app.getByTestId('drag-handle').nth(8);
+    await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await handle.hover();
+    await page.mouse.down();
+    const { x, y, width, height } = await app.first().boundingBox();
+    await page.mouse.move(x + width / 2, y + height - 50, { steps: 8 });
+
+    await expect.poll(async () => (await firstRow.boundingBox()).y).toBeLessThan(y - 4 * height);
+    await expect(page.getByTestId('dragged-action')).toBeInViewport();
+  });
+
   test('refuses a duplicate', async ({ app, page }) => {
     await getButton(await openActionOptions(page), 'Duplicate').click();
     await expect(app.getByRole('status')).toContainText(LIMIT_MESSAGE);

@@ -36,7 +36,9 @@ export async function openActionOptions(page, rowIndex = 0) {
 }
 
 export function expectActionLabels(app, labels: string[]) {
-  return expect(getActionRows(app)).toHaveText(labels.map((label) => new RegExp(`^${label}`)));
+  // A row's text starts with its icon, which is one private-use character.
+  const patterns = labels.map((label) => new RegExp(`^\\p{Private_Use}${label}`, 'u'));
+  return expect(getActionRows(app)).toHaveText(patterns);
 }
 
 /** Opens the sheet of the picker field `fieldLabel`, and chooses one of its options. */
