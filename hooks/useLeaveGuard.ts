@@ -1,6 +1,6 @@
 import { useNavigation, type Href } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useGoBack } from './useGoBack';
 
@@ -18,14 +18,12 @@ export function useLeaveGuard(hasChanges: boolean, fallbackHref?: Href): LeaveGu
   const navigation = useNavigation();
   const goBack = useGoBack(fallbackHref);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const [isLeaving, setIsLeaving] = useState(false);
+  const isLeavingRef = useRef(false);
 
-  usePreventRemove(hasChanges && !isLeaving, ({ data }) => setBlockedAction(data.action));
-
-  // Navigating in an effect lets the render that lifts the guard commit first.
-  useEffect(() => {
-    if (isLeaving) goBack();
-  }, [isLeaving, goBack]);
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isLeavingRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
 
   return {
     isConfirming: blockedAction !== undefined,
@@ -34,6 +32,10 @@ export function useLeaveGuard(hasChanges: boolean, fallbackHref?: Href): LeaveGu
       if (blockedAction) navigation.dispatch(blockedAction);
     },
     cancelLeave: () => setBlockedAction(undefined),
-    leaveScreen: () => setIsLeaving(true),
+    leaveScreen() {
+      if (isLeavingRef.current) return;
+      isLeavingRef.current = true;
+      goBack();
+    },
   };
 }

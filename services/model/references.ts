@@ -91,6 +91,7 @@ function getRunTargetIds(keyMap: KeyMap): string[] {
  * `draft`, or `undefined` if there is none. `draft` supersedes its stored version in `keyMaps`.
  */
 export function findRunCycle(draft: KeyMap, keyMaps: readonly KeyMap[]): KeyMap[] | undefined {
+  if (getRunTargetIds(draft).length === 0) return undefined;
   const unvisitedById = new Map(keyMaps.map((keyMap) => [keyMap.id, keyMap]));
   const queue = [{ keyMap: draft, chain: [draft] }];
   for (const { keyMap, chain } of queue) {
