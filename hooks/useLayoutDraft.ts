@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { listKeyMapTitles } from '../services/keyMaps/describeKeyMaps';
 import { createButton, findLabelError } from '../services/layouts/editLayout';
@@ -20,6 +20,9 @@ export function useLayoutDraft(initialLayout: FloatingLayout) {
   const [savedLayout, setSavedLayout] = useState(initialLayout);
   const [layout, setLayout] = useState(initialLayout);
   const [selectedId, selectButton] = useState<string>();
+  const deferredSelectedId = useDeferredValue(selectedId);
+  const findButton = (buttonId: string | undefined) =>
+    layout.buttons.find(({ id }) => id === buttonId) ?? layout.buttons[0];
 
   const updateButtons = useCallback((recipe: (buttons: FloatingButton[]) => FloatingButton[]) => {
     setLayout((previous) => ({ ...previous, buttons: recipe(previous.buttons) }));
@@ -78,7 +81,9 @@ export function useLayoutDraft(initialLayout: FloatingLayout) {
 
   return {
     layout,
-    selectedButton: layout.buttons.find(({ id }) => id === selectedId) ?? layout.buttons[0],
+    selectedButton: findButton(selectedId),
+    /** Follows `selectedButton` in a later render, so that a drag does not wait for the panel. */
+    panelButton: findButton(deferredSelectedId),
     hasChanges: JSON.stringify(layout) !== JSON.stringify(savedLayout),
     renameLayout: (name: string) => setLayout({ ...layout, name }),
     selectButton,

@@ -31,8 +31,9 @@ import { PreviewToggle } from './PreviewToggle';
 import { RenameLayoutDialog } from './RenameLayoutDialog';
 
 export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout }) {
-  const { layout, selectedButton, selectButton, updateButton, ...draft } =
-    useLayoutDraft(initialLayout);
+  const draft = useLayoutDraft(initialLayout);
+  const { layout, selectedButton, panelButton } = draft;
+  const { selectButton, addButton, updateButton, deleteButton, saveDraft } = draft;
   const guard = useLeaveGuard(draft.hasChanges, '/floating');
   const goBack = useGoBack('/floating');
   const [openModal, setOpenModal] = useState<'rename' | 'screenshot'>();
@@ -53,7 +54,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
   );
 
   function handleAdd() {
-    const button = draft.addButton(screen);
+    const button = addButton(screen);
     if (button) AccessibilityInfo.announceForAccessibility(`Added ${describeButton(button)}`);
   }
 
@@ -63,21 +64,21 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
   }
 
   function handleSave() {
-    if (draft.saveDraft()) guard.leaveScreen();
+    if (saveDraft()) guard.leaveScreen();
   }
 
   // A key map can only refer to a stored button.
   function handleCreateKeyMap(buttonId: string) {
-    if (draft.saveDraft()) openKeyMapEditor(NEW_RECORD_ID, { button: buttonId, tab: 'actions' });
+    if (saveDraft()) openKeyMapEditor(NEW_RECORD_ID, { button: buttonId, tab: 'actions' });
   }
 
-  const panel = selectedButton ? (
+  const panel = panelButton ? (
     <ButtonPanel
-      button={selectedButton}
+      button={panelButton}
       onChange={updateButton}
-      onNudge={(direction) => handleNudge(selectedButton, direction)}
-      onCreateKeyMap={() => handleCreateKeyMap(selectedButton.id)}
-      onDelete={() => draft.deleteButton(selectedButton)}
+      onNudge={(direction) => handleNudge(panelButton, direction)}
+      onCreateKeyMap={() => handleCreateKeyMap(panelButton.id)}
+      onDelete={() => deleteButton(panelButton)}
     />
   ) : (
     <EmptyState title="No buttons yet" message="Add one, then drag it to where your thumb rests.">
