@@ -12,7 +12,7 @@ import { findUnavailability } from '../../services/macros/actionAvailability';
 import { hasFloatingButton } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { createAction } from '../../services/model/factories';
-import { Deferred, EmptyState, FilterChips, ListSheet, SearchField } from '../ui';
+import { Deferred, EmptyState, FilterChips, getIndexKey, ListSheet, SearchField } from '../ui';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionPickerRow } from './ActionPickerRow';
 
@@ -85,7 +85,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
       list={{
         ref: listRef,
         data: definitions,
-        keyExtractor: ({ type }) => type,
+        keyExtractor: getIndexKey,
         renderItem: ({ item }) => (
           <ActionPickerRow
             definition={item}

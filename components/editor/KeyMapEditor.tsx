@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
@@ -12,7 +12,7 @@ import type { EditorTab } from '../../services/problems/problem';
 import { ActionsTab } from '../actions/ActionsTab';
 import { ConstraintsTab } from '../constraints/ConstraintsTab';
 import { TriggerTab } from '../trigger/TriggerTab';
-import { Banner, Button, DiscardDialog, MAX_TITLE_FONT_SCALE, Screen, Text } from '../ui';
+import { Banner, Button, Deferred, DiscardDialog, MAX_TITLE_FONT_SCALE, Screen, Text } from '../ui';
 import { EditorTabs } from './EditorTabs';
 import { RenameButton } from './RenameButton';
 
@@ -20,8 +20,10 @@ type KeyMapEditorProps = { initialTab: EditorTab; ideaId?: string };
 
 export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
   const draftStore = useDraftStore();
-  const initialJson = useMemo(() => JSON.stringify(draftStore.getInitialState()), [draftStore]);
-  const hasChanges = useDraft((draft) => JSON.stringify(draft) !== initialJson);
+  const initialDraft = draftStore.getInitialState();
+  const hasChanges = useDraft(
+    (draft) => draft !== initialDraft && JSON.stringify(draft) !== JSON.stringify(initialDraft),
+  );
   const title = useDraft(getKeyMapTitle);
   const missingParts = useDraft(describeMissingParts);
   const goBack = useGoBack();
@@ -76,9 +78,12 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
         </>
       }
     >
-      {tab === 'trigger' && <TriggerTab recorder={recorder} />}
-      {tab === 'actions' && <ActionsTab />}
-      {tab === 'constraints' && <ConstraintsTab />}
+      {/* The screen's transition starts once the title and the tabs are drawn. */}
+      <Deferred>
+        {tab === 'trigger' && <TriggerTab recorder={recorder} />}
+        {tab === 'actions' && <ActionsTab />}
+        {tab === 'constraints' && <ConstraintsTab />}
+      </Deferred>
       <DiscardDialog guard={leaveGuard} />
     </Screen>
   );

@@ -1,12 +1,11 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppData } from '../../hooks/useAppData';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { useKeyMapIndex } from '../../hooks/useKeyMapIndex';
 import { useKeyMapSearch } from '../../hooks/useKeyMapSearch';
-import { useNameLookup } from '../../hooks/useNameLookup';
 import { useSelection } from '../../hooks/useSelection';
 import { formatCount, formatNumber } from '../../services/common/format';
 import { NEW_RECORD_ID } from '../../services/model/factories';
@@ -15,26 +14,23 @@ import { KeyMapList } from './KeyMapList';
 import { SelectionBar } from './SelectionBar';
 
 export function HomeScreen() {
-  const keyMaps = useAppData((data) => data.keyMaps);
-  const names = useNameLookup();
+  const keyMapCount = useKeyMapIndex().ids.size;
   const commands = useKeyMapCommands();
   const { selectedIds, toggleSelected, selectIds, endSelection } = useSelection();
 
   // Undefined while the search field is closed.
   const [query, setQuery] = useState<string>();
   const closeSearch = () => setQuery(undefined);
-  const hasKeyMaps = keyMaps.length > 0;
+  const hasKeyMaps = keyMapCount > 0;
   const isSearching = query !== undefined;
   if (isSearching && !hasKeyMaps) closeSearch();
 
-  const deferredQuery = useDeferredValue(query);
-  const matches = useKeyMapSearch(keyMaps, deferredQuery);
-  const matchingIds = matches.map(({ id }) => id);
+  const matchingIds = useKeyMapSearch(query);
   // A command never reaches a selected key map that the search hides.
-  const targetIds = new Set(matchingIds.filter((id) => selectedIds?.has(id)));
-  const areAllSelected = targetIds.size > 0 && targetIds.size === matches.length;
+  const targetIds = new Set(selectedIds && matchingIds.filter((id) => selectedIds.has(id)));
+  const areAllSelected = targetIds.size > 0 && targetIds.size === matchingIds.length;
 
-  useAnnouncement(deferredQuery && `${formatCount(matches.length, 'key map')} found`);
+  useAnnouncement(query && `${formatCount(matchingIds.length, 'key map')} found`);
   useBackButton(selectedIds !== undefined || isSearching, selectedIds ? endSelection : closeSearch);
 
   const selectionActions = (
@@ -79,11 +75,10 @@ export function HomeScreen() {
       }
     >
       <KeyMapList
-        keyMaps={matches}
-        isFiltered={matches.length < keyMaps.length}
+        keyMapIds={matchingIds}
+        isFiltered={matchingIds.length < keyMapCount}
         selectedIds={selectedIds}
         commands={commands}
-        names={names}
         onToggleSelected={toggleSelected}
       />
       {hasKeyMaps && !selectedIds && (

@@ -1,21 +1,26 @@
 import { memo } from 'react';
 
+import { useKeyMap } from '../../hooks/useAppData';
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
+import { useNameLookup } from '../../hooks/useNameLookup';
 import { useProblemContext } from '../../hooks/useProblemContext';
 import { useViewableRange } from '../../hooks/useViewableRange';
-import type { NameLookup } from '../../services/actions/types';
-import type { KeyMap } from '../../services/model/keyMap';
-import { CardList, CREATE_BUTTON_CLEARANCE_DP, DeferredUpdates, EmptyState } from '../ui';
+import {
+  CardList,
+  CREATE_BUTTON_CLEARANCE_DP,
+  DeferredUpdates,
+  EmptyState,
+  getIndexKey,
+} from '../ui';
 import { HomeEmptyState } from './HomeEmptyState';
-import { KeyMapRow } from './KeyMapRow';
+import { KeyMapRow, type KeyMapRowProps } from './KeyMapRow';
 import { ServiceBanners } from './ServiceBanners';
 
 type KeyMapListProps = {
-  keyMaps: KeyMap[];
+  keyMapIds: string[];
   isFiltered: boolean;
   selectedIds: ReadonlySet<string> | undefined;
   commands: KeyMapCommands;
-  names: NameLookup;
   onToggleSelected(id: string): void;
 };
 
@@ -29,36 +34,48 @@ function NoMatches() {
   );
 }
 
-export const KeyMapList = memo(function KeyMapList({
-  keyMaps,
+/** Each row subscribes to its own key map, so that a switch or a save renders one row only. */
+const StoredKeyMapRow = memo(function StoredKeyMapRow({
+  keyMapId,
+  ...rowProps
+}: Omit<KeyMapRowProps, 'keyMap'> & { keyMapId: string }) {
+  const keyMap = useKeyMap(keyMapId);
+  return keyMap && <KeyMapRow keyMap={keyMap} {...rowProps} />;
+});
+
+export function KeyMapList({
+  keyMapIds,
   isFiltered,
   selectedIds,
-  ...rowProps
+  commands,
+  onToggleSelected,
 }: KeyMapListProps) {
+  const names = useNameLookup();
   const problemContext = useProblemContext();
   const [viewableRange, handleViewableItemsChanged] = useViewableRange();
   return (
     <CardList
       testID="key-map-list"
-      data={keyMaps}
+      data={keyMapIds}
+      keyExtractor={getIndexKey}
       renderItem={({ item, index }) => (
         <DeferredUpdates isEnabled={index < viewableRange.min || index > viewableRange.max}>
-          <KeyMapRow
-            keyMap={item}
-            isSelected={selectedIds?.has(item.id)}
+          <StoredKeyMapRow
+            keyMapId={item}
+            isSelected={selectedIds?.has(item)}
             problemContext={problemContext}
-            {...rowProps}
+            commands={commands}
+            names={names}
+            onToggleSelected={onToggleSelected}
           />
         </DeferredUpdates>
       )}
       onViewableItemsChanged={handleViewableItemsChanged}
       ListHeaderComponent={<ServiceBanners />}
       ListEmptyComponent={isFiltered ? NoMatches : HomeEmptyState}
-      contentContainerStyle={keyMaps.length > 0 && { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }}
-      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={keyMapIds.length > 0 && { paddingBottom: CREATE_BUTTON_CLEARANCE_DP }}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={3}
     />
   );
-});
+}

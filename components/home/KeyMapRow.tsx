@@ -1,5 +1,3 @@
-import { memo, useMemo } from 'react';
-import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { openKeyMapEditor } from '../../hooks/navigation';
@@ -26,7 +24,7 @@ import {
 import { KeyMapSentence } from './KeyMapSentence';
 import { getProblemTone } from './problemTone';
 
-type KeyMapRowProps = {
+export type KeyMapRowProps = {
   keyMap: KeyMap;
   /** Undefined outside multi-select mode. */
   isSelected: boolean | undefined;
@@ -36,7 +34,7 @@ type KeyMapRowProps = {
   onToggleSelected(id: string): void;
 };
 
-export const KeyMapRow = memo(function KeyMapRow({
+export function KeyMapRow({
   keyMap,
   isSelected,
   problemContext,
@@ -61,10 +59,7 @@ export const KeyMapRow = memo(function KeyMapRow({
     actionSummary !== title && actionSummary,
     constraintSummary,
   ].filter(Boolean);
-  const [problem, ...otherProblems] = useMemo(
-    () => findKeyMapProblems(keyMap, problemContext),
-    [keyMap, problemContext],
-  );
+  const [problem, ...otherProblems] = findKeyMapProblems(keyMap, problemContext);
   const ids = new Set([id]);
 
   return (
@@ -80,16 +75,10 @@ export const KeyMapRow = memo(function KeyMapRow({
           { label: 'Delete', onPress: () => commands.deleteKeyMaps(ids) },
         ])}
       >
-        <Row>
-          <Column $fill>
-            <Text variant="label" color={keyMap.enabled ? 'ink' : 'muted'} numberOfLines={2}>
-              {title}
-            </Text>
-          </Column>
-          <ControlSlot>
-            {isSelecting && <ChoiceMark role="checkbox" isChecked={isSelected} />}
-          </ControlSlot>
-        </Row>
+        <Title variant="label" color={keyMap.enabled ? 'ink' : 'muted'} numberOfLines={2}>
+          {title}
+        </Title>
+        {isSelecting && <CornerMark role="checkbox" isChecked={isSelected} />}
         <KeyMapSentence
           trigger={trigger}
           actions={actions}
@@ -130,7 +119,7 @@ export const KeyMapRow = memo(function KeyMapRow({
       )}
     </Container>
   );
-});
+}
 
 const Container = styled(Card)`
   padding: 0px;
@@ -143,11 +132,14 @@ const Summary = styled(Touchable)`
   border-radius: ${({ theme }) => theme.radius.card}px;
 `;
 
-const ControlSlot = styled(View)`
-  align-self: flex-start;
-  align-items: flex-end;
-  width: ${({ theme }) => theme.size.touchTarget}px;
-  height: 24px;
+const Title = styled(Text)`
+  margin: 1px ${({ theme }) => theme.size.touchTarget + theme.space.medium}px 2px 0px;
+`;
+
+const CornerMark = styled(ChoiceMark)`
+  position: absolute;
+  top: 14px;
+  right: ${({ theme }) => theme.space.large}px;
 `;
 
 // A sibling of the summary, because a screen reader can't reach a control inside another.

@@ -31,8 +31,8 @@ export const KeyMapSentence = memo(function KeyMapSentence({
       <TriggerCaps trigger={trigger} buttons={buttons} isFocusable={isFocusable} />
       <Row $gap="small" style={{ maxWidth: '100%' }}>
         <Icon icon="arrow-right" color="muted" size={16} />
-        {actions.slice(0, MAX_ICON_COUNT).map(({ id, type }) => (
-          <ActionIcon key={id} type={type} />
+        {actions.slice(0, MAX_ICON_COUNT).map(({ type }, index) => (
+          <ActionIcon key={index} type={type} />
         ))}
         {omittedCount > 0 && (
           <Text variant="mono" color="muted">

@@ -38,6 +38,7 @@ export const SETUP_TOPICS = [
     headline: 'It depends on your phone',
     introduction:
       'Knurl listens as a media player while a key map needs these buttons. Not every phone passes them on.',
+    isOn: undefined,
     Content: HeadsetSetup,
   },
   {

@@ -45,7 +45,7 @@ export function TriggerCaps(props: TriggerCapsProps) {
       aria-label={describeTrigger(trigger, buttons)}
     >
       {keys.map((key, index) => (
-        <Fragment key={key.id}>
+        <Fragment key={index}>
           {index > 0 && (
             <Text variant="captionStrong" color="muted">
               {mode === 'PARALLEL' ? '+' : 'then'}

@@ -6,7 +6,7 @@ import type { ImportNote } from '../../services/backup/importNote';
 import { formatCount, formatNumber } from '../../services/common/format';
 import type { FloatingLayout } from '../../services/model/layout';
 import { indexButtons } from '../../services/model/missingButtons';
-import { Card, CardList, ListCard, ListRow, SectionTitle, Text } from '../ui';
+import { Card, CardList, getIndexKey, ListCard, ListRow, SectionTitle, Text } from '../ui';
 import { KeyMapEntryCard } from './KeyMapEntryCard';
 import { Remark } from './Remark';
 import { NOTE_BADGES } from './restoreTexts';
@@ -60,7 +60,7 @@ export function BackupContentsList({ header, entries, layouts }: BackupContentsL
   return (
     <CardList
       data={items}
-      keyExtractor={(_, index) => String(index)}
+      keyExtractor={getIndexKey}
       renderItem={renderItem}
       ListHeaderComponent={header}
       initialNumToRender={5}

@@ -1,20 +1,14 @@
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { useContentStyle } from './Screen';
+import { List, type ListProps } from './List';
 
-/**
- * A screen's virtualised list of cards. The space between cards is a separator, which is part of a
- * cell: if the render window ends in a `gap`, FlatList finds no cell there and renders every row.
- */
-export function CardList<Item>({ contentContainerStyle, ...listProps }: FlatListProps<Item>) {
+export function CardList<Item>(listProps: ListProps<Item>) {
   const { space } = useTheme();
-  const contentStyle = useContentStyle();
   return (
-    <FlatList
+    <List
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponentStyle={{ paddingBottom: space.medium }}
-      contentContainerStyle={[contentStyle, { gap: 0 }, contentContainerStyle]}
       {...listProps}
     />
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { Icon } from './Icon';
@@ -7,9 +7,9 @@ import { ListRow, type ListRowProps } from './ListRow';
 type ChoiceMarkProps = { role: 'checkbox' | 'radio'; isChecked: boolean };
 
 /** The indicator alone, for use inside a control that has the role and state. */
-export function ChoiceMark({ role, isChecked }: ChoiceMarkProps) {
+export function ChoiceMark({ role, isChecked, style }: ChoiceMarkProps & Pick<ViewProps, 'style'>) {
   return (
-    <Mark $isRound={role === 'radio'} $isChecked={isChecked}>
+    <Mark style={style} $isRound={role === 'radio'} $isChecked={isChecked}>
       {isChecked && <Icon icon="check" color="onAccent" size={16} />}
     </Mark>
   );

@@ -1,8 +1,16 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 
 /** Mounts `children` in an interruptible render after the parent's, so that the parent shows sooner. */
 export function Deferred({ children }: PropsWithChildren) {
-  const isMounted = useDeferredValue(true, false);
+  // `useDeferredValue` would not defer inside a render that is itself deferred.
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
   return isMounted ? children : null;
 }
 

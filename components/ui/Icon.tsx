@@ -30,5 +30,4 @@ const Glyph = styled(Text)<{ $color: ColorName; $size: number }>`
   font-size: ${({ $size }) => $size}px;
   line-height: ${({ $size }) => $size}px;
   text-align: center;
-  user-select: none;
 `;

@@ -30,20 +30,27 @@ export type ListRowProps = {
 /** Expects 16 dp of horizontal padding from its parent, as a card, sheet or screen has. */
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, iconTone, leading, trailing, hasChevron, onPress } = props;
+  const texts = (
+    <Texts>
+      <Text variant="label">{title}</Text>
+      {subtitle ? (
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Texts>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
-      <Row $fill $wrap $gap="small">
-        <Texts>
-          <Text variant="label">{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" color="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Texts>
-        {trailing}
-      </Row>
+      {trailing ? (
+        <Row $fill $wrap $gap="small">
+          {texts}
+          {trailing}
+        </Row>
+      ) : (
+        texts
+      )}
       {hasChevron && <Icon icon="chevron-right" color="muted" />}
     </>
   );

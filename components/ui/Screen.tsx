@@ -72,16 +72,16 @@ export function Screen({
         {title !== undefined && (
           <TitleRow $wrap $justify="flex-end" $gap="tiny" $hasBackButton={onBack !== undefined}>
             {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-            <Column $fill style={{ flexBasis: MIN_TITLE_WIDTH_DP * titleFontScale }}>
-              <Text
-                role="heading"
-                variant={onBack ? 'heading' : 'title'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-              >
-                {title}
-              </Text>
-            </Column>
+            <Text
+              isFilling
+              style={{ flexBasis: MIN_TITLE_WIDTH_DP * titleFontScale }}
+              role="heading"
+              variant={onBack ? 'heading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
+              {title}
+            </Text>
             <Row $gap="none">{actions}</Row>
           </TitleRow>
         )}

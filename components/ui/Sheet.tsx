@@ -1,13 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import {
-  AccessibilityInfo,
-  FlatList,
-  ScrollView,
-  View,
-  type FlatListProps,
-  type Text as NativeText,
-} from 'react-native';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View, type Text as NativeText } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
@@ -15,7 +8,8 @@ import { styled, useTheme } from 'styled-components/native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
-import { Column, Row } from './layout';
+import { Row } from './layout';
+import { List, type ListProps } from './List';
 import { modalStyles, ModalWindow } from './ModalWindow';
 import { FixedFooter, FixedHeader, MAX_TITLE_FONT_SCALE, useContentStyle } from './Screen';
 import { SHEET_HANDLE_HEIGHT_DP, useBottomSheetProps } from './SheetHandle';
@@ -103,17 +97,16 @@ function SheetFrame({
               }}
             >
               <TitleRow $gap="none">
-                <Column $fill>
-                  <Text
-                    ref={titleRef}
-                    role="heading"
-                    variant="heading"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-                  >
-                    {title}
-                  </Text>
-                </Column>
+                <Text
+                  isFilling
+                  ref={titleRef}
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                >
+                  {title}
+                </Text>
                 {actions}
                 <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
               </TitleRow>
@@ -147,25 +140,16 @@ export function Sheet({ isOpen = true, children, ...frameProps }: PropsWithChild
 
 type ListSheetProps<Item> = PropsWithChildren<
   Omit<SheetProps, 'isOpen' | 'isTall'> & {
-    list: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> };
+    list: ListProps<Item>;
   }
 >;
 
 /** A full-height sheet around a virtualised list. `children` is for sheets stacked on it. */
 export function ListSheet<Item>({ list, children, ...frameProps }: ListSheetProps<Item>) {
-  const contentStyle = useContentStyle();
   return (
     <SheetFrame isTall {...frameProps}>
       <Deferred>
-        <FlatList
-          testID="sheet-list"
-          contentContainerStyle={[contentStyle, { gap: 0 }]}
-          keyboardShouldPersistTaps="handled"
-          initialNumToRender={8}
-          maxToRenderPerBatch={6}
-          windowSize={3}
-          {...list}
-        />
+        <List testID="sheet-list" initialNumToRender={8} maxToRenderPerBatch={6} {...list} />
       </Deferred>
       {children}
     </SheetFrame>

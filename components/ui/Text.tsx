@@ -21,6 +21,8 @@ type TextProps = NativeTextProps & {
   variant?: Variant;
   color?: ColorName;
   isCentered?: boolean;
+  /** Takes the remaining width of a row. */
+  isFilling?: boolean;
   ref?: Ref<NativeText>;
 };
 
@@ -28,15 +30,25 @@ export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   isCentered,
+  isFilling,
   ...props
 }: TextProps) {
-  return <StyledText $variant={variant} $color={color} $isCentered={isCentered} {...props} />;
+  return (
+    <StyledText
+      $variant={variant}
+      $color={color}
+      $isCentered={isCentered}
+      $isFilling={isFilling}
+      {...props}
+    />
+  );
 });
 
 const StyledText = styled(NativeText)<{
   $variant: Variant;
   $color: ColorName;
   $isCentered?: boolean;
+  $isFilling?: boolean;
 }>`
   flex-shrink: 1;
   color: ${({ theme, $color }) => theme.colors[$color]};
@@ -44,4 +56,5 @@ const StyledText = styled(NativeText)<{
   font-size: ${({ $variant }) => VARIANTS[$variant].size}px;
   line-height: ${({ $variant }) => VARIANTS[$variant].lineHeight}px;
   ${({ $isCentered }) => $isCentered && 'text-align: center;'}
+  ${({ $isFilling }) => $isFilling && 'flex: 1;'}
 `;

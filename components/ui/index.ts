@@ -19,6 +19,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { KeyCap } from './KeyCap';
 export { Card, Column, ListCard, Row } from './layout';
+export { getIndexKey } from './List';
 export { ListRow } from './ListRow';
 export { ModalWindow } from './ModalWindow';
 export { NumberField } from './NumberField';
