@@ -56,6 +56,7 @@ body > div:not(#root):has([aria-modal]) {
   overflow: clip;
   border-radius: 34px;
   contain: strict;
+  user-select: none;
   visibility: var(--modal-visibility);
 }
 

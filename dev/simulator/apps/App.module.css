@@ -6,8 +6,10 @@
   flex-direction: column;
 }
 
+/* As on Android, only an input or a text that is marked selectable can be selected. */
 .knurl {
   contain: strict;
+  user-select: none;
 }
 
 /* As on Android, a covered screen keeps its layout, and its views report no size of zero. */
