@@ -42,6 +42,11 @@ describe('SEND_INTENT', () => {
     });
   });
 
+  test('a MIME type is sent in lower case', () => {
+    const params = { target: 'ACTIVITY', action: 'a.GO', mime: 'Text/Plain' };
+    expect(compileCall('SEND_INTENT', params).mimeType).toBe('text/plain');
+  });
+
   test.each([
     { packageName, class: 'com.example.Main' },
     { packageName, class: 'Main' },

@@ -132,7 +132,8 @@ export const SEND_INTENT_ACTION = defineAction({
       target: params.target,
       ...resolveComponent(params),
       data: params.data,
-      mimeType: params.mime,
+      // Intent filters compare MIME types by case, and declare them in lower case.
+      mimeType: params.mime?.toLowerCase(),
       categories: splitCommaList(params.categories ?? '').filter((category) => category !== ''),
       flags: params.flags,
       extras: params.extras.map(compileExtra),
