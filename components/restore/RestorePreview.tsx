@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppData } from '../../hooks/useAppData';
+import { useAppState } from '../../hooks/useAppState';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { ChosenBackup, RestoreFlow } from '../../hooks/useRestoreFlow';
 import { applyBackup, type RestoreMode } from '../../services/backup/applyBackup';
@@ -21,7 +21,9 @@ function describeBackup({ source, exportedAt, keyMaps, layouts }: Backup): strin
 
 export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: ChosenBackup }) {
   const { backup, fileName } = chosen;
-  const data = useAppData((appData) => appData);
+  const { dataStore } = useAppState();
+  // A subscription would merge the backup again when the restore itself changes the data.
+  const [data] = useState(() => dataStore.getState().data);
   const [mode, setMode] = useState<RestoreMode>('MERGE');
   const entries = useMemo(() => groupBackupEntries(backup), [backup]);
   const mergeViolation = useMemo(
