@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
@@ -25,7 +25,7 @@ type ActionListProps = {
   onOpenSheet(request: ActionSheetRequest): void;
 };
 
-export const ActionList = memo(function ActionList(props: ActionListProps) {
+export function ActionList(props: ActionListProps) {
   const { keyMap, lookups, commands, onAddAction, onOpenSheet } = props;
   const contentStyle = useContentStyle();
   const [isDragging, setIsDragging] = useState(false);
@@ -83,4 +83,4 @@ export const ActionList = memo(function ActionList(props: ActionListProps) {
       }
     />
   );
-});
+}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { ACTION_LIMIT_MESSAGE } from '../../hooks/useActionCommands';
 import type { NameLookup } from '../../services/actions/types';
 import { isActionListFull } from '../../services/macros/actionList';
@@ -10,11 +8,7 @@ import { TestPanel } from './TestPanel';
 
 type ActionListFooterProps = { keyMap: KeyMap; names: NameLookup; onAddAction(): void };
 
-export const ActionListFooter = memo(function ActionListFooter({
-  keyMap,
-  names,
-  onAddAction,
-}: ActionListFooterProps) {
+export function ActionListFooter({ keyMap, names, onAddAction }: ActionListFooterProps) {
   const isEmpty = keyMap.actions.length === 0;
   const isFull = isActionListFull(keyMap.actions);
   return (
@@ -46,4 +40,4 @@ export const ActionListFooter = memo(function ActionListFooter({
       )}
     </Column>
   );
-});
+}

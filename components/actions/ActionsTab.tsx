@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useActionCommands } from '../../hooks/useActionCommands';
 import { useActionContext } from '../../hooks/useActionContext';
@@ -12,7 +12,7 @@ import { ActionOptionsSheet } from './ActionOptionsSheet';
 import { ActionPickerSheet } from './ActionPickerSheet';
 import type { ActionSheetRequest } from './ActionRow';
 
-export const ActionsTab = memo(function ActionsTab() {
+export function ActionsTab() {
   const draft = useDraft((keyMap) => keyMap);
   const context = useActionContext();
   const lookups = useDraftLookups();
@@ -70,4 +70,4 @@ export const ActionsTab = memo(function ActionsTab() {
       )}
     </>
   );
-});
+}

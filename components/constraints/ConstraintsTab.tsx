@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useConstraintCommands } from '../../hooks/useConstraintCommands';
@@ -23,7 +23,7 @@ const MODE_HINTS = {
   OR: 'Runs when at least one constraint holds.',
 };
 
-export const ConstraintsTab = memo(function ConstraintsTab() {
+export function ConstraintsTab() {
   const contentStyle = useContentStyle();
   const constraints = useDraft((draft) => draft.constraints);
   const mode = useDraft((draft) => draft.constraintMode);
@@ -82,4 +82,4 @@ export const ConstraintsTab = memo(function ConstraintsTab() {
       {isAdding && <AddConstraintSheet onSubmit={handleAdd} onClose={() => setIsAdding(false)} />}
     </ScrollView>
   );
-});
+}

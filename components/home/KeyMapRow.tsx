@@ -9,20 +9,9 @@ import { getKeyMapTitle, type KeyMap } from '../../services/model/keyMap';
 import { findKeyMapProblems } from '../../services/problems/keyMapProblems';
 import type { ProblemContext } from '../../services/problems/problem';
 import { describeTrigger } from '../../services/triggers/describeTrigger';
-import {
-  Badge,
-  Button,
-  Card,
-  ChoiceMark,
-  Column,
-  getCustomActionProps,
-  Row,
-  Switch,
-  Text,
-  Touchable,
-} from '../ui';
+import { Card, ChoiceMark, getCustomActionProps, Switch, Text, Touchable } from '../ui';
+import { KeyMapProblemRow } from './KeyMapProblemRow';
 import { KeyMapSentence } from './KeyMapSentence';
-import { getProblemTone } from './problemTone';
 
 export type KeyMapRowProps = {
   keyMap: KeyMap;
@@ -59,7 +48,6 @@ export function KeyMapRow({
     actionSummary !== title && actionSummary,
     constraintSummary,
   ].filter(Boolean);
-  const [problem, ...otherProblems] = findKeyMapProblems(keyMap, problemContext);
   const ids = new Set([id]);
 
   return (
@@ -97,26 +85,12 @@ export function KeyMapRow({
           onChange={(isOn) => (isOn ? commands.enableKeyMaps(ids) : commands.disableKeyMaps(ids))}
         />
       )}
-      {problem && (
-        <ProblemRow $gap="small">
-          <Column $fill $gap="tiny" accessible>
-            <Row $wrap $gap="small">
-              <Badge label={problem.label} tone={getProblemTone(problem)} />
-              {otherProblems.length > 0 && <Badge label={`+${otherProblems.length} more`} />}
-            </Row>
-            <Text variant="caption" color="muted">
-              {problem.message}
-            </Text>
-          </Column>
-          <Button
-            variant="text"
-            label="Fix"
-            accessibilityLabel={`Fix ${title}`}
-            isDisabled={isSelecting}
-            onPress={() => commands.openFix(id, problem.fix)}
-          />
-        </ProblemRow>
-      )}
+      <KeyMapProblemRow
+        problems={findKeyMapProblems(keyMap, problemContext)}
+        keyMapTitle={title}
+        isDisabled={isSelecting}
+        onFix={(fix) => commands.openFix(id, fix)}
+      />
     </Container>
   );
 }
@@ -149,10 +123,4 @@ const CornerSwitch = styled(Switch)`
   top: ${({ theme }) => theme.space.tiny}px;
   right: 0px;
   padding-right: ${({ theme }) => theme.space.large}px;
-`;
-
-const ProblemRow = styled(Row)`
-  padding: 10px 6px 12px 16px;
-  border-top-width: 1px;
-  border-top-color: ${({ theme }) => theme.colors.sunken};
 `;

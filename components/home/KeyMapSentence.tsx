@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { KeyMap } from '../../services/model/keyMap';
 import type { ButtonIndex } from '../../services/model/missingButtons';
 import { ActionIcon } from '../actions/ActionIcon';
@@ -17,7 +15,7 @@ type KeyMapSentenceProps = Pick<KeyMap, 'trigger' | 'actions' | 'loop'> & {
 };
 
 /** Draws a key map as caps, an arrow and action icons. */
-export const KeyMapSentence = memo(function KeyMapSentence({
+export function KeyMapSentence({
   trigger,
   actions,
   loop,
@@ -48,4 +46,4 @@ export const KeyMapSentence = memo(function KeyMapSentence({
       </Row>
     </Row>
   );
-});
+}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
@@ -53,7 +52,7 @@ function ServiceStateBanner() {
   return <Banner tone="good" title="Running" action={{ label: 'Pause', onPress: togglePaused }} />;
 }
 
-export const ServiceBanners = memo(function ServiceBanners() {
+export function ServiceBanners() {
   const activeLayers = useServiceState((state) => state.activeLayers);
   const missingCount = useServiceState(
     ({ accessibility, overlayGranted, notificationAccess }) =>
@@ -83,4 +82,4 @@ export const ServiceBanners = memo(function ServiceBanners() {
       <StorageBanners />
     </Column>
   );
-});
+}

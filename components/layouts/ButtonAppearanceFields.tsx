@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { UpdateButton } from '../../hooks/useLayoutDraft';
 import { convertRangeToPercent, convertToPercent } from '../../services/layouts/percent';
 import type { FloatingButton } from '../../services/model/layout';
@@ -19,9 +17,7 @@ type ButtonAppearanceFieldsProps = Pick<
   onChange: UpdateButton;
 };
 
-export const ButtonAppearanceFields = memo(function ButtonAppearanceFields(
-  props: ButtonAppearanceFieldsProps,
-) {
+export function ButtonAppearanceFields(props: ButtonAppearanceFieldsProps) {
   const { buttonId, onChange } = props;
   return (
     <>
@@ -59,4 +55,4 @@ export const ButtonAppearanceFields = memo(function ButtonAppearanceFields(
       />
     </>
   );
-});
+}

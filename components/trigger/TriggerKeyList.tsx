@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { Fragment } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -24,11 +24,7 @@ function getModeHint(trigger: Trigger): string {
   return "Press the keys one after another. These can't be held together.";
 }
 
-export const TriggerKeyList = memo(function TriggerKeyList({
-  pressHistory,
-}: {
-  pressHistory: readonly RecordedPress[];
-}) {
+export function TriggerKeyList({ pressHistory }: { pressHistory: readonly RecordedPress[] }) {
   const trigger = useDraft((draft) => draft.trigger);
   const problemContext = useProblemContext();
   const updateTrigger = useUpdateTrigger();
@@ -100,7 +96,7 @@ export const TriggerKeyList = memo(function TriggerKeyList({
       ))}
     </>
   );
-});
+}
 
 // The negative margins let the 48 dp swap button fill the gap between two cards.
 const Connector = styled(Row)`

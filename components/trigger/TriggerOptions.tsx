@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -28,7 +27,7 @@ function DurationSlider({ label, field, step }: DurationSliderProps) {
   );
 }
 
-export const TriggerOptions = memo(function TriggerOptions() {
+export function TriggerOptions() {
   const isParallel = useDraft(({ trigger }) => isParallelTrigger(trigger));
   const vibrates = useDraft(({ trigger }) => trigger.vibrate);
   const updateTrigger = useUpdateTrigger();
@@ -50,7 +49,7 @@ export const TriggerOptions = memo(function TriggerOptions() {
       </OptionsCard>
     </>
   );
-});
+}
 
 // The last row brings its own vertical padding.
 const OptionsCard = styled(Card)`

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { styled } from 'styled-components/native';
 
 import { Icon, type IconName } from './Icon';
@@ -8,7 +7,7 @@ import { TONES, type Tone } from './tone';
 
 type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
 
-export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const color = TONES[tone].foreground;
   return (
     <Pill $gap="tiny" $tone={tone}>
@@ -18,7 +17,7 @@ export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: Badg
       </Text>
     </Pill>
   );
-});
+}
 
 const Pill = styled(Row)<{ $tone: Tone }>`
   flex-shrink: 1;

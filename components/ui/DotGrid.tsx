@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, Pattern, Rect, Svg } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 const DOT_SPACING_DP = 16;
 
 /** Fills its parent with dots: the background of a canvas that has no screenshot. */
-export const DotGrid = memo(function DotGrid() {
+export function DotGrid() {
   const { colors } = useTheme();
   const patternId = useId();
   return (
@@ -26,4 +26,4 @@ export const DotGrid = memo(function DotGrid() {
       </Svg>
     </View>
   );
-});
+}

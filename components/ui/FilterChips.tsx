@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -14,7 +13,8 @@ type FilterChipsProps<Value> = {
   onChange(value: Value | undefined): void;
 };
 
-function FilterChipRow<Value extends string>({
+/** One scrolling line of chips for a sheet's header: "All", then `options`. */
+export function FilterChips<Value extends string>({
   label,
   options,
   value,
@@ -43,6 +43,3 @@ function FilterChipRow<Value extends string>({
     </ScrollView>
   );
 }
-
-/** One scrolling line of chips for a sheet's header: "All", then `options`. */
-export const FilterChips = memo(FilterChipRow) as typeof FilterChipRow;
