@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -25,12 +25,13 @@ export function HomeScreen() {
   const isSearching = query !== undefined;
   if (isSearching && !hasKeyMaps) closeSearch();
 
-  const matchingIds = useKeyMapSearch(query);
+  const deferredQuery = useDeferredValue(query);
+  const matchingIds = useKeyMapSearch(deferredQuery);
   // A command never reaches a selected key map that the search hides.
   const targetIds = new Set(selectedIds && matchingIds.filter((id) => selectedIds.has(id)));
   const areAllSelected = targetIds.size > 0 && targetIds.size === matchingIds.length;
 
-  useAnnouncement(query && `${formatCount(matchingIds.length, 'key map')} found`);
+  useAnnouncement(deferredQuery && `${formatCount(matchingIds.length, 'key map')} found`);
   useBackButton(selectedIds !== undefined || isSearching, selectedIds ? endSelection : closeSearch);
 
   const selectionActions = (

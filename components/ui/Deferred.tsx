@@ -1,16 +1,15 @@
-import {
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
+
+/** Unlike `useDeferredValue`, this also defers inside a render that is itself deferred. */
+function useValueAfterCommit<Value>(value: Value, initialValue: Value): Value {
+  const [committedValue, setCommittedValue] = useState(initialValue);
+  useEffect(() => startTransition(() => setCommittedValue(value)), [value]);
+  return committedValue;
+}
 
 /** Mounts `children` in an interruptible render after the parent's, so that the parent shows sooner. */
 export function Deferred({ children }: PropsWithChildren) {
-  // `useDeferredValue` would not defer inside a render that is itself deferred.
-  const [isMounted, setIsMounted] = useState(false);
-  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  const isMounted = useValueAfterCommit(true, false);
   return isMounted ? children : null;
 }
 
@@ -19,6 +18,6 @@ export function DeferredUpdates({
   isEnabled,
   children,
 }: PropsWithChildren<{ isEnabled: boolean }>) {
-  const deferredChildren = useDeferredValue(children);
+  const deferredChildren = useValueAfterCommit(children, children);
   return isEnabled ? deferredChildren : children;
 }
