@@ -3,7 +3,6 @@ import { styled } from 'styled-components/native';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,9 +30,9 @@ export function PickerField({
         $hasError={Boolean(fieldProps.error)}
       >
         {leading}
-        <Column $fill>
-          <Text color={value ? 'ink' : 'muted'}>{value || placeholder}</Text>
-        </Column>
+        <Text isFilling color={value ? 'ink' : 'muted'}>
+          {value || placeholder}
+        </Text>
         <Icon icon="chevron-down" color="muted" />
       </Box>
     </Field>

@@ -8,7 +8,7 @@ export function findGestureCall(
   params: ActionParams,
   context: ActionContext,
 ): GestureCall | undefined {
-  if (!definition.paramsSchema.safeParse(params).success) return undefined;
+  if (!definition.parseParams(params).success) return undefined;
   const call = definition.run(params, context);
   return call.call === 'gesture' ? call : undefined;
 }
