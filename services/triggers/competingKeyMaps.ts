@@ -28,14 +28,18 @@ function isOnLayer({ constraints }: Constrained): boolean {
   return constraints.some((constraint) => constraint.type === 'LAYER_ACTIVE');
 }
 
-/**
- * Whether `other` can be live for a press at the same time as `keyMap`. A map on a layer takes its
- * key from the maps on no layer, so those two never compete.
- */
+export function canBeLiveTogether(keyMap: Constrained, other: KeyMap): boolean {
+  return other.enabled && !areMutuallyExclusive(keyMap, other);
+}
+
+/** A map on a layer takes its key from the maps on no layer. */
+export function hasLayerPriority(keyMap: Constrained, other: Constrained): boolean {
+  return isOnLayer(keyMap) && !isOnLayer(other);
+}
+
+/** Whether one press can start an attempt of both `keyMap` and `other`. */
 export function canCompete(keyMap: Constrained, other: KeyMap): boolean {
-  return (
-    other.enabled && isOnLayer(keyMap) === isOnLayer(other) && !areMutuallyExclusive(keyMap, other)
-  );
+  return isOnLayer(keyMap) === isOnLayer(other) && canBeLiveTogether(keyMap, other);
 }
 
 /** Whether two constraints that must both hold exclude each other. */

@@ -60,7 +60,7 @@ export function areDuplicateTriggers(firstTrigger: Trigger, secondTrigger: Trigg
 }
 
 /** Rule 8: while a modifier is held, a typing key matches only the triggers that name it. */
-function isExcludedByModifier({ keys, modifiers }: PressPattern, rival: Trigger): boolean {
+function isExcludedByModifier(keys: Keys, modifiers: Keys, rival: Trigger): boolean {
   return (
     modifiers.some(({ keyCode }) => !rival.keys.some((key) => key.keyCode === keyCode)) &&
     keys.some(({ keyCode }) => isTypingKey(keyCode))
@@ -148,6 +148,28 @@ function findWaitForSequence(own: PressPattern, rival: PressPattern): Wait | und
 export function findWait(trigger: Trigger, rivalTrigger: Trigger): Wait | undefined {
   const own = getPressPattern(trigger);
   const rival = getPressPattern(rivalTrigger);
-  if (isExcludedByModifier(own, rivalTrigger)) return undefined;
+  if (isExcludedByModifier(own.keys, own.modifiers, rivalTrigger)) return undefined;
   return rival.isParallel ? findWaitForParallel(own, rival) : findWaitForSequence(own, rival);
+}
+
+/**
+ * Whether entering `trigger` can fire `rivalTrigger` instead, under the assumptions of `findWait`.
+ * Only an older attempt can do that (rule 9): a sequence that starts on the trigger's modifiers,
+ * which start no attempt of the trigger itself (rule 6), and ends on one of its presses.
+ */
+export function isPreemptedBy(trigger: Trigger, rivalTrigger: Trigger): boolean {
+  const own = getPressPattern(trigger);
+  const rival = getPressPattern(rivalTrigger);
+  const startIndex = countModifierSteps(rival.keys, own.modifiers);
+  if (rival.isParallel || startIndex === 0) return false;
+
+  const steps = rival.keys.slice(startIndex);
+  const lastStep = steps.at(-1);
+  const hasLongModifierStep = rival.keys.slice(0, startIndex).some(isLongKey);
+  if (!lastStep || hasLongModifierStep || !canEnterSteps(own, steps)) return false;
+  if (isExcludedByModifier(steps, own.modifiers, rivalTrigger)) return false;
+
+  if (steps.length === own.keys.length) return getHoldMs(rival) <= getHoldMs(own);
+  // The remaining keys go down while the last step is held, which ends a Long step (rule 7).
+  return canHoldKey(lastStep) && !isLongKey(lastStep);
 }

@@ -2,8 +2,8 @@ import { formatCount, formatDuration } from '../common/format';
 import { KEY_CODES } from '../keys/keyCodes';
 import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { getKeyIdentity, type Trigger } from '../model/trigger';
-import { canCompete } from './competingKeyMaps';
-import { areDuplicateTriggers, findWait, type Wait } from './rivalry';
+import { canBeLiveTogether, canCompete, hasLayerPriority } from './competingKeyMaps';
+import { areDuplicateTriggers, findWait, isPreemptedBy, type Wait } from './rivalry';
 import { isParallelTrigger } from './triggerShape';
 
 const CAUSE_PHRASES: Record<Wait['cause'], string> = {
@@ -30,6 +30,35 @@ function findDuplicateWarning(draft: KeyMap, otherKeyMaps: readonly KeyMap[]): s
     ? 'Key maps that share a trigger all run.'
     : 'As they are set up now, they never run together.';
   return `${subject} the same trigger. ${outcome}`;
+}
+
+/** A layer is meant to take keys from the maps on no layer, so that case needs no warning. */
+function needsPreemptionWarning(winner: KeyMap, loser: KeyMap): boolean {
+  return isPreemptedBy(loser.trigger, winner.trigger) && !hasLayerPriority(winner, loser);
+}
+
+function describePreemption(winner: string, loser: string): string {
+  return `${winner} can run instead of ${loser}, because keys held together also count as a sequence. Change one of the two triggers.`;
+}
+
+function findPreemptedDraftWarning(
+  draft: KeyMap,
+  otherKeyMaps: readonly KeyMap[],
+): string | undefined {
+  const winner = otherKeyMaps.find(
+    (other) => needsPreemptionWarning(other, draft) && canBeLiveTogether(draft, other),
+  );
+  return winner && describePreemption(quoteKeyMapTitle(winner), 'this key map');
+}
+
+function findPreemptingDraftWarning(
+  draft: KeyMap,
+  otherKeyMaps: readonly KeyMap[],
+): string | undefined {
+  const loser = otherKeyMaps.find(
+    (other) => needsPreemptionWarning(draft, other) && canBeLiveTogether(draft, other),
+  );
+  return loser && describePreemption('This key map', quoteKeyMapTitle(loser));
 }
 
 function findLongestWait(
@@ -74,6 +103,8 @@ export function findTriggerWarnings(draft: KeyMap, keyMaps: readonly KeyMap[]): 
   const rival = findLongestWait(competitors, (trigger) => findWait(draft.trigger, trigger));
   const delayed = findLongestWait(competitors, (trigger) => findWait(trigger, draft.trigger));
   return [
+    findPreemptedDraftWarning(draft, otherKeyMaps),
+    findPreemptingDraftWarning(draft, otherKeyMaps),
     findDuplicateWarning(draft, otherKeyMaps),
     rival && describeWait('This key map', rival.wait, rival.title),
     delayed && describeWait(delayed.title, delayed.wait, 'this key map'),

@@ -53,6 +53,19 @@ test('a shadowed map is no rival', () => {
   ).toContain('layer@10');
 });
 
+test('a sequence that starts on a modifier preempts a combination on the active layer', () => {
+  const keyMaps = [
+    ...defineLayerMaps('TOGGLE'),
+    defineMap('CTRL_LEFT, C'),
+    defineMap('CTRL_LEFT & C', { constraints: [ON_MEDIA_LAYER] }),
+  ];
+
+  expect(playTimeline(keyMaps, 'F1+0 F1-5 CTRL_LEFT+10 C+20').fired).toEqual([
+    'F1@0',
+    'CTRL_LEFT, C@20',
+  ]);
+});
+
 test('the status names the active layer', () => {
   expect(playTimeline(defineLayerMaps('TOGGLE'), 'F1+0 F1-5').status.activeLayers).toEqual([
     'Media',

@@ -92,6 +92,54 @@ test.each([
   );
 });
 
+describe('a combination beside a sequence of the same keys', () => {
+  const COMBINATION = 'CTRL_LEFT & A';
+  const SEQUENCE = 'CTRL_LEFT, A';
+  const ON_LAYER = { constraints: [{ type: 'LAYER_ACTIVE', layer: 'Media' }] };
+  const WHILE_LOCKED = { constraints: [{ type: 'LOCKED' }] };
+  const WHILE_UNLOCKED = { constraints: [{ type: 'UNLOCKED' }] };
+  const PREEMPTION_WARNING = expect.stringContaining('can run instead of');
+
+  test('the draft of the combination names the sequence', () => {
+    expect(getWarnings(COMBINATION, SEQUENCE)).toEqual([
+      '“X” can run instead of this key map, because keys held together also count as a sequence. Change one of the two triggers.',
+    ]);
+  });
+
+  test('the draft of the sequence names the combination', () => {
+    expect(getWarnings(SEQUENCE, COMBINATION)).toEqual([
+      expect.stringContaining('This key map can run instead of “X”'),
+    ]);
+  });
+
+  test.each([
+    [COMBINATION, SEQUENCE],
+    [SEQUENCE, COMBINATION],
+  ])('%s gets no warning while %s is disabled', (draft, other) => {
+    expect(getWarnings(draft, other, {}, { enabled: false })).toEqual([]);
+  });
+
+  test.each([
+    ['opposite constraints prevent the warning', WHILE_LOCKED, WHILE_UNLOCKED, []],
+    [
+      'a constraint on the sequence alone keeps the warning',
+      {},
+      WHILE_LOCKED,
+      [PREEMPTION_WARNING],
+    ],
+    ['a layer on the sequence alone prevents the warning', {}, ON_LAYER, []],
+    ['a layer on the combination alone keeps the warning', ON_LAYER, {}, [PREEMPTION_WARNING]],
+    ['a layer on both keeps the warning', ON_LAYER, ON_LAYER, [PREEMPTION_WARNING]],
+  ])('%s', (_title, combinationOptions, sequenceOptions, expected) => {
+    expect(getWarnings(COMBINATION, SEQUENCE, combinationOptions, sequenceOptions)).toEqual(
+      expected,
+    );
+    expect(getWarnings(SEQUENCE, COMBINATION, sequenceOptions, combinationOptions)).toEqual(
+      expected,
+    );
+  });
+});
+
 test('both volume keys together warn of the accessibility shortcut', () => {
   expect(getWarnings('VOLUME_UP & VOLUME_DOWN', 'A')).toEqual([
     expect.stringContaining('accessibility shortcut'),
