@@ -1,4 +1,4 @@
-import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
+import { Unzip, UnzipInflate, UnzipPassThrough, type UnzipFile } from 'fflate';
 
 import { formatMegabytes } from '../common/format';
 import { LIMITS } from '../model/limits';
@@ -7,7 +7,16 @@ import { hasMatchingChecksum } from './zipChecksum';
 
 /** Deflate expands at most 1,032 times, so a chunk overshoots the size limit by at most 4 MB. */
 const CHUNK_BYTES = 4096;
-const DAMAGED_ZIP_CAUSE = 'The zip file is damaged or incomplete. Copy or export it again.';
+
+const SUPPORTED_COMPRESSION_METHODS = [UnzipPassThrough.compression, UnzipInflate.compression];
+/** An AES-encrypted entry declares this value in place of its compression method. */
+const AES_ENCRYPTION_METHOD = 99;
+
+const UNPACK_ADVICE = 'unpack it in another app and choose the JSON file inside';
+const ENCRYPTED_ZIP_CAUSE = `The zip file has a password, so ${UNPACK_ADVICE}.`;
+const UNSUPPORTED_METHOD_CAUSE = `The zip file uses a kind of compression that Knurl can't read, so ${UNPACK_ADVICE}.`;
+/** fflate doesn't expose the encryption flag, so a ZipCrypto entry fails as a damaged one does. */
+const UNREADABLE_ZIP_CAUSE = `The zip file has a password, or is damaged or incomplete. If it has a password, ${UNPACK_ADVICE}. Otherwise, copy or export it again.`;
 
 // Names that start with a dot are metadata, such as the "._data.json" that macOS adds.
 const JSON_ENTRY_PATTERN = /(^|\/)[^./][^/]*\.json$/i;
@@ -19,6 +28,13 @@ export function isZipFile(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b;
 }
 
+function checkCompressionMethod({ compression }: UnzipFile): void {
+  if (compression === AES_ENCRYPTION_METHOD) throw new BackupError(ENCRYPTED_ZIP_CAUSE);
+  if (!SUPPORTED_COMPRESSION_METHODS.includes(compression)) {
+    throw new BackupError(UNSUPPORTED_METHOD_CAUSE);
+  }
+}
+
 /** Counts the bytes as they inflate, because the sizes that a zip declares can be false. */
 function inflateJsonEntries(bytes: Uint8Array): ZipEntry[] {
   const entries: ZipEntry[] = [];
@@ -26,6 +42,7 @@ function inflateJsonEntries(bytes: Uint8Array): ZipEntry[] {
 
   const inflateEntry = (file: UnzipFile) => {
     if (!JSON_ENTRY_PATTERN.test(file.name)) return;
+    checkCompressionMethod(file);
     const entry: ZipEntry = { name: file.name, chunks: [], sizeBytes: 0 };
     entries.push(entry);
     file.ondata = (error, chunk) => {
@@ -43,8 +60,8 @@ function inflateJsonEntries(bytes: Uint8Array): ZipEntry[] {
     const end = start + CHUNK_BYTES;
     try {
       unzip.push(bytes.subarray(start, end), end >= bytes.length);
-    } catch {
-      throw new BackupError(DAMAGED_ZIP_CAUSE);
+    } catch (error) {
+      throw error instanceof BackupError ? error : new BackupError(UNREADABLE_ZIP_CAUSE);
     }
     if (totalBytes > LIMITS.backupFileBytes) {
       const maxSize = formatMegabytes(LIMITS.backupFileBytes);
@@ -74,6 +91,6 @@ export function extractJsonFromZip(bytes: Uint8Array): Uint8Array {
     throw new BackupError('The zip file holds several JSON files. Unpack it and choose one.');
   }
   const entryBytes = joinChunks(entry);
-  if (!hasMatchingChecksum(bytes, entryBytes)) throw new BackupError(DAMAGED_ZIP_CAUSE);
+  if (!hasMatchingChecksum(bytes, entryBytes)) throw new BackupError(UNREADABLE_ZIP_CAUSE);
   return entryBytes;
 }
