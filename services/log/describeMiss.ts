@@ -3,7 +3,7 @@ import { explainConstraintFailure } from '../constraints/describeConstraint';
 import type { GetAppName } from '../constraints/types';
 import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import type { MissReason } from '../model/logEntry';
-import { ANY_DEVICE } from '../model/trigger';
+import { acceptsAnyDevice } from '../model/trigger';
 import { END_CAUSE_CLAUSES } from './describeRun';
 import type { Miss } from './logCard';
 
@@ -29,7 +29,7 @@ function explainFailedConstraints(
 
 function explainWrongDevice(keyMap: KeyMap | undefined): string {
   const deviceNames = new Set(
-    keyMap?.trigger.keys.filter((key) => key.deviceId !== ANY_DEVICE).map((key) => key.deviceName),
+    keyMap?.trigger.keys.filter((key) => !acceptsAnyDevice(key)).map((key) => key.deviceName),
   );
   const [deviceName] = deviceNames;
   return deviceName && deviceNames.size === 1

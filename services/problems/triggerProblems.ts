@@ -1,7 +1,7 @@
 import { getKeyDefinition } from '../keys/catalogue';
 import { isAssistantKey, KEY_CODES } from '../keys/keyCodes';
 import { isMissingButton } from '../model/missingButtons';
-import { ANY_DEVICE, type Trigger, type TriggerKey } from '../model/trigger';
+import { acceptsAnyDevice, type Trigger, type TriggerKey } from '../model/trigger';
 import { findTriggerDefect } from '../model/triggerDefect';
 import { canHoldKey } from '../triggers/triggerShape';
 import { findAccessProblems, type Problem, type ProblemContext } from './problem';
@@ -67,8 +67,7 @@ function findHardwareKeyProblems(key: TriggerKey, { phone }: ProblemContext): Pr
   if (needsMouseCapture && phone.mouseCapture === 'UNSUPPORTED') return [MOUSE_UNSUPPORTED];
   if (needsMouseCapture && phone.mouseCapture === 'OFF') return [MOUSE_NOT_SET_UP];
 
-  if (key.deviceId === ANY_DEVICE || phone.inputDevices.some(({ id }) => id === key.deviceId))
-    return [];
+  if (acceptsAnyDevice(key) || phone.inputDevices.some(({ id }) => id === key.deviceId)) return [];
   const message = `${key.deviceName ?? 'Its input device'} isn't connected.`;
   return [{ kind: 'DEVICE_NOT_CONNECTED', label: 'Not connected', message, fix: EDIT_TRIGGER }];
 }

@@ -120,3 +120,9 @@ describe('a macro that hides its own layout', () => {
     expect(playTimeline(keyMaps, 'button:one+0 button:two+250').fired).toEqual(['button:one@0']);
   });
 });
+
+test.each(['button:one', 'swipe:UP'])('%s fires whatever deviceId its key has', (keyName) => {
+  const keyMap = defineMap(`${keyName}@pad`, { id: 'map' });
+
+  expect(playTimeline([keyMap], `${keyName}+0`).fired).toEqual(['map@0']);
+});

@@ -42,6 +42,19 @@ describe('describeMiss', () => {
     expect(describeMiss({ keyMap, reason, rival }, getAppName)).toMatch(expectedText);
   });
 
+  test.each(['button:one', 'swipe:UP'])(
+    'ignores the device of %s when it names the expected device',
+    (keyName) => {
+      const virtualKey = buildKey(keyName, { deviceId: 'keyboard', deviceName: 'Keyboard' });
+      const miss = {
+        keyMap: buildKeyMap({ keys: [...keyMap.trigger.keys, virtualKey] }),
+        reason: { type: 'WRONG_DEVICE', deviceId: 'other' },
+      };
+
+      expect(describeMiss(miss, getAppName)).toBe('The press did not come from Red pad.');
+    },
+  );
+
   test('names only the constraints that failed', () => {
     expect(
       describeMiss({ keyMap, reason: buildConstraintReason(['app', 'lock']) }, getAppName),
