@@ -40,8 +40,8 @@ export function useDragAutoScroll<Item>(isDragging: boolean) {
     const initialOffset = values.scrollOffset.value;
     const timer = setInterval(() => {
       const step = getEdgeDirection(values) * SCROLL_STEP_DP;
-      if (step === 0) return;
-      const offset = values.scrollOffset.value + step;
+      const offset = Math.max(0, values.scrollOffset.value + step);
+      if (offset === values.scrollOffset.value) return;
       setWindowSize(getWindowSize(offset - initialOffset, values.containerSize.value));
       listRef.current?.scrollToOffset({ offset });
     }, SCROLL_INTERVAL_MS);
