@@ -1,13 +1,6 @@
 import { router } from 'expo-router';
 
-import type { EditorTab, InputSetupTopic } from '../services/problems/problem';
-
-export function openKeyMapEditor(
-  id: string,
-  params: { tab?: EditorTab; idea?: string; button?: string } = {},
-): void {
-  router.navigate({ pathname: '/keymap/[id]', params: { id, ...params } });
-}
+import type { InputSetupTopic } from '../services/problems/problem';
 
 export function openLayoutEditor(id: string): void {
   router.navigate({ pathname: '/layout/[id]', params: { id } });

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { isServiceOffError, type RecordedKeyEvent } from '../services/input/InputService';
 import { useInputEvent } from './useInputEvent';
@@ -12,6 +12,7 @@ type CaptureStatus = 'IDLE' | 'CAPTURING' | 'ENDED' | 'SERVICE_OFF';
 /** Receives key events from the service for `durationMs`. Leaving the screen ends the capture. */
 export function useKeyCapture(durationMs: number, onKey: (event: RecordedKeyEvent) => void) {
   const { input } = useServices();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [status, setStatus] = useState<CaptureStatus>('IDLE');
 
@@ -29,7 +30,8 @@ export function useKeyCapture(durationMs: number, onKey: (event: RecordedKeyEven
   });
 
   const stopCapture = useCallback(() => void input.stopRecord(), [input]);
-  useFocusEffect(useCallback(() => stopCapture, [stopCapture]));
+  useEffect(() => navigation.addListener('blur', stopCapture), [navigation, stopCapture]);
+  useEffect(() => stopCapture, [stopCapture]);
 
   async function startCapture() {
     setStatus('CAPTURING');

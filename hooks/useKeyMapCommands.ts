@@ -10,9 +10,10 @@ import {
 import type { KeyMap } from '../services/model/keyMap';
 import { findUnusableReason } from '../services/model/unusableKeyMaps';
 import type { ProblemFix } from '../services/problems/problem';
-import { openInputSetup, openKeyMapEditor } from './navigation';
+import { openInputSetup } from './navigation';
 import { useAccessRequest } from './useAccessRequest';
 import { useAppState } from './useAppState';
+import { useOpenKeyMapEditor } from './useOpenKeyMapEditor';
 import { useToast } from './useToast';
 import { useUpdateAppData } from './useUpdateAppData';
 
@@ -24,6 +25,7 @@ export function useKeyMapCommands() {
   const updateAppData = useUpdateAppData();
   const showToast = useToast();
   const requestAccess = useAccessRequest();
+  const openKeyMapEditor = useOpenKeyMapEditor();
 
   return useMemo(() => {
     const getKeyMaps = (ids: ReadonlySet<string>) =>
@@ -34,6 +36,8 @@ export function useKeyMapCommands() {
       findUnusableReason(keyMap, dataStore.getState().buttonIndex);
 
     return {
+      openKeyMapEditor,
+
       enableKeyMaps(ids: ReadonlySet<string>) {
         const targets = getKeyMaps(ids);
         const usableIds = targets
@@ -49,7 +53,7 @@ export function useKeyMapCommands() {
           message: getUnusableReason(firstUnusable),
           action: {
             label: 'Fix',
-            onPress: () => openKeyMapEditor(firstUnusable.id, { tab: 'trigger' }),
+            onPress: () => openKeyMapEditor({ id: firstUnusable.id, tab: 'trigger' }),
           },
         });
       },
@@ -81,7 +85,7 @@ export function useKeyMapCommands() {
       openFix(keyMapId: string, fix: ProblemFix) {
         switch (fix.type) {
           case 'EDIT':
-            return openKeyMapEditor(keyMapId, { tab: fix.tab });
+            return openKeyMapEditor({ id: keyMapId, tab: fix.tab });
           case 'GRANT_ACCESS':
             return requestAccess(fix.access);
           case 'SET_UP_INPUT':
@@ -89,5 +93,5 @@ export function useKeyMapCommands() {
         }
       },
     };
-  }, [dataStore, updateAppData, showToast, requestAccess]);
+  }, [dataStore, updateAppData, showToast, requestAccess, openKeyMapEditor]);
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
 import { useTriggerRecorder } from '../../hooks/useTriggerRecorder';
 import { describeMissingParts } from '../../services/editor/saveDraft';
@@ -12,7 +12,7 @@ import type { EditorTab } from '../../services/problems/problem';
 import { ActionsTab } from '../actions/ActionsTab';
 import { ConstraintsTab } from '../constraints/ConstraintsTab';
 import { TriggerTab } from '../trigger/TriggerTab';
-import { Banner, Button, Deferred, DiscardDialog, MAX_TITLE_FONT_SCALE, Screen, Text } from '../ui';
+import { Banner, Button, Deferred, LeaveGuard, MAX_TITLE_FONT_SCALE, Screen, Text } from '../ui';
 import { EditorTabs } from './EditorTabs';
 import { RenameButton } from './RenameButton';
 
@@ -27,7 +27,7 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
   const title = useDraft(getKeyMapTitle);
   const missingParts = useDraft(describeMissingParts);
   const goBack = useGoBack();
-  const leaveGuard = useLeaveGuard(hasChanges);
+  const { leaveScreen, isLeavingRef } = useLeaveScreen();
   const saveDraft = useSaveDraft(ideaId);
   const recorder = useTriggerRecorder();
   const [tab, setTab] = useState(initialTab);
@@ -44,7 +44,7 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
 
   function handleSave() {
     const { isSaved, error } = saveDraft();
-    if (isSaved) leaveGuard.leaveScreen();
+    if (isSaved) leaveScreen();
     if (!error) return;
     setRefusal({ draft: draftStore.getState(), message: error.message });
     handleTabChange(error.tab);
@@ -84,7 +84,7 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
         {tab === 'actions' && <ActionsTab />}
         {tab === 'constraints' && <ConstraintsTab />}
       </Deferred>
-      <DiscardDialog guard={leaveGuard} />
+      {hasChanges && <LeaveGuard isLeavingRef={isLeavingRef} />}
     </Screen>
   );
 }

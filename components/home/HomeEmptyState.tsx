@@ -1,4 +1,4 @@
-import { openKeyMapEditor } from '../../hooks/navigation';
+import { useOpenKeyMapEditor } from '../../hooks/useOpenKeyMapEditor';
 import { IDEAS, type IdeaId } from '../../services/ideas/ideas';
 import { NEW_RECORD_ID } from '../../services/model/factories';
 import {
@@ -22,6 +22,7 @@ const IDEA_ICONS: Record<IdeaId, IconName> = {
 };
 
 export function HomeEmptyState() {
+  const openKeyMapEditor = useOpenKeyMapEditor();
   return (
     <Column $gap="small">
       <EmptyState
@@ -35,7 +36,11 @@ export function HomeEmptyState() {
           </Row>
         }
       >
-        <Button icon="plus" label="Create" onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
+        <Button
+          icon="plus"
+          label="Create"
+          onPress={() => openKeyMapEditor({ id: NEW_RECORD_ID })}
+        />
       </EmptyState>
       <SectionTitle>Or start from an idea</SectionTitle>
       <ListCard>
@@ -46,7 +51,7 @@ export function HomeEmptyState() {
             title={name}
             subtitle={description}
             hasChevron
-            onPress={() => openKeyMapEditor(NEW_RECORD_ID, { idea: id })}
+            onPress={() => openKeyMapEditor({ id: NEW_RECORD_ID, idea: id })}
           />
         ))}
       </ListCard>

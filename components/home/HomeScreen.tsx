@@ -1,6 +1,5 @@
 import { useDeferredValue, useState } from 'react';
 
-import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyMapCommands } from '../../hooks/useKeyMapCommands';
@@ -83,7 +82,7 @@ export function HomeScreen() {
         onToggleSelected={toggleSelected}
       />
       {hasKeyMaps && !selectedIds && (
-        <CreateButton onPress={() => openKeyMapEditor(NEW_RECORD_ID)} />
+        <CreateButton onPress={() => commands.openKeyMapEditor({ id: NEW_RECORD_ID })} />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { styled } from 'styled-components/native';
 
-import { openKeyMapEditor } from '../../hooks/navigation';
 import type { KeyMapCommands } from '../../hooks/useKeyMapCommands';
 import type { NameLookup } from '../../services/actions/types';
 import { summarizeConstraints } from '../../services/constraints/describeConstraint';
@@ -56,7 +55,7 @@ export function KeyMapRow({
         role={isSelecting ? 'checkbox' : 'button'}
         aria-label={spokenParts.join('. ')}
         aria-checked={isSelected}
-        onPress={() => (isSelecting ? onToggleSelected(id) : openKeyMapEditor(id))}
+        onPress={() => (isSelecting ? onToggleSelected(id) : commands.openKeyMapEditor({ id }))}
         onLongPress={() => onToggleSelected(id)}
         {...getCustomActionProps([
           { label: 'Duplicate', onPress: () => commands.duplicateKeyMaps(ids) },

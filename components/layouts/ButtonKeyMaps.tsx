@@ -1,5 +1,5 @@
-import { openKeyMapEditor } from '../../hooks/navigation';
 import { useAppData } from '../../hooks/useAppData';
+import { useOpenKeyMapEditor } from '../../hooks/useOpenKeyMapEditor';
 import { describeActions } from '../../services/keyMaps/describeKeyMaps';
 import { findKeyMapsUsingButtons } from '../../services/layouts/layoutList';
 import { ActionIcon } from '../actions/ActionIcon';
@@ -10,6 +10,7 @@ const MAX_ROW_COUNT = 5;
 /** Shows what a button does, or offers to create its key map. */
 export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCreate(): void }) {
   const keyMaps = useAppData((data) => findKeyMapsUsingButtons(data.keyMaps, [{ id: buttonId }]));
+  const openKeyMapEditor = useOpenKeyMapEditor();
 
   if (keyMaps.length === 0) {
     return (
@@ -31,7 +32,7 @@ export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCrea
           leading={keyMap.actions[0] && <ActionIcon type={keyMap.actions[0].type} />}
           trailing={!keyMap.enabled && <Badge label="Off" />}
           hasChevron
-          onPress={() => openKeyMapEditor(keyMap.id)}
+          onPress={() => openKeyMapEditor({ id: keyMap.id })}
         />
       ))}
       {keyMaps.length > MAX_ROW_COUNT && (

@@ -2,10 +2,10 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
-import { openKeyMapEditor } from '../../hooks/navigation';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayoutDraft } from '../../hooks/useLayoutDraft';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
+import { useOpenKeyMapEditor } from '../../hooks/useOpenKeyMapEditor';
 import { useServiceState } from '../../hooks/useServiceState';
 import { isLandscape } from '../../services/common/screen';
 import type { Screenshot } from '../../services/input/InputService';
@@ -16,9 +16,9 @@ import type { FloatingButton, FloatingLayout } from '../../services/model/layout
 import { ScreenshotSourceSheet } from '../screenshots/ScreenshotSourceSheet';
 import {
   Button,
-  DiscardDialog,
   EmptyState,
   IconButton,
+  LeaveGuard,
   MAX_TITLE_FONT_SCALE,
   Screen,
   ToolButton,
@@ -34,7 +34,8 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
   const draft = useLayoutDraft(initialLayout);
   const { layout, selectedButton, panelButton } = draft;
   const { selectButton, addButton, updateButton, deleteButton, saveDraft } = draft;
-  const guard = useLeaveGuard(draft.hasChanges, '/floating');
+  const { leaveScreen, isLeavingRef } = useLeaveScreen('/floating');
+  const openKeyMapEditor = useOpenKeyMapEditor();
   const goBack = useGoBack('/floating');
   const [openModal, setOpenModal] = useState<'rename' | 'screenshot'>();
   const closeModal = () => setOpenModal(undefined);
@@ -64,12 +65,12 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
   }
 
   function handleSave() {
-    if (saveDraft()) guard.leaveScreen();
+    if (saveDraft()) leaveScreen();
   }
 
   // A key map can only refer to a stored button.
   function handleCreateKeyMap(buttonId: string) {
-    if (saveDraft()) openKeyMapEditor(NEW_RECORD_ID, { button: buttonId, tab: 'actions' });
+    if (saveDraft()) openKeyMapEditor({ id: NEW_RECORD_ID, button: buttonId, tab: 'actions' });
   }
 
   const panel = panelButton ? (
@@ -140,7 +141,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
           onClose={closeModal}
         />
       )}
-      <DiscardDialog guard={guard} />
+      {draft.hasChanges && <LeaveGuard isLeavingRef={isLeavingRef} />}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import { Button, type ButtonVariant } from './Button';
 import { Column, Row } from './layout';
 import { modalStyles, ModalWindow } from './ModalWindow';
@@ -62,16 +61,14 @@ export function Dialog({
   );
 }
 
-/** The question that `useLeaveGuard` asks. */
-export function DiscardDialog({ guard }: { guard: Omit<LeaveGuard, 'leaveScreen'> }) {
+export function DiscardDialog({ onDiscard, onClose }: { onDiscard(): void; onClose(): void }) {
   return (
     <Dialog
-      isOpen={guard.isConfirming}
       title="Discard changes?"
       message="Your changes haven't been saved."
       cancelLabel="Keep editing"
-      actions={[{ label: 'Discard', variant: 'danger', onPress: guard.confirmLeave }]}
-      onClose={guard.cancelLeave}
+      actions={[{ label: 'Discard', variant: 'danger', onPress: onDiscard }]}
+      onClose={onClose}
     />
   );
 }

@@ -54,9 +54,7 @@ export function FormSheet({
       }
     >
       {children}
-      <DiscardDialog
-        guard={{ isConfirming, confirmLeave: onClose, cancelLeave: () => setIsConfirming(false) }}
-      />
+      {isConfirming && <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
     </Sheet>
   );
 }

@@ -74,6 +74,12 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
   );
 }
 
+function BottomToastView() {
+  const [rootSegment] = useSegments();
+  const offsetDp = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET_DP : PUSHED_SCREEN_OFFSET_DP;
+  return <ToastView edge="bottom" offsetDp={offsetDp} />;
+}
+
 function describeToast({ title, message, action }: Toast): string {
   return [title, message, action && `${action.label} available`].filter(Boolean).join('. ');
 }
@@ -84,8 +90,6 @@ export function ToastHost() {
   const hideToast = useToastState((state) => state.hideToast);
   const hasOpenModal = useToastState((state) => state.modalIds.length > 0);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [rootSegment] = useSegments();
-  const offsetDp = rootSegment === '(tabs)' ? TAB_SCREEN_OFFSET_DP : PUSHED_SCREEN_OFFSET_DP;
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -97,10 +101,10 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
-  if (hasOpenModal) return null;
+  if (!toast || hasOpenModal) return null;
   // An edge-to-edge window is not resized, so the keyboard covers its bottom.
   if (isKeyboardVisible) return <ToastView edge="top" offsetDp={TITLE_ROW_OFFSET_DP} />;
-  return <ToastView edge="bottom" offsetDp={offsetDp} />;
+  return <BottomToastView />;
 }
 
 const Container = styled(View)`
