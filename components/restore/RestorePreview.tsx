@@ -4,14 +4,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { ChosenBackup, RestoreFlow } from '../../hooks/useRestoreFlow';
-import { applyBackup, type RestoreMode } from '../../services/backup/applyBackup';
+import { mergeBackup, type RestoreMode } from '../../services/backup/applyBackup';
 import type { Backup } from '../../services/backup/backup';
 import { groupBackupEntries } from '../../services/backup/backupEntries';
 import { formatCount } from '../../services/common/format';
 import { findLimitViolation } from '../../services/model/limitViolation';
 import { Banner, Button, ChoiceRow, Column, ListCard, ListRow, Screen } from '../ui';
 import { BackupContentsList } from './BackupContentsList';
-import { describeCounts, formatTimestamp } from './restoreTexts';
+import { describeCounts, describeMerge, describeReplace, formatTimestamp } from './restoreTexts';
 
 function describeBackup({ source, exportedAt, keyMaps, layouts }: Backup): string {
   const appName = source === 'KNURL' ? 'Knurl' : 'Key Mapper';
@@ -25,11 +25,10 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
   // A subscription would merge the backup again when the restore itself changes the data.
   const [data] = useState(() => dataStore.getState().data);
   const [mode, setMode] = useState<RestoreMode>('MERGE');
-  const entries = useMemo(() => groupBackupEntries(backup), [backup]);
-  const mergeViolation = useMemo(
-    () => findLimitViolation(applyBackup(data, backup, 'MERGE').data),
-    [data, backup],
-  );
+  const merge = useMemo(() => mergeBackup(data, backup), [data, backup]);
+  const mergeViolation = useMemo(() => findLimitViolation(merge.data), [merge]);
+  const imported = mode === 'MERGE' ? merge.imported : backup;
+  const entries = useMemo(() => groupBackupEntries(imported), [imported]);
   useAnnouncement(describeBackup(backup));
   useBackButton(true, flow.closePreview);
 
@@ -37,7 +36,6 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
     (entry) => entry.sensitiveActions.length > 0,
   );
   const isOverLimit = mode === 'MERGE' && mergeViolation !== undefined;
-  const ownCounts = describeCounts(data.keyMaps.length, data.layouts.length);
 
   const listHeader = (
     <Column>
@@ -55,14 +53,14 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
         <ChoiceRow
           role="radio"
           title="Merge"
-          subtitle="Adds to what you have."
+          subtitle={describeMerge(merge.duplicateCount)}
           isChecked={mode === 'MERGE'}
           onPress={() => setMode('MERGE')}
         />
         <ChoiceRow
           role="radio"
           title="Replace"
-          subtitle={`Removes your ${ownCounts}${backup.settings ? ", and uses the file's settings" : ''}. You can undo it.`}
+          subtitle={describeReplace(data, backup)}
           isChecked={mode === 'REPLACE'}
           onPress={() => setMode('REPLACE')}
         />
@@ -85,7 +83,7 @@ export function RestorePreview({ flow, chosen }: { flow: RestoreFlow; chosen: Ch
         />
       }
     >
-      <BackupContentsList header={listHeader} entries={entries} layouts={backup.layouts} />
+      <BackupContentsList header={listHeader} entries={entries} layouts={imported.layouts} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {
   type ExistingRecords,
 } from './assignUniqueIds';
 import type { Backup } from './backup';
+import { disableDuplicates } from './disableDuplicates';
 
 export type RestoreMode = 'MERGE' | 'REPLACE';
 
@@ -30,8 +31,15 @@ export function replaceClashingIds(backup: Backup, existing: ExistingRecords): B
   };
 }
 
-/** Appends the backup's records and keeps the current settings. */
-function mergeBackup(data: AppData, backup: Backup): AppliedBackup {
+/**
+ * Appends the file's records and keeps the current settings. `duplicateCount` is the number of key
+ * maps that arrive disabled because `data` has them already.
+ */
+export function mergeBackup(
+  data: AppData,
+  file: Backup,
+): AppliedBackup & { duplicateCount: number } {
+  const { backup, duplicateCount } = disableDuplicates(file, data);
   const imported = replaceClashingIds(backup, data);
   const keyMaps = assignUidsAfter(
     assignUniqueChildIds(imported.keyMaps, data.keyMaps),
@@ -44,6 +52,7 @@ function mergeBackup(data: AppData, backup: Backup): AppliedBackup {
       layouts: [...data.layouts, ...imported.layouts],
     },
     imported: { ...imported, keyMaps },
+    duplicateCount,
   };
 }
 

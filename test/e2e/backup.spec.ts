@@ -54,6 +54,13 @@ test('acceptance 11: export, delete all and Replace restores 3 key maps', async 
   expect(await phone.readStoredData()).toEqual(data);
 });
 
+test('with no data, Replace does not say that it removes any', async ({ phone, app, page }) => {
+  await phone.open({ path: '/restore' });
+  await uploadFile({ page, app }, fixtureText);
+
+  await expect(app.getByRole('radio', { name: 'Replace' })).not.toContainText('Removes');
+});
+
 test.describe('with a key map of their own', () => {
   test.beforeEach(({ phone }) => phone.open({ path: '/restore', data: ownData }));
 
@@ -70,6 +77,27 @@ test.describe('with a key map of their own', () => {
     }
     expect(await phone.readStoredData()).toEqual(ownData);
     await phone.checkAccessibility();
+  });
+
+  test('the preview and the report of a Merge say that a copy is switched off', async ({
+    app,
+    page,
+  }) => {
+    const note = app.getByText('You already have this key map');
+    await uploadFile({ page, app }, JSON.stringify({ ...fixture, ...ownData }));
+    await expect(note).toBeVisible();
+
+    await restoreWithMode(app, 'Merge');
+    await expect(note).toBeVisible();
+  });
+
+  test('after a Merge of their own backup, a toggle runs once', async ({ phone, app, page }) => {
+    await uploadFile({ page, app }, JSON.stringify({ ...fixture, ...ownData }));
+    await restoreWithMode(app, 'Merge');
+
+    await phone.pressKey('VOLUME_DOWN');
+
+    expect((await phone.getState()).isFlashlightOn).toBe(true);
   });
 
   test('the report of a Merge flags a missing app and a missing device', async ({
