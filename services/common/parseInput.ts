@@ -11,6 +11,27 @@ const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_INTEGER = /^[+-]?[1-9]\d{0,2}([ ,.'’_])\d{3}(\1\d{3})*$/;
 /** One separator before three digits is a thousands separator or a decimal mark, by locale. */
 const AMBIGUOUS_DECIMAL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const NUMBER_AND_UNIT = /^(.*\d[.,]?) *(\D*)$/;
+/** Rounding to fewer digits than a double has removes the error of a product such as 1.1 * 1000. */
+const CONVERSION_PRECISION = 15;
+
+const DURATION_UNITS_MS = new Map(Object.entries({ ms: 1, s: 1000, min: 60_000, h: 3_600_000 }));
+
+const UNIT_ALIASES = new Map(
+  Object.entries({
+    sec: 's',
+    second: 's',
+    seconds: 's',
+    minute: 'min',
+    minutes: 'min',
+    hour: 'h',
+    hours: 'h',
+    pixels: 'px',
+    time: 'times',
+    round: 'rounds',
+    x: '×',
+  }),
+);
 
 /** Maps full-width and Arabic-Indic digits, no-break spaces and the minus sign to ASCII. */
 export function normalizeText(text: string): string {
@@ -22,8 +43,13 @@ export function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-function removeUnit(text: string, unit: string | undefined): string {
-  return unit && text.endsWith(unit.toLowerCase()) ? text.slice(0, -unit.length).trim() : text;
+/** Returns how many `fieldUnit` one `typedUnit` is, or `undefined` if they measure different things. */
+function getUnitFactor(typedUnit: string, fieldUnit = ''): number | undefined {
+  const unit = UNIT_ALIASES.get(typedUnit) ?? typedUnit;
+  if (unit === '' || unit === fieldUnit) return 1;
+  const typedUnitMs = DURATION_UNITS_MS.get(unit);
+  const fieldUnitMs = DURATION_UNITS_MS.get(fieldUnit);
+  return typedUnitMs && fieldUnitMs && typedUnitMs / fieldUnitMs;
 }
 
 function parseDigits(text: string, allowsDecimals: boolean): ParseResult<number> {
@@ -38,21 +64,40 @@ function parseDigits(text: string, allowsDecimals: boolean): ParseResult<number>
   return { ok: false, error: 'Enter a number' };
 }
 
-/** Parses a number as people type it: "1 000", "1,000", "0500", "500 ms" or "1,5". */
+function parseConvertedDigits(text: string, factor: number): ParseResult<number> {
+  // The app itself prints 1234 ms as "1.234 s", so in a larger unit a point is a decimal mark.
+  const result: ParseResult<number> =
+    factor > 1 && AMBIGUOUS_DECIMAL.test(text) && text.includes('.')
+      ? { ok: true, value: Number(text) }
+      : parseDigits(text, factor > 1);
+  if (!result.ok) return result;
+  return { ok: true, value: Number((result.value * factor).toPrecision(CONVERSION_PRECISION)) };
+}
+
+/**
+ * Parses a number as people type it: "1 000", "1,000", "0500", "500 ms" or "1,5". A duration in
+ * another unit, such as "1.2 s", is converted to `format.unit`.
+ */
 export function parseNumber(text: string, format: NumberFormat = {}): ParseResult<number> {
   const { range, unit, allowsDecimals = false } = format;
-  const result = parseDigits(removeUnit(normalizeText(text), unit), allowsDecimals);
+  const [, digits = '', typedUnit = ''] = NUMBER_AND_UNIT.exec(normalizeText(text)) ?? [];
+  const factor = getUnitFactor(typedUnit, unit);
+  if (factor === undefined) return { ok: false, error: 'Enter a number' };
+  const isConverted = factor !== 1;
+  const result = isConverted
+    ? parseConvertedDigits(digits, factor)
+    : parseDigits(digits, allowsDecimals);
   if (!result.ok) return result;
   const { value } = result;
   if (range && (value < range.min || value > range.max)) {
     const error = `Enter a number from ${formatNumber(range.min)} to ${formatNumber(range.max)}`;
-    return { ok: false, error };
+    return { ok: false, error: isConverted ? `${error} ${unit}` : error };
   }
   if (Math.abs(value) > Number.MAX_SAFE_INTEGER) {
     return { ok: false, error: 'That number is too large' };
   }
   if (!allowsDecimals && !Number.isInteger(value)) {
-    return { ok: false, error: 'Enter a whole number' };
+    return { ok: false, error: `Enter a whole number${isConverted ? ` of ${unit}` : ''}` };
   }
   return result;
 }
