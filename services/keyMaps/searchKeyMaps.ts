@@ -2,13 +2,14 @@ import { getActionDefinition } from '../actions/registry';
 import type { NameLookup } from '../actions/types';
 import { memoizeByIdentity } from '../common/memoizeByIdentity';
 import { createQueryMatcher, normalizeSearchText } from '../common/searchText';
+import { describeConstraint } from '../constraints/describeConstraint';
 import { getKeyDefinition } from '../keys/catalogue';
 import type { KeyMap } from '../model/keyMap';
 import type { ButtonIndex } from '../model/missingButtons';
 import { describeTrigger } from '../triggers/describeTrigger';
 
 function buildSearchText(
-  { name, trigger, actions }: KeyMap,
+  { name, trigger, actions, constraints }: KeyMap,
   names: NameLookup,
   buttons: ButtonIndex,
 ): string {
@@ -19,8 +20,11 @@ function buildSearchText(
     const definition = getActionDefinition(type);
     return `${definition.label} ${definition.summarize(params, names)}`;
   });
+  const constraintTexts = constraints.map((rule) => describeConstraint(rule, names.getAppName));
   return normalizeSearchText(
-    [name, describeTrigger(trigger, buttons), ...capTexts, ...actionTexts].join(' '),
+    [name, describeTrigger(trigger, buttons), ...capTexts, ...actionTexts, ...constraintTexts].join(
+      ' ',
+    ),
   );
 }
 
@@ -35,7 +39,7 @@ export function createKeyMapSearch(names: NameLookup, buttons: ButtonIndex) {
       keyMaps.forEach(getSearchText);
     },
 
-    /** Returns the key maps whose name, keys or actions contain every word of `query`. */
+    /** Returns the key maps whose name, keys, actions or constraints have every word of `query`. */
     searchKeyMaps(keyMaps: KeyMap[], query: string): KeyMap[] {
       if (query.trim() === '') return keyMaps;
       const matchesQuery = createQueryMatcher(query);

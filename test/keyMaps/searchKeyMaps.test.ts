@@ -3,7 +3,12 @@ import { buildAction, buildButton, buildKeyMap } from '../support/builders';
 
 const KEY_MAPS = [
   buildKeyMap({ id: 'torch', name: 'Café (light)' }),
-  buildKeyMap({ id: 'skip', keys: ['BUTTON_L1'], actions: [buildAction('MEDIA_NEXT')] }),
+  buildKeyMap({
+    id: 'skip',
+    keys: ['BUTTON_L1'],
+    actions: [buildAction('MEDIA_NEXT')],
+    constraints: [{ type: 'APP_FOREGROUND', packageName: 'org.game' }],
+  }),
   buildKeyMap({
     id: 'open',
     keys: ['button:jump'],
@@ -12,7 +17,7 @@ const KEY_MAPS = [
 ];
 
 const { searchKeyMaps } = createKeyMapSearch(
-  { getAppName: () => 'Reader' },
+  { getAppName: (packageName) => (packageName === 'org.game' ? 'Star Miner' : 'Reader') },
   new Map([['jump', buildButton('jump', { label: 'Jump' })]]),
 );
 
@@ -23,6 +28,7 @@ test.each([
   ["a floating button's label", 'jump', ['open']],
   ["an action's label", 'next track', ['skip']],
   ["the name of an action's app", 'reader', ['open']],
+  ["the name of a constraint's app", 'star miner', ['skip']],
   ['words in any order', 'flash volume', ['torch']],
   ['nothing unless every word occurs', 'flash l1', []],
   ['everything for a blank query', '  ', ['torch', 'skip', 'open']],
