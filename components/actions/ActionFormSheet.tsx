@@ -30,7 +30,7 @@ export function ActionFormSheet({ action, submitLabel, onSubmit, onClose }: Acti
     <FormSheet
       title={definition.label}
       submitLabel={submitLabel}
-      errorSummary={form.wasSubmitted ? summarizeErrors(fields, form.errors) : undefined}
+      errorSummary={form.wasSubmitted ? summarizeErrors(fields, form.errors, params) : undefined}
       hasUnsavedInput={form.hasChanges}
       onSubmit={form.submitForm}
       onClose={onClose}

@@ -5,7 +5,7 @@ import { formatList } from '../common/format';
 import type { Action } from '../model/action';
 import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { findRunCycle } from '../model/references';
-import { getFieldParamNames } from './paramPaths';
+import { findInputLabel } from './fieldLabels';
 
 export function getVisibleFields(
   { fields }: ActionDefinition,
@@ -46,14 +46,15 @@ export function findActionErrors(
   return canCycle ? findCycleErrors(action, draft, keyMaps) : errors;
 }
 
-/** Names the fields that have errors, because a long form may have scrolled them out of view. */
+/** Names the inputs that have errors, because a long form may have scrolled them out of view. */
 export function summarizeErrors(
   fields: readonly ActionField[],
   errors: readonly ParamError[],
+  params: ActionParams,
 ): string | undefined {
-  const invalidNames = new Set(errors.map(({ path }) => path[0]));
-  const labels = fields
-    .filter((field) => getFieldParamNames(field).some((name) => invalidNames.has(name)))
-    .map(({ label }) => `“${label}”`);
-  return labels.length > 0 ? `Check ${formatList(labels)}.` : errors[0]?.message;
+  const labels = fields.flatMap((field) =>
+    errors.flatMap(({ path }) => findInputLabel(field, path, params) ?? []),
+  );
+  const quotedLabels = [...new Set(labels)].map((label) => `“${label}”`);
+  return labels.length > 0 ? `Check ${formatList(quotedLabels)}.` : errors[0]?.message;
 }

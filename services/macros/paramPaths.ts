@@ -1,4 +1,4 @@
-import type { ActionField, ActionParams, ParamPath } from '../actions/fieldTypes';
+import type { ActionParams, ParamPath } from '../actions/fieldTypes';
 import type { ParamError } from '../actions/types';
 
 type Container = Record<string | number, unknown> | undefined;
@@ -17,7 +17,7 @@ export function setParam(params: ActionParams, path: ParamPath, value: unknown):
   return setNestedValue(params, path, value) as ActionParams;
 }
 
-function hasPrefix(path: ParamPath, prefix: ParamPath): boolean {
+export function hasPrefix(path: ParamPath, prefix: ParamPath): boolean {
   return prefix.every((key, index) => path[index] === key);
 }
 
@@ -30,10 +30,4 @@ export function findErrorBelow(errors: readonly ParamError[], path: ParamPath): 
 export function findErrorAt(errors: readonly ParamError[], path: ParamPath): string | undefined {
   const errorsAtDepth = errors.filter((error) => error.path.length === path.length);
   return findErrorBelow(errorsAtDepth, path);
-}
-
-/** Returns the top-level params that `field` edits. */
-export function getFieldParamNames(field: ActionField): ParamPath {
-  if (field.kind !== 'points') return [field.name];
-  return field.handles.flatMap(({ xPath, yPath }) => [...xPath.slice(0, 1), ...yPath.slice(0, 1)]);
 }

@@ -1,6 +1,7 @@
 import { styled } from 'styled-components/native';
 
 import { removeAtIndex } from '../../../services/common/list';
+import { getExtraLabel } from '../../../services/macros/fieldLabels';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field, SegmentedControl, TextField } from '../../ui';
 import { bindField, type ParamFieldProps } from './bindField';
@@ -60,7 +61,7 @@ function ExtraEditor({ field, form, extra, index, onRemove }: ExtraEditorProps) 
   function bindPart(part: keyof Extra) {
     const path = [field.name, index, part];
     return {
-      label: `Extra ${index + 1} ${part}`,
+      label: getExtraLabel(index, part),
       value: extra[part],
       error: findErrorAt(form.errors, path),
       onChange: (value: unknown) => form.setValue(path, value),

@@ -1,5 +1,5 @@
 import { removeAtIndex } from '../../../services/common/list';
-import { getItemLabel, getItemName } from '../../../services/macros/numberList';
+import { getItemLabel, getItemName } from '../../../services/macros/fieldLabels';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field } from '../../ui';
 import { bindField, type ParamFieldProps } from './bindField';
@@ -13,9 +13,7 @@ export function NumberListField({ field, form }: ParamFieldProps<'numberList'>) 
     <Field label={label} isLabelHidden hint={hint} error={findErrorAt(form.errors, [field.name])}>
       <Column $gap="small">
         {numbers.map((number, index) => {
-          const itemLabel = hasSeveral
-            ? getItemLabel(field.itemNames, index)
-            : getItemName(field.itemNames, index);
+          const itemLabel = getItemLabel(field.itemNames, index, numbers.length);
           return (
             // The length in the key discards an input's text when its row shifts.
             <FieldRow

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { NodeSelector } from '../../../services/actions/nativeCall';
+import { getSelectorTextLabel, SELECTOR_INDEX_LABEL } from '../../../services/macros/fieldLabels';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { AppField } from '../../apps/AppField';
 import { Button, Column, TextField } from '../../ui';
@@ -27,7 +28,7 @@ export function SelectorField({ field, form }: ParamFieldProps<'selector'>) {
   return (
     <Column>
       <TextField
-        label={`${label} text`}
+        label={getSelectorTextLabel(field)}
         value={text ?? ''}
         placeholder={field.emptyLabel}
         hint="Its whole text, as it appears on the screen."
@@ -46,14 +47,14 @@ export function SelectorField({ field, form }: ParamFieldProps<'selector'>) {
             label="View ID"
             isCode
             value={viewId ?? ''}
-            placeholder="com.example:id/next"
+            hint="Example: com.example:id/next"
             onChangeText={(value) => updateSelector({ viewId: value })}
           />
           <TextField
             label="Class"
             isCode
             value={className ?? ''}
-            placeholder="android.widget.Button"
+            hint="Example: android.widget.Button"
             onChangeText={(value) => updateSelector({ className: value })}
           />
           <AppField
@@ -63,7 +64,7 @@ export function SelectorField({ field, form }: ParamFieldProps<'selector'>) {
             onChange={(value) => updateSelector({ packageName: value })}
           />
           <FormNumberField
-            label="Matches to skip"
+            label={SELECTOR_INDEX_LABEL}
             value={index}
             emptyLabel="0"
             error={findErrorAt(form.errors, [field.name, 'index'])}

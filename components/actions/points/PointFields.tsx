@@ -4,6 +4,7 @@ import type { ParamPath, PointHandle } from '../../../services/actions/fieldType
 import type { Point } from '../../../services/actions/nativeGesture';
 import { getValueAtPath } from '../../../services/common/getValueAtPath';
 import { removeAtIndex } from '../../../services/common/list';
+import { createListHandles, getCoordinateInputs } from '../../../services/macros/fieldLabels';
 import { findErrorAt } from '../../../services/macros/paramPaths';
 import { Button, Column, Field } from '../../ui';
 import { bindField, type ParamFieldProps } from '../fields/bindField';
@@ -20,10 +21,11 @@ type CoordinateFieldsProps = {
 function CoordinateFields({ form, handles, onRemove }: CoordinateFieldsProps) {
   const screen = useReferenceScreen(form, handles);
 
-  const renderCoordinate = (label: string, path: ParamPath) => (
-    <Column $fill>
+  const renderCoordinate = ({ label, path }: { label: string; path: ParamPath }) => (
+    <Column key={label} $fill>
       <FormNumberField
         label={label}
+        unit="px"
         value={getValueAtPath(form.params, path) as number | undefined}
         error={findErrorAt(form.errors, path)}
         onChange={(value) => {
@@ -34,15 +36,14 @@ function CoordinateFields({ form, handles, onRemove }: CoordinateFieldsProps) {
     </Column>
   );
 
-  return handles.map(({ label, xPath, yPath }, index) => (
+  return handles.map((handle, index) => (
     // The length in the key discards an input's text when its row shifts.
     <FieldRow
       key={`${index}/${handles.length}`}
-      removeLabel={`Remove ${label}`}
+      removeLabel={`Remove ${handle.label}`}
       onRemove={onRemove && (() => onRemove(index))}
     >
-      {renderCoordinate(`${label} X`, xPath)}
-      {renderCoordinate(`${label} Y`, yPath)}
+      {getCoordinateInputs(handle).map(renderCoordinate)}
     </FieldRow>
   ));
 }
@@ -58,14 +59,6 @@ export function PointsField({ field: { handles }, form }: ParamFieldProps<'point
       <CoordinateFields form={form} handles={handles} />
     </Column>
   );
-}
-
-function createListHandles(name: string, count: number): PointHandle[] {
-  return Array.from({ length: count }, (_, index) => ({
-    label: `Point ${index + 1}`,
-    xPath: [name, index, 'x'],
-    yPath: [name, index, 'y'],
-  }));
 }
 
 export function PointListField({ field, form }: ParamFieldProps<'pointList'>) {
