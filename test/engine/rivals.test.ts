@@ -92,6 +92,11 @@ describe('rule 10: a press serves one trigger', () => {
     ]);
   });
 
+  test('one held modifier does not count as two', () => {
+    const keyMaps = defineMaps('CTRL_LEFT & CTRL_LEFT@pad & A', 'CTRL_LEFT & A');
+    expect(playTimeline(keyMaps, 'CTRL_LEFT@pad+0 A+20').fired).toEqual(['CTRL_LEFT & A@20']);
+  });
+
   test('only the triggers that name the most modifiers fire', () => {
     const keyMaps = defineMaps('F5', 'CTRL_LEFT & F5', 'CTRL_LEFT & ALT_LEFT & F5');
     expect(playTimeline(keyMaps, 'CTRL_LEFT+0 ALT_LEFT+10 F5+20').fired).toEqual([
