@@ -61,6 +61,23 @@ function MissList({ card, names }: Omit<PressCardViewProps, 'occurrenceCount'>) 
   );
 }
 
+function GiveBackFailureNote({
+  keyCode,
+  scanCode,
+  reason,
+}: NonNullable<PressCard['giveBackFailure']>) {
+  return (
+    <Column $gap="tiny" accessible>
+      <Text variant="captionStrong" color="danger">
+        {`Knurl held this press and could not imitate it, so ${getKeyName(keyCode, scanCode)} did not do its usual job.`}
+      </Text>
+      <Text variant="caption" color="muted">
+        {`${reason} To let every press through, turn off “Consume the key” in the key map.`}
+      </Text>
+    </Column>
+  );
+}
+
 export const PressCardView = memo(function PressCardView({
   card,
   occurrenceCount,
@@ -86,11 +103,7 @@ export const PressCardView = memo(function PressCardView({
         )}
       </Row>
       <MissList card={card} names={names} />
-      {giveBackFailure && (
-        <Text variant="captionStrong" color="danger">
-          {`${getKeyName(giveBackFailure.keyCode, giveBackFailure.scanCode)} could not do its usual job: ${giveBackFailure.reason}`}
-        </Text>
-      )}
+      {giveBackFailure && <GiveBackFailureNote {...giveBackFailure} />}
       {occurrenceCount > 1 && (
         <Text variant="captionStrong">{`${formatCount(occurrenceCount, 'key press', 'key presses')} in a row`}</Text>
       )}

@@ -1,4 +1,4 @@
-import { formatCount, formatDuration } from '../common/format';
+import { formatDuration } from '../common/format';
 import { explainConstraintFailure } from '../constraints/describeConstraint';
 import type { GetAppName } from '../constraints/types';
 import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
@@ -37,6 +37,12 @@ function explainWrongDevice(keyMap: KeyMap | undefined): string {
     : 'The press came from a different device.';
 }
 
+/** A `pressCount` of 1 is not stated, because the last press of a longer miss reports it too. */
+function explainNextPressTimeout(pressCount: number, limitMs: number): string {
+  const subject = pressCount > 1 ? `After ${pressCount} presses, the next one` : 'The next press';
+  return `${subject} did not come within ${formatDuration(limitMs)}.`;
+}
+
 /** Says in plain words why a key map did not fire. */
 export function describeMiss({ keyMap, reason, rival }: Miss, getAppName: GetAppName): string {
   switch (reason.type) {
@@ -45,9 +51,9 @@ export function describeMiss({ keyMap, reason, rival }: Miss, getAppName: GetApp
     case 'HELD_TOO_LONG':
       return `Held for ${formatDuration(reason.limitMs)} or more, where it needs a short press.`;
     case 'NEXT_PRESS_TIMEOUT':
-      return `After ${formatCount(reason.pressCount, 'press', 'presses')}, the next one did not come within ${formatDuration(reason.limitMs)}.`;
+      return explainNextPressTimeout(reason.pressCount, reason.limitMs);
     case 'PARALLEL_TIMEOUT':
-      return `Its keys were not all pressed within ${formatDuration(reason.limitMs)} of each other.`;
+      return `Its keys were not all held together within ${formatDuration(reason.limitMs)} of the first press.`;
     case 'PARALLEL_RELEASED':
       return 'One of its keys was released before the rest were pressed.';
     case 'OTHER_KEY_PRESSED':

@@ -1,5 +1,6 @@
 import { PACKAGES } from '../stand-in/phone/apps';
 import { buildAction, buildKey, buildKeyMap } from '../support/builders';
+import { buildNamedKeyMap } from '../support/triggerNotation';
 import { openTestLog } from './support/actions';
 import { getButton } from './support/editor';
 import { expect, test } from './support/fixture';
@@ -25,12 +26,12 @@ const MISSES = [
   ],
   [
     { keys: [buildKey('VOLUME_DOWN', { clickType: 'DOUBLE' })] },
-    'After 1 press, the next one did not come within 300 ms.',
+    'The next press did not come within 300 ms.',
     'Given back',
   ],
   [
     { keys: ['VOLUME_DOWN', 'BUTTON_A'], trigger: { mode: 'PARALLEL' } },
-    'Its keys were not all pressed within 200 ms of each other.',
+    'Its keys were not all held together within 200 ms of the first press.',
     'Given back',
   ],
   [
@@ -55,6 +56,36 @@ for (const [keyMapOptions, reason, outcome] of MISSES) {
     }
   });
 }
+
+test('a combination with a late key takes one card, which names the window', async ({
+  phone,
+  app,
+}) => {
+  await openLog(phone, [buildNamedKeyMap('Lamp', 'BUTTON_L1? & BUTTON_A?')]);
+  await phone.sendKeyDown('BUTTON_L1');
+  await phone.advance(400);
+  await phone.pressKey('BUTTON_A');
+  await phone.sendKeyUp('BUTTON_L1');
+
+  await expect(app.getByRole('article')).toHaveText([/within 200 ms.*2 key presses in a row/]);
+});
+
+test('a press that was not given back says what happened and what to do', async ({
+  phone,
+  app,
+}) => {
+  await openLog(phone, [buildNamedKeyMap('Lamp', 'long BUTTON_A')], { apiLevel: 30 });
+  await phone.pressKey('BUTTON_A');
+
+  for (const text of [
+    'Not given back',
+    'could not imitate it, so Button A did not do its usual job',
+    "This key needs Knurl's keyboard",
+    'turn off “Consume the key”',
+  ]) {
+    await expect(app.getByRole('article')).toContainText(text);
+  }
+});
 
 test('a key map that lost a press names the one that used it', async ({ phone, app }) => {
   await openLog(phone, [buildKeyMap({ name: 'Short' }), buildLongPress()]);
