@@ -24,22 +24,34 @@ function areMutuallyExclusive(first: Constrained, second: Constrained): boolean 
   );
 }
 
-function isOnLayer({ constraints }: Constrained): boolean {
-  return constraints.some((constraint) => constraint.type === 'LAYER_ACTIVE');
+function isLayerConstraint({ type }: KeyMap['constraints'][number]): boolean {
+  return type === 'LAYER_ACTIVE';
+}
+
+/** In OR mode, another constraint can make the map live while its layers are off. */
+function requiresLayer({ constraints, constraintMode }: Constrained): boolean {
+  return (
+    constraints.some(isLayerConstraint) &&
+    (constraintMode === 'AND' || constraints.every(isLayerConstraint))
+  );
 }
 
 export function canBeLiveTogether(keyMap: Constrained, other: KeyMap): boolean {
   return other.enabled && !areMutuallyExclusive(keyMap, other);
 }
 
-/** A map on a layer takes its key from the maps on no layer. */
+/** Whether `keyMap`, whenever it is live, takes its first press from `other`, which has no layer. */
 export function hasLayerPriority(keyMap: Constrained, other: Constrained): boolean {
-  return isOnLayer(keyMap) && !isOnLayer(other);
+  return requiresLayer(keyMap) && !other.constraints.some(isLayerConstraint);
+}
+
+export function areSeparatedByLayer(first: Constrained, second: Constrained): boolean {
+  return hasLayerPriority(first, second) || hasLayerPriority(second, first);
 }
 
 /** Whether one press can start an attempt of both `keyMap` and `other`. */
 export function canCompete(keyMap: Constrained, other: KeyMap): boolean {
-  return isOnLayer(keyMap) === isOnLayer(other) && canBeLiveTogether(keyMap, other);
+  return !areSeparatedByLayer(keyMap, other) && canBeLiveTogether(keyMap, other);
 }
 
 /** Whether two constraints that must both hold exclude each other. */

@@ -106,6 +106,14 @@ function countModifierSteps(steps: Keys, modifiers: Keys): number {
   return count;
 }
 
+/** Whether `rivalTrigger` is a sequence that the modifiers of `trigger` start (rule 6). */
+export function startsOnModifiersOf(rivalTrigger: Trigger, trigger: Trigger): boolean {
+  const rival = getPressPattern(rivalTrigger);
+  return (
+    !rival.isParallel && countModifierSteps(rival.keys, getPressPattern(trigger).modifiers) > 0
+  );
+}
+
 /** Whether the presses of `own` take a sequence through `steps`, up to the down of the last one. */
 function canEnterSteps(own: PressPattern, steps: Keys): boolean {
   const earlierSteps = steps.slice(0, -1);
@@ -158,11 +166,11 @@ export function findWait(trigger: Trigger, rivalTrigger: Trigger): Wait | undefi
  * which start no attempt of the trigger itself (rule 6), and ends on one of its presses.
  */
 export function isPreemptedBy(trigger: Trigger, rivalTrigger: Trigger): boolean {
+  if (!startsOnModifiersOf(rivalTrigger, trigger)) return false;
+
   const own = getPressPattern(trigger);
   const rival = getPressPattern(rivalTrigger);
   const startIndex = countModifierSteps(rival.keys, own.modifiers);
-  if (rival.isParallel || startIndex === 0) return false;
-
   const steps = rival.keys.slice(startIndex);
   const lastStep = steps.at(-1);
   const hasLongModifierStep = rival.keys.slice(0, startIndex).some(isLongKey);

@@ -2,8 +2,19 @@ import { formatCount, formatDuration } from '../common/format';
 import { KEY_CODES } from '../keys/keyCodes';
 import { quoteKeyMapTitle, type KeyMap } from '../model/keyMap';
 import { getKeyIdentity, type Trigger } from '../model/trigger';
-import { canBeLiveTogether, canCompete, hasLayerPriority } from './competingKeyMaps';
-import { areDuplicateTriggers, findWait, isPreemptedBy, type Wait } from './rivalry';
+import {
+  areSeparatedByLayer,
+  canBeLiveTogether,
+  canCompete,
+  hasLayerPriority,
+} from './competingKeyMaps';
+import {
+  areDuplicateTriggers,
+  findWait,
+  isPreemptedBy,
+  startsOnModifiersOf,
+  type Wait,
+} from './rivalry';
 import { isParallelTrigger } from './triggerShape';
 
 const CAUSE_PHRASES: Record<Wait['cause'], string> = {
@@ -61,13 +72,20 @@ function findPreemptingDraftWarning(
   return loser && describePreemption('This key map', quoteKeyMapTitle(loser));
 }
 
+/** A layer decides only between maps that start on the same press. */
+function findKeyMapWait(keyMap: KeyMap, rival: KeyMap): Wait | undefined {
+  const canBothStart =
+    !areSeparatedByLayer(keyMap, rival) || startsOnModifiersOf(rival.trigger, keyMap.trigger);
+  return canBothStart ? findWait(keyMap.trigger, rival.trigger) : undefined;
+}
+
 function findLongestWait(
   keyMaps: readonly KeyMap[],
-  getWait: (trigger: Trigger) => Wait | undefined,
+  getWait: (keyMap: KeyMap) => Wait | undefined,
 ): { title: string; wait: Wait } | undefined {
   let longest: { title: string; wait: Wait } | undefined;
   for (const keyMap of keyMaps) {
-    const wait = getWait(keyMap.trigger);
+    const wait = getWait(keyMap);
     if (wait && wait.durationMs > (longest?.wait.durationMs ?? 0)) {
       longest = { title: quoteKeyMapTitle(keyMap), wait };
     }
@@ -99,9 +117,9 @@ function findKeyMapsSharingKey(draft: KeyMap, keyMaps: readonly KeyMap[]): KeyMa
 /** Returns at most one warning of each kind. `keyMaps` may include the draft's stored version. */
 export function findTriggerWarnings(draft: KeyMap, keyMaps: readonly KeyMap[]): string[] {
   const otherKeyMaps = findKeyMapsSharingKey(draft, keyMaps);
-  const competitors = otherKeyMaps.filter((other) => canCompete(draft, other));
-  const rival = findLongestWait(competitors, (trigger) => findWait(draft.trigger, trigger));
-  const delayed = findLongestWait(competitors, (trigger) => findWait(trigger, draft.trigger));
+  const competitors = otherKeyMaps.filter((other) => canBeLiveTogether(draft, other));
+  const rival = findLongestWait(competitors, (other) => findKeyMapWait(draft, other));
+  const delayed = findLongestWait(competitors, (other) => findKeyMapWait(other, draft));
   return [
     findPreemptedDraftWarning(draft, otherKeyMaps),
     findPreemptingDraftWarning(draft, otherKeyMaps),

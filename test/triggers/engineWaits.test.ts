@@ -2,8 +2,12 @@ import { formatDuration } from '../../services/common/format';
 import { KEY_DEFINITIONS } from '../../services/keys/catalogue';
 import { isModifierKey } from '../../services/keys/modifiers';
 import { findTriggerWarnings } from '../../services/triggers/triggerWarnings';
+import { defineAction, defineMacro } from '../engine/support/keyMaps';
 import { measureWait, UNTIL_RELEASE } from './measureWait';
 import { buildMap, listKeyMapPairs, NOTATIONS_BY_GROUP, RIVAL_TIMINGS } from './triggerPairs';
+
+const LAYER_KEY_MAP = defineMacro('F12', defineAction('LAYER', { layer: 'Media', mode: 'HOLD' }));
+const ON_LAYER = { constraints: [{ id: 'layer', type: 'LAYER_ACTIVE', layer: 'Media' }] };
 
 function describeWait(wait) {
   if (wait === UNTIL_RELEASE) return 'until you let go';
@@ -11,10 +15,10 @@ function describeWait(wait) {
   return wait && formatDuration(wait % 10 === 1 ? wait - 1 : wait);
 }
 
-function findDisagreements(draft, rival) {
+function findDisagreements(draft, rival, layerKeyMap?) {
   const warnings = findTriggerWarnings(draft, [rival]).join(' ');
   const warning = /This key map waits (.+?) because/.exec(warnings)?.[1];
-  const engine = describeWait(measureWait(draft, rival));
+  const engine = describeWait(measureWait(draft, rival, layerKeyMap));
   if (warning === engine) return [];
   return [`"${draft.name}" beside "${rival.name}": warning ${warning}, engine ${engine}`];
 }
@@ -26,6 +30,24 @@ describe.each(Object.entries(NOTATIONS_BY_GROUP))('for every pair of %s', (_, no
       const pairs = listKeyMapPairs(notations, timings);
 
       expect(pairs.flatMap(([draft, rival]) => findDisagreements(draft, rival))).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['the draft', ON_LAYER, {}],
+    ['the rival', {}, ON_LAYER],
+  ])(
+    "the warning states the engine's wait with only %s on a layer",
+    (_, draftFields, rivalFields) => {
+      const disagreements = listKeyMapPairs(notations, {}).flatMap(([draft, rival]) =>
+        findDisagreements(
+          { ...draft, ...draftFields },
+          { ...rival, ...rivalFields },
+          LAYER_KEY_MAP,
+        ),
+      );
+
+      expect(disagreements).toEqual([]);
     },
   );
 });

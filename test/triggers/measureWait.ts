@@ -5,10 +5,13 @@ export const UNTIL_RELEASE = 'UNTIL_RELEASE';
 /**
  * Enters the trigger of `keyMap` on the engine, in every way, while `rivalKeyMap` is live. Returns
  * its longest timed wait in milliseconds, or else `UNTIL_RELEASE`, or `undefined` if it never waits.
+ * `layerKeyMap` is fired first, to turn a layer on.
  */
-export function measureWait(keyMap, rivalKeyMap) {
+export function measureWait(keyMap, rivalKeyMap, layerKeyMap?) {
   const { trigger } = keyMap;
-  const { simulation, firingTimesMs } = startSimulation(keyMap, rivalKeyMap);
+  const otherKeyMaps = layerKeyMap ? [rivalKeyMap, layerKeyMap] : [rivalKeyMap];
+  const { simulation, firingTimesMs } = startSimulation(keyMap, ...otherKeyMaps);
+  if (layerKeyMap) simulation.sendKey(layerKeyMap.trigger.keys[0], 'down');
 
   function timeInput(input, lastStepHoldMs) {
     const { downMs, upMs } = playInput(simulation, input, lastStepHoldMs);

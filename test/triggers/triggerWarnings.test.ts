@@ -2,6 +2,8 @@ import { areDuplicateTriggers } from '../../services/triggers/rivalry';
 import { findTriggerWarnings } from '../../services/triggers/triggerWarnings';
 import { buildNamedKeyMap, parseTrigger } from '../support/triggerNotation';
 
+const ON_LAYER = { constraints: [{ type: 'LAYER_ACTIVE', layer: 'Media' }] };
+
 function getWarnings(draftNotation, otherNotation, draftOptions = {}, otherOptions = {}) {
   const draft = buildNamedKeyMap('Draft', draftNotation, draftOptions);
   return findTriggerWarnings(draft, [draft, buildNamedKeyMap('X', otherNotation, otherOptions)]);
@@ -92,10 +94,22 @@ test.each([
   );
 });
 
+test('a combination on a layer waits for a sequence on no layer that its modifier starts', () => {
+  expect(getWarnings('CTRL_LEFT & A', 'CTRL_LEFT, A, B', ON_LAYER)).toEqual([
+    'This key map waits 1 s because “X” uses a longer sequence.',
+  ]);
+});
+
+test('a key map that is also live without its layer waits for one on no layer', () => {
+  const constraints = [...ON_LAYER.constraints, { type: 'LOCKED' }];
+  expect(getWarnings('A', 'double A', { constraints, constraintMode: 'OR' })).toEqual([
+    'This key map waits 300 ms because “X” uses a double press.',
+  ]);
+});
+
 describe('a combination beside a sequence of the same keys', () => {
   const COMBINATION = 'CTRL_LEFT & A';
   const SEQUENCE = 'CTRL_LEFT, A';
-  const ON_LAYER = { constraints: [{ type: 'LAYER_ACTIVE', layer: 'Media' }] };
   const WHILE_LOCKED = { constraints: [{ type: 'LOCKED' }] };
   const WHILE_UNLOCKED = { constraints: [{ type: 'UNLOCKED' }] };
   const PREEMPTION_WARNING = expect.stringContaining('can run instead of');
