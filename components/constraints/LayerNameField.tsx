@@ -34,9 +34,12 @@ export function LayerNameField({ label, value = '', error, onChange }: LayerName
       <TextField
         label={label}
         value={text}
-        placeholder="Media"
         maxLength={MAX_LAYER_NAME_LENGTH}
-        hint={layerNames.length > 0 ? 'Type a new name, or pick one in use.' : undefined}
+        hint={
+          layerNames.length > 0
+            ? 'Type a new name, or pick one in use.'
+            : 'Any name, such as Media.'
+        }
         error={error}
         onChangeText={handleChangeText}
       />

@@ -21,7 +21,7 @@ export function TextParamField({ field, form }: ParamFieldProps<'text'>) {
         {...fieldProps}
         {...INPUT_PROPS_BY_FORMAT[field.format]}
         value={value}
-        placeholder={field.placeholder ?? field.emptyLabel}
+        placeholder={field.emptyLabel}
         onChangeText={onChange}
       />
       {field.suggestions && (

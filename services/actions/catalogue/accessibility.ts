@@ -116,7 +116,7 @@ export const ACCESSIBILITY_ACTIONS = [
         defineText({
           label: 'Language',
           format: 'CODE',
-          placeholder: 'en-GB',
+          hint: 'Example: en-GB',
           rule: {
             isValid: (text) => /^[a-z]{2,3}([-_][a-z\d]{2,8})*$/i.test(text),
             message: 'Enter a language code such as en or pt-BR',

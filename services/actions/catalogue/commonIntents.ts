@@ -37,7 +37,7 @@ export const COMMON_INTENT_ACTIONS = [
       uri: defineText({
         label: 'Link',
         format: 'URL',
-        placeholder: 'example.com',
+        hint: 'Example: example.com',
         rule: {
           isValid: (text) => parseLink(text) !== undefined,
           message: 'Enter a link such as example.com',
@@ -127,7 +127,7 @@ export const COMMON_INTENT_ACTIONS = [
     icon: 'map-pin',
     searchWords: 'navigate location directions gps',
     params: {
-      address: defineText({ label: 'Address or coordinates', placeholder: '48.8584, 2.2945' }),
+      address: defineText({ label: 'Address or coordinates', hint: 'Example: 48.8584, 2.2945' }),
     },
     run: ({ address }) =>
       createIntent('android.intent.action.VIEW', { data: createGeoUri(address) }),

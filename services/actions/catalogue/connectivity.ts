@@ -75,8 +75,7 @@ export const CONNECTIVITY_ACTIONS = [
     params: {
       label: defineText({
         label: 'Tile name',
-        hint: 'Exactly as quick settings shows it.',
-        placeholder: 'Hotspot',
+        hint: 'Exactly as quick settings shows it, such as Hotspot.',
       }),
       closeAfter: defineSwitch({ label: 'Close afterwards', defaultValue: true }),
     },

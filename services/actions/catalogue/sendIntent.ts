@@ -60,7 +60,7 @@ export const SEND_INTENT_ACTION = defineAction({
     }),
     packageName: defineCode({
       label: 'Package',
-      placeholder: 'com.example.app',
+      hint: 'Example: com.example.app',
       rule: {
         isValid: (text) => /^[a-z]\w*(\.\w+)*$/i.test(text),
         message: 'Enter a package such as com.example.app',
@@ -68,14 +68,14 @@ export const SEND_INTENT_ACTION = defineAction({
     }),
     class: defineCode({
       label: 'Class',
-      placeholder: '.MainActivity',
+      hint: 'Example: .MainActivity',
       rule: {
         isValid: (text) => /^([\w.]+\/)?\.?[^\s./]+(\.[^\s./]+)*$/.test(text),
         message: 'Enter a class such as .MainActivity',
       },
     }),
     data: defineCode({ label: 'Data URI' }),
-    mime: defineCode({ label: 'MIME type', placeholder: 'text/plain' }),
+    mime: defineCode({ label: 'MIME type', hint: 'Example: text/plain' }),
     categories: preprocessParam(
       defineCode({
         label: 'Categories',

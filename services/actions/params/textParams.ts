@@ -27,18 +27,12 @@ const getTextSchema = createLazyValue(() =>
     .max(MAX_TEXT_LENGTH, `Use at most ${formatNumber(MAX_TEXT_LENGTH)} characters`),
 );
 
-export function defineText({
-  format = 'LINE',
-  placeholder,
-  suggestions,
-  rule,
-  ...options
-}: TextOptions) {
+export function defineText({ format = 'LINE', suggestions, rule, ...options }: TextOptions) {
   function createSchema() {
     const schema = getTextSchema();
     return rule ? schema.pipe(z.string().refine(rule.isValid, rule.message)) : schema;
   }
-  const control = { kind: 'text', format, placeholder, suggestions } as const;
+  const control = { kind: 'text', format, suggestions } as const;
   return defineParam<string>(options, control, createSchema, abbreviateText);
 }
 
