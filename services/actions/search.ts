@@ -40,15 +40,29 @@ function findMatches(query: string): RegisteredAction[] {
   return [];
 }
 
-function rankMatches(query: string): RegisteredAction[] {
-  const matches = findMatches(query);
-  const hasExactLabel = ({ label }: RegisteredAction) => label.toLowerCase() === query;
-  return [...matches.filter(hasExactLabel), ...matches.filter((match) => !hasExactLabel(match))];
+type ActionPredicate = (definition: RegisteredAction) => boolean;
+
+function moveToFront(
+  matches: RegisteredAction[],
+  isPreferred: ActionPredicate,
+): RegisteredAction[] {
+  return [...matches.filter(isPreferred), ...matches.filter((match) => !isPreferred(match))];
+}
+
+/** An exact label comes first, then the available actions, then the others. */
+function rankMatches(query: string, isAvailable: ActionPredicate): RegisteredAction[] {
+  const matches = moveToFront(findMatches(query), isAvailable);
+  return moveToFront(matches, ({ label }) => label.toLowerCase() === query);
 }
 
 /** Returns the matching actions, best first. A blank `query` returns them in catalogue order. */
-export function searchActions(query: string, category?: ActionCategory): RegisteredAction[] {
+export function searchActions(
+  query: string,
+  category?: ActionCategory,
+  isAvailable: ActionPredicate = () => true,
+): RegisteredAction[] {
   const normalizedQuery = query.trim().toLowerCase();
-  const matches = normalizedQuery === '' ? ACTION_DEFINITIONS : rankMatches(normalizedQuery);
+  const matches =
+    normalizedQuery === '' ? ACTION_DEFINITIONS : rankMatches(normalizedQuery, isAvailable);
   return category ? matches.filter((match) => match.category === category) : matches;
 }

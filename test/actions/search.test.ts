@@ -1,4 +1,8 @@
-import { ACTION_DEFINITIONS, ACTION_TYPES } from '../../services/actions/registry';
+import {
+  ACTION_DEFINITIONS,
+  ACTION_TYPES,
+  isActionSupported,
+} from '../../services/actions/registry';
 import { searchActions } from '../../services/actions/search';
 
 function searchTypes(query, category) {
@@ -43,4 +47,10 @@ test('a category narrows the matches', () => {
 
 test.each(['xylophone', '(*'])('"%s" finds nothing', (query) => {
   expect(searchTypes(query)).toEqual([]);
+});
+
+test('on Android 15, "wifi" ranks the unsupported actions after the supported ones', () => {
+  const isSupported = ({ type }) => isActionSupported(type, 35);
+  const supportFlags = searchActions('wifi', undefined, isSupported).map(isSupported);
+  expect(supportFlags.indexOf(false)).toBe(supportFlags.lastIndexOf(true) + 1);
 });
