@@ -1,18 +1,23 @@
 import { ACTION_LIMIT_MESSAGE } from '../../hooks/useActionCommands';
+import { useActionContext } from '../../hooks/useActionContext';
 import type { NameLookup } from '../../services/actions/types';
 import { isActionListFull } from '../../services/macros/actionList';
 import type { KeyMap } from '../../services/model/keyMap';
-import { Button, Column, EmptyState, Text } from '../ui';
+import { findOrientationProblems } from '../../services/problems/orientationProblems';
+import { Banner, Button, Column, EmptyState, Text } from '../ui';
 import { LoopCard } from './LoopCard';
 import { TestPanel } from './TestPanel';
 
 type ActionListFooterProps = { keyMap: KeyMap; names: NameLookup; onAddAction(): void };
 
 export function ActionListFooter({ keyMap, names, onAddAction }: ActionListFooterProps) {
+  const context = useActionContext();
+  const [orientationProblem] = findOrientationProblems(keyMap, context);
   const isEmpty = keyMap.actions.length === 0;
   const isFull = isActionListFull(keyMap.actions);
   return (
     <Column>
+      {orientationProblem && <Banner tone="warning" message={orientationProblem.message} />}
       {isEmpty && (
         <EmptyState
           icon="list-plus"

@@ -2,12 +2,13 @@ import type { ActionOptions } from '../../services/macros/actionOptions';
 import { RANGES } from '../../services/model/limits';
 import { SwitchRow } from '../ui';
 import { FormNumberField } from './fields/FormNumberField';
+import { HoldSwitchRow } from './HoldSwitchRow';
 import { ReleaseOption } from './ReleaseOption';
 
 type ActionOptionFieldsProps = {
   options: ActionOptions;
   canHoldDown: boolean;
-  canDetectRelease: boolean;
+  undetectableReleaseCause: string | undefined;
   /** Whether an empty field counts as an error yet. */
   wasSubmitted: boolean;
   onChange(changes: Partial<ActionOptions>): void;
@@ -16,7 +17,7 @@ type ActionOptionFieldsProps = {
 export function ActionOptionFields({
   options,
   canHoldDown,
-  canDetectRelease,
+  undetectableReleaseCause,
   wasSubmitted,
   onChange,
 }: ActionOptionFieldsProps) {
@@ -33,7 +34,7 @@ export function ActionOptionFields({
         onChange={(delayAfterMs) => onChange({ delayAfterMs })}
       />
       {canHoldDown && (
-        <SwitchRow
+        <HoldSwitchRow
           label="Hold down"
           subtitle="Keeps the key down until the trigger is released."
           value={options.holdDown}
@@ -65,7 +66,7 @@ export function ActionOptionFields({
           />
           <ReleaseOption
             label="Stop repeating when trigger released"
-            canDetectRelease={canDetectRelease}
+            unavailableCause={undetectableReleaseCause}
             value={options.stopRepeatOnRelease}
             onChange={(stopRepeatOnRelease) => onChange({ stopRepeatOnRelease })}
           />

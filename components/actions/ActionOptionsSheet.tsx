@@ -7,7 +7,11 @@ import type { NameLookup } from '../../services/actions/types';
 import { findActionIndex } from '../../services/macros/actionList';
 import { applyActionOptions, type ActionOptions } from '../../services/macros/actionOptions';
 import { canHoldDown } from '../../services/macros/describeOptions';
-import { canDetectRelease, clearUndetectableReleases } from '../../services/macros/floatingTouch';
+import {
+  clearUndetectableReleases,
+  findUndetectableReleaseCause,
+} from '../../services/macros/floatingTouch';
+import { adaptLayerMode } from '../../services/macros/unholdableTrigger';
 import type { Action } from '../../services/model/action';
 import type { KeyMap } from '../../services/model/keyMap';
 import { FormSheet, ListRow, Row, Text, ToolButton } from '../ui';
@@ -39,7 +43,8 @@ export function ActionOptionsSheet({
 
   const definition = getActionDefinition(action.type);
   const hasFields = definition.fields.length > 0;
-  const summary = definition.summarize(action.params, names) || definition.description;
+  const { params } = adaptLayerMode(action, keyMap.trigger);
+  const summary = definition.summarize(params, names) || definition.description;
   const index = findActionIndex(keyMap.actions, action.id);
   const options = { ...action, ...changes };
   const editedAction = changes ? applyActionOptions(action, options) : action;
@@ -114,7 +119,7 @@ export function ActionOptionsSheet({
       <ActionOptionFields
         options={options}
         canHoldDown={canHoldDown(action)}
-        canDetectRelease={canDetectRelease(singleActionKeyMap, context)}
+        undetectableReleaseCause={findUndetectableReleaseCause(singleActionKeyMap, context)}
         wasSubmitted={wasSubmitted}
         onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
       />

@@ -9,7 +9,6 @@ import type { RegisteredAction } from '../../services/actions/registry';
 import { searchActions } from '../../services/actions/search';
 import { ACTION_CATEGORIES, type ActionCategory } from '../../services/actions/types';
 import { findUnavailability } from '../../services/macros/actionAvailability';
-import { hasFloatingButton } from '../../services/macros/floatingTouch';
 import type { Action } from '../../services/model/action';
 import { createAction } from '../../services/model/factories';
 import { Deferred, EmptyState, FilterChips, getIndexKey, ListSheet, SearchField } from '../ui';
@@ -22,15 +21,20 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
   const settings = useAppData((data) => data.settings);
   const apiLevel = useServiceState((state) => state.apiLevel);
   const grantedAccesses = useServiceState((state) => state.grantedAccesses);
-  const isFloatingTrigger = useDraft((draft) => hasFloatingButton(draft.trigger));
+  const trigger = useDraft((draft) => draft.trigger);
   const showToast = useScopedToast();
   const [filter, setFilter] = useState<{ query: string; category?: ActionCategory }>({ query: '' });
   const [newAction, setNewAction] = useState<Action>();
   // Typing stays responsive while the rows for the new query render.
   const listFilter = useDeferredValue(filter);
   const definitions = useMemo(
-    () => searchActions(listFilter.query, listFilter.category),
-    [listFilter],
+    () =>
+      searchActions(
+        listFilter.query,
+        listFilter.category,
+        (definition) => !findUnavailability(definition, apiLevel, trigger),
+      ),
+    [listFilter, apiLevel, trigger],
   );
   const hasSearchResults = listFilter.query !== '' && definitions.length > 0;
 
@@ -46,7 +50,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
 
   const handleSelect = useCallback(
     (definition: RegisteredAction) => {
-      const unavailability = findUnavailability(definition, apiLevel, isFloatingTrigger);
+      const unavailability = findUnavailability(definition, apiLevel, trigger);
       if (unavailability) {
         showToast({ title: `Can't add “${definition.label}”`, message: unavailability.message });
         return;
@@ -55,7 +59,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
       if (definition.fields.length > 0) setNewAction(action);
       else onAdd(action);
     },
-    [apiLevel, isFloatingTrigger, settings, showToast, onAdd],
+    [apiLevel, trigger, settings, showToast, onAdd],
   );
 
   return (
@@ -89,7 +93,7 @@ export function ActionPickerSheet({ onAdd, onClose }: ActionPickerSheetProps) {
         renderItem: ({ item }) => (
           <ActionPickerRow
             definition={item}
-            unavailableLabel={findUnavailability(item, apiLevel, isFloatingTrigger)?.label}
+            unavailableLabel={findUnavailability(item, apiLevel, trigger)?.label}
             isAccessMissing={item.getAccesses().some((access) => !grantedAccesses.includes(access))}
             onSelect={handleSelect}
           />

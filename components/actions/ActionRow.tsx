@@ -10,7 +10,7 @@ import { describeAction } from '../../services/macros/describeOptions';
 import type { Action } from '../../services/model/action';
 import type { Trigger } from '../../services/model/trigger';
 import { findActionProblems } from '../../services/problems/actionProblems';
-import { findHeldTouchProblems } from '../../services/problems/heldTouchProblems';
+import { findHoldProblems } from '../../services/problems/holdProblems';
 import { ProblemBanners } from '../editor/ProblemBanners';
 import { Column, getCustomActionProps, Icon, Row, Text, Touchable } from '../ui';
 import { ActionIcon } from './ActionIcon';
@@ -36,7 +36,7 @@ export const ActionRow = memo(function ActionRow(props: ActionRowProps) {
   const { label } = getActionDefinition(action.type);
   const description = describeAction(action, lookups.names);
   const problems = [
-    ...findHeldTouchProblems(action, props.trigger),
+    ...findHoldProblems(action, props.trigger, lookups.problemContext.phone),
     ...findActionProblems(action, lookups.problemContext),
   ];
   const hasDelay = action.delayAfterMs > 0 && (!isLast || props.isLooping);

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useUpdateDraft } from '../../hooks/useDraft';
 import { describeLoop } from '../../services/macros/describeOptions';
-import { canDetectRelease } from '../../services/macros/floatingTouch';
+import { findUndetectableReleaseCause } from '../../services/macros/floatingTouch';
 import type { KeyMap, Loop } from '../../services/model/keyMap';
 import { RANGES } from '../../services/model/limits';
 import { FormSheet, ListCard, ListRow, SwitchRow } from '../ui';
@@ -48,7 +48,7 @@ function LoopSheet({ keyMap, onChange, onClose }: LoopSheetProps) {
       />
       <ReleaseOption
         label="Stop looping when trigger released"
-        canDetectRelease={canDetectRelease(keyMap, context)}
+        unavailableCause={findUndetectableReleaseCause(keyMap, context)}
         value={loop.stopOnRelease}
         onChange={(stopOnRelease) => setLoop({ ...loop, stopOnRelease })}
       />

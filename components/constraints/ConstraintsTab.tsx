@@ -8,7 +8,7 @@ import { useProblemContext } from '../../hooks/useProblemContext';
 import type { ConstraintRule } from '../../services/constraints/schema';
 import type { KeyMap } from '../../services/model/keyMap';
 import { findConstraintProblems } from '../../services/problems/constraintProblems';
-import { hasContradictoryConstraints } from '../../services/triggers/competingKeyMaps';
+import { findContradictionProblems } from '../../services/problems/contradictionProblems';
 import { Banner, Button, EmptyState, Field, SegmentedControl, useContentStyle } from '../ui';
 import { AddConstraintSheet } from './AddConstraintSheet';
 import { ConstraintCard } from './ConstraintCard';
@@ -27,7 +27,7 @@ export function ConstraintsTab() {
   const contentStyle = useContentStyle();
   const constraints = useDraft((draft) => draft.constraints);
   const mode = useDraft((draft) => draft.constraintMode);
-  const isContradictory = useDraft(hasContradictoryConstraints);
+  const [contradiction] = findContradictionProblems({ constraints, constraintMode: mode });
   const updateDraft = useUpdateDraft();
   const { addConstraint, replaceConstraint, removeConstraint } = useConstraintCommands();
   const { getAppName } = useNameLookup();
@@ -61,10 +61,10 @@ export function ConstraintsTab() {
           />
         </Field>
       )}
-      {isContradictory && (
+      {contradiction && (
         <Banner
           tone="warning"
-          message="These constraints can't all hold at once, so this key map never runs."
+          message={contradiction.message}
           action={{ label: 'Use Any', onPress: () => setMode('OR') }}
         />
       )}

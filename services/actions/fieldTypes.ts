@@ -20,7 +20,6 @@ export type FieldControl =
   | {
       kind: 'text';
       format: 'LINE' | 'MULTILINE' | 'CODE' | 'URL' | 'PHONE' | 'EMAIL';
-      placeholder?: string;
       suggestions?: ChoiceOption[];
     }
   | { kind: 'switch' } // boolean
@@ -49,6 +48,8 @@ export type FieldPresentation = {
   hint?: string;
   /** Present if the param is optional. Says what leaving it out means, such as "Any app". */
   emptyLabel?: string;
+  /** The value with which the action lasts until the trigger is released. */
+  heldValue?: string | boolean;
   isVisible?(params: ActionParams): boolean;
 };
 

@@ -30,3 +30,30 @@ export function compileTimeRange(fields: ConstraintFields): Condition['timeRange
     weekdays: weekdays.map((day) => WEEKDAYS.indexOf(day)),
   };
 }
+
+/** Mirrors the engine's `TimeRange.contains`. */
+function isInTimeRange(
+  { startMinute, endMinute, weekdays }: NonNullable<Condition['timeRange']>,
+  weekday: number,
+  minute: number,
+): boolean {
+  const hasStartedToday = minute >= startMinute && weekdays.includes(weekday);
+  if (startMinute < endMinute) return hasStartedToday && minute < endMinute;
+  const previousWeekday = (weekday + WEEKDAYS.length - 1) % WEEKDAYS.length;
+  return hasStartedToday || (minute < endMinute && weekdays.includes(previousWeekday));
+}
+
+/** Whether some minute of the week satisfies every time condition among `conditions`. */
+export function canTimesHoldTogether(conditions: readonly Condition[]): boolean {
+  const ranges = conditions.flatMap(({ timeRange, isNegated }) =>
+    timeRange ? { ...timeRange, isNegated } : [],
+  );
+  if (ranges.length === 0) return true;
+  // A condition changes only at the start or the end of its range.
+  const boundaryMinutes = new Set(ranges.flatMap((range) => [range.startMinute, range.endMinute]));
+  return [...boundaryMinutes].some((minute) =>
+    WEEKDAYS.some((_, weekday) =>
+      ranges.every((range) => isInTimeRange(range, weekday, minute) !== range.isNegated),
+    ),
+  );
+}

@@ -3,6 +3,7 @@ import type { NameLookup } from '../actions/types';
 import { capitalizeFirstLetter, formatCount, formatDuration } from '../common/format';
 import type { Action } from '../model/action';
 import type { Loop } from '../model/keyMap';
+import { getPointOrientation } from './pointOrientation';
 
 function describeStopRule({ limit, stopOnRelease }: Loop, unit: 'time' | 'round'): string {
   if (limit === undefined) return stopOnRelease ? 'while held' : 'until pressed again';
@@ -17,11 +18,12 @@ function describeRepeat(action: Action): string {
   return `every ${formatDuration(action.repeatIntervalMs)}${separator}${stopRule}`;
 }
 
-/** Returns a row's second line, such as "540, 1820 · every 100 ms while held". */
+/** Returns a row's second line, such as "(540, 1820) · portrait · every 100 ms while held". */
 export function describeAction(action: Action, names: NameLookup): string {
   const definition = getActionDefinition(action.type);
   const summary = definition.summarize(action.params, names);
   const options = [
+    getPointOrientation(action)?.toLowerCase(),
     canHoldDown(action) && action.holdDown && 'held down',
     action.repeat && describeRepeat(action),
   ]

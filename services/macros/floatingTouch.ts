@@ -4,6 +4,7 @@ import type { Action } from '../model/action';
 import type { KeyMap } from '../model/keyMap';
 import type { Trigger } from '../model/trigger';
 import { findGestureCall } from './gesturePreview';
+import { adaptLayerMode, findUnholdableCause } from './unholdableTrigger';
 
 export const FLOATING_TOUCH_EXPLANATION =
   "Android ends your touch on a floating button as soon as Knurl touches the screen, so Knurl can't tell when you let go.";
@@ -16,29 +17,36 @@ function isTouchAction({ type, params }: Action, context: ActionContext): boolea
   return findGestureCall(getActionDefinition(type), params, context) !== undefined;
 }
 
-/** Whether actions of this type hold a touch until the trigger is released. */
-export function isHeldTouchType(type: string): boolean {
-  return type === 'TOUCH_HOLD';
+/** Says why `actions` can't last until `trigger` is released, or returns `undefined` if they can. */
+export function findUndetectableReleaseCause(
+  { trigger, actions }: Pick<KeyMap, 'trigger' | 'actions'>,
+  context: ActionContext,
+): string | undefined {
+  const cancelsOwnTouch =
+    hasFloatingButton(trigger) && actions.some((action) => isTouchAction(action, context));
+  return cancelsOwnTouch ? FLOATING_TOUCH_EXPLANATION : findUnholdableCause(trigger);
 }
 
-export function canDetectRelease({ trigger, actions }: KeyMap, context: ActionContext): boolean {
-  return !hasFloatingButton(trigger) || !actions.some((action) => isTouchAction(action, context));
+function clearRepeatRelease(action: Action, trigger: Trigger, context: ActionContext): Action {
+  const endsAtFirstRun =
+    action.repeat &&
+    action.stopRepeatOnRelease &&
+    findUndetectableReleaseCause({ trigger, actions: [action] }, context) !== undefined;
+  return endsAtFirstRun ? { ...action, stopRepeatOnRelease: false } : action;
 }
 
 /**
- * Clears "until released" wherever an injected touch would cancel the touch on a floating button,
- * which would end the repeat or loop at its first run. Touching the button again stops them
- * instead (rule 19).
+ * A repeat, a loop and a layer last until the release by default. Where that would end them at
+ * once, they last until the trigger fires again instead (rules 16 and 19).
  */
 export function clearUndetectableReleases(keyMap: KeyMap, context: ActionContext): KeyMap {
-  if (canDetectRelease(keyMap, context)) return keyMap;
+  if (!findUndetectableReleaseCause(keyMap, context)) return keyMap;
+  const { trigger, actions, loop } = keyMap;
   return {
     ...keyMap,
-    actions: keyMap.actions.map((action) =>
-      action.repeat && action.stopRepeatOnRelease && isTouchAction(action, context)
-        ? { ...action, stopRepeatOnRelease: false }
-        : action,
+    actions: actions.map((action) =>
+      clearRepeatRelease(adaptLayerMode(action, trigger), trigger, context),
     ),
-    loop: keyMap.loop && { ...keyMap.loop, stopOnRelease: false },
+    loop: loop && { ...loop, stopOnRelease: false },
   };
 }

@@ -21,6 +21,8 @@ export type Problem = {
     | 'DEVICE_NOT_CONNECTED'
     | 'UNSUPPORTED'
     | 'INVALID_PARAMS'
+    | 'NEEDS_HOLD'
+    | 'CONTRADICTION'
     | 'DANGLING_REFERENCE'
     | 'INPUT_NOT_SET_UP';
   /** A few words, for a badge. */

@@ -115,3 +115,22 @@ test('removing a constraint can be undone', async ({ app, phone }) => {
   const [{ constraints }] = await saveKeyMap(app, phone);
   expect(constraints).toMatchObject([{ type: 'CHARGING' }, { type: 'LOCKED' }]);
 });
+
+test('the same constraint is not added twice', async ({ app, phone }) => {
+  await openConstraintsTab(phone, [{ type: 'CHARGING' }]);
+  await pickConstraint(app, 'Charging');
+  await expect(app.getByText('This key map already has that constraint')).toBeVisible();
+
+  const [{ constraints }] = await saveKeyMap(app, phone);
+  expect(constraints).toHaveLength(1);
+});
+
+test("contradictory constraints can be fixed from the key map's row", async ({ app, phone }) => {
+  const keyMap = buildKeyMap({ constraints: [{ type: 'LOCKED' }, { type: 'UNLOCKED' }] });
+  await phone.open({ data: { keyMaps: [keyMap] } });
+  await getButton(app, 'Fix Flashlight toggle').click();
+  await getButton(app, 'Use Any').click();
+  await saveKeyMap(app, phone);
+
+  await expect(getButton(app, 'Fix Flashlight toggle')).toBeHidden();
+});

@@ -31,6 +31,14 @@ test.each([
   },
 );
 
+test.each([
+  [{ width: 1080, height: 2400 }, '(1, 2) · portrait'],
+  [{ width: 2400, height: 1080 }, '(1, 2) · landscape'],
+  [undefined, '(1, 2)'],
+])('a tap picked on the screen %j reads "%s"', (screen, expectedText) => {
+  expect(describeAction(buildAction('TAP', { x: 1, y: 2, screen }), {})).toBe(expectedText);
+});
+
 describe('clearUndetectableReleases', () => {
   const tap = buildAction('TAP', { x: 1, y: 1 }, { repeat: true });
   const volumeUp = buildAction('VOLUME_UP', {}, { repeat: true });

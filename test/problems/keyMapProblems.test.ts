@@ -159,3 +159,116 @@ test('a problem that several actions share is reported once', () => {
   const action = buildAction('OPEN_APP', { packageName: 'org.gone' });
   expect(findProblems({ actions: [action, action] })).toHaveLength(1);
 });
+
+describe.each([
+  ['a flashlight that is on while held', withAction('FLASHLIGHT', { whileHeld: true })],
+  ['push to talk', withAction('MIC_MUTE', { pushToTalk: true })],
+  ['a held layer', withAction('LAYER', { layer: 'Music', mode: 'HOLD' })],
+  ['a held touch', withAction('TOUCH_HOLD', { x: 1, y: 1 })],
+  [
+    'a held key',
+    { actions: [buildAction('KEY_EVENT', { keyCode: KEY_CODE_BACK }, { holdDown: true })] },
+  ],
+  ['a repeat while held', { actions: [buildAction('HOME', {}, { repeat: true })] }],
+  ['a loop while held', { loop: { stopOnRelease: true } }],
+])('%s', (_description, options) => {
+  test.each([
+    ['swipe:UP', 'fingerprint swipe'],
+    ['ASSIST', 'side key'],
+  ])('is reported with its cause on %s', (key, cause) => {
+    expect(findProblems({ ...options, keys: [key] })).toMatchObject([
+      { message: expect.stringContaining(cause), fix: EDIT_ACTIONS },
+    ]);
+  });
+
+  test('is no problem on a volume key', () => {
+    expect(findProblems(options)).toEqual([]);
+  });
+});
+
+describe('constraints', () => {
+  const buildAppRule = (type, packageName) => ({ type, packageName });
+  const buildTimeRule = (startTime, endTime, fields = {}) => ({
+    type: 'TIME_IN_RANGE',
+    startTime,
+    endTime,
+    ...fields,
+  });
+  const inReader = buildAppRule('APP_FOREGROUND', 'org.books');
+  const inMusic = buildAppRule('APP_FOREGROUND', 'org.music');
+  const outside = { type: 'TIME_NOT_IN_RANGE' };
+  const findWithAnyApp = (options) => findProblems(options, {}, { installedPackages: undefined });
+
+  test.each([
+    ['two foreground apps', [inReader, { type: 'CHARGING' }, inMusic]],
+    ['a fact and its opposite', [{ type: 'NOT_CHARGING' }, inReader, { type: 'CHARGING' }]],
+    [
+      'media in one app and in none',
+      [buildAppRule('MEDIA_PLAYING', 'org.music'), { type: 'MEDIA_NOT_PLAYING' }],
+    ],
+    ['adjacent time ranges', [buildTimeRule('08:00', '09:00'), buildTimeRule('09:00', '10:00')]],
+    [
+      'a time range within an excluded one',
+      [buildTimeRule('08:00', '09:00'), buildTimeRule('07:00', '10:00', outside)],
+    ],
+  ])('that need %s are reported', (_description, constraints) => {
+    expect(findWithAnyApp({ constraints })).toMatchObject([
+      { label: 'Never runs', fix: EDIT_CONSTRAINTS },
+    ]);
+  });
+
+  test.each([
+    ['one app and not another', [inReader, buildAppRule('APP_NOT_FOREGROUND', 'org.music')]],
+    [
+      'media in any app but one',
+      [{ type: 'MEDIA_PLAYING' }, buildAppRule('MEDIA_NOT_PLAYING', 'org.music')],
+    ],
+    [
+      'time ranges that share a minute',
+      [buildTimeRule('08:00', '09:01'), buildTimeRule('09:00', '10:00')],
+    ],
+    [
+      'Sunday night and Monday morning',
+      [
+        buildTimeRule('22:00', '06:00', { weekdays: ['SUN'] }),
+        buildTimeRule('05:00', '07:00', { weekdays: ['MON'] }),
+      ],
+    ],
+  ])('that need %s are no problem', (_description, constraints) => {
+    expect(findWithAnyApp({ constraints })).toEqual([]);
+  });
+
+  test('in Any mode never contradict each other', () => {
+    expect(findWithAnyApp({ constraints: [inReader, inMusic], constraintMode: 'OR' })).toEqual([]);
+  });
+});
+
+describe('a landscape tap', () => {
+  const buildTap = (width, height) => buildAction('TAP', { x: 1, y: 1, screen: { width, height } });
+  const portraitTap = buildTap(1080, 2400);
+  const landscapeTap = buildTap(2400, 1080);
+
+  test('after a portrait tap is reported with both positions', () => {
+    expect(
+      findProblems({ actions: [portraitTap, buildAction('WAIT'), landscapeTap] }),
+    ).toMatchObject([
+      { message: expect.stringMatching(/1 needs portrait.*3 needs landscape/), fix: EDIT_ACTIONS },
+    ]);
+  });
+
+  test('under a portrait constraint is reported', () => {
+    const options = withConstraint('ORIENTATION', { orientation: 'PORTRAIT' });
+    expect(findProblems({ ...options, actions: [landscapeTap] })).toMatchObject([
+      { kind: 'CONTRADICTION' },
+    ]);
+  });
+
+  test.each([
+    ['ROTATION_SET', { angles: [90] }],
+    ['OPEN_APP', { packageName: 'org.books' }],
+  ])('after a portrait tap and %s is no problem', (type, params) => {
+    expect(
+      findProblems({ actions: [portraitTap, buildAction(type, params), landscapeTap] }),
+    ).toEqual([]);
+  });
+});

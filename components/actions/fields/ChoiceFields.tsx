@@ -1,5 +1,5 @@
 import { toggleValue } from '../../../services/common/list';
-import { Field, SegmentedControl, Text } from '../../ui';
+import { Banner, Field, SegmentedControl, Text } from '../../ui';
 import { bindField, type ParamFieldProps } from './bindField';
 import { ChipGroup, type ChoiceValue } from './ChipGroup';
 import { OptionField } from './OptionField';
@@ -11,7 +11,9 @@ const MAX_CHIP_COUNT = 9;
 
 /** Segments for a few short options, chips for more, and a sheet for a long list. */
 export function ChoiceField({ field, form }: ParamFieldProps<'choice'>) {
-  const { options, emptyLabel } = field;
+  const { emptyLabel, heldValue } = field;
+  const unholdableCause = heldValue === undefined ? undefined : form.unholdableCause;
+  const options = field.options.filter(({ value }) => !unholdableCause || value !== heldValue);
   const binding = bindField<ChoiceValue>(field, form);
   if (options.length > MAX_CHIP_COUNT || emptyLabel !== undefined) {
     return <OptionField {...binding} options={options} emptyLabel={emptyLabel} />;
@@ -37,6 +39,9 @@ export function ChoiceField({ field, form }: ParamFieldProps<'choice'>) {
           selectedValues={[value]}
           onPress={onChange}
         />
+      )}
+      {unholdableCause && (
+        <Banner tone="neutral" title="“Hold” isn't available" message={unholdableCause} />
       )}
     </Field>
   );

@@ -5,6 +5,7 @@ import { AppField } from '../../apps/AppField';
 import { ConstraintField } from '../../constraints/ConstraintField';
 import { LayerNameField } from '../../constraints/LayerNameField';
 import { Field, SwitchRow } from '../../ui';
+import { HoldSwitchRow } from '../HoldSwitchRow';
 import { PointListField, PointsField } from '../points/PointFields';
 import { AppShortcutField } from './AppShortcutField';
 import { bindField, type ParamFieldProps } from './bindField';
@@ -21,9 +22,10 @@ import { TextParamField } from './TextParamField';
 
 function SwitchField({ field, form }: ParamFieldProps<'switch'>) {
   const { label, hint, value = false, error, onChange } = bindField<boolean>(field, form);
+  const Control = field.heldValue ? HoldSwitchRow : SwitchRow;
   return (
     <Field label={label} isLabelHidden error={error}>
-      <SwitchRow label={label} subtitle={hint} value={value} onChange={onChange} />
+      <Control label={label} subtitle={hint} value={value} onChange={onChange} />
     </Field>
   );
 }

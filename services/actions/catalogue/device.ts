@@ -51,7 +51,7 @@ export const DEVICE_ACTIONS = [
     icon: 'flashlight',
     searchWords: 'torch light lamp led flash',
     params: {
-      whileHeld: defineSwitch({ label: 'Only while held' }),
+      whileHeld: defineSwitch({ label: 'Only while held', heldValue: true }),
       mode: defineSwitchMode({ isVisible: ({ whileHeld }) => !whileHeld }),
       lens: lensParam,
     },

@@ -72,6 +72,7 @@ export const MACRO_CONTROL_ACTIONS = [
         hint: "Hold lasts until you let go, Toggle until you press again, and Once until one of the layer's key maps fires.",
         choices: { HOLD: 'Hold', TOGGLE: 'Toggle', ONCE: 'Once' },
         defaultValue: 'HOLD',
+        heldValue: 'HOLD',
       }),
     },
     run: ({ layer, mode }) => ({ call: 'keyMapControl', operation: 'LAYER', layer, mode }),

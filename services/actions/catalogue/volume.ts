@@ -150,6 +150,7 @@ export const VOLUME_ACTIONS = [
       pushToTalk: defineSwitch({
         label: 'Push to talk',
         hint: 'Unmutes while the trigger is held and mutes on release.',
+        heldValue: true,
       }),
       mode: defineSwitchMode({
         onLabel: 'Mute',
