@@ -7,6 +7,7 @@ import type { SizeDp } from '../services/layouts/placement';
 import type { FloatingButton, FloatingLayout } from '../services/model/layout';
 import { findLimitViolation } from '../services/model/limitViolation';
 import { useAppState } from './useAppState';
+import { useFindFieldError } from './useFieldErrors';
 import { useLayoutCommands } from './useLayoutCommands';
 import { useScopedToast } from './useScopedToast';
 
@@ -17,6 +18,7 @@ export function useLayoutDraft(initialLayout: FloatingLayout) {
   const { dataStore } = useAppState();
   const { saveLayout } = useLayoutCommands();
   const showToast = useScopedToast();
+  const findFieldError = useFindFieldError();
   const [savedLayout, setSavedLayout] = useState(initialLayout);
   const [layout, setLayout] = useState(initialLayout);
   const [selectedId, selectButton] = useState<string>();
@@ -72,6 +74,11 @@ export function useLayoutDraft(initialLayout: FloatingLayout) {
     if (invalidButton) {
       selectButton(invalidButton.id);
       showToast({ title: 'A label is too long', message: 'Shorten it, then save again.' });
+      return false;
+    }
+    const fieldError = findFieldError();
+    if (fieldError) {
+      showToast({ title: 'Not saved', message: fieldError });
       return false;
     }
     const isSaved = saveLayout(layout);

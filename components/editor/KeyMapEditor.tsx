@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraft, useDraftStore } from '../../hooks/useDraft';
+import { useFindFieldError } from '../../hooks/useFieldErrors';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
 import { useTriggerRecorder } from '../../hooks/useTriggerRecorder';
-import { describeMissingParts } from '../../services/editor/saveDraft';
+import { describeMissingParts, type SaveError } from '../../services/editor/saveDraft';
 import { getKeyMapTitle, type KeyMap } from '../../services/model/keyMap';
 import type { EditorTab } from '../../services/problems/problem';
 import { ActionsTab } from '../actions/ActionsTab';
@@ -29,6 +30,7 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
   const goBack = useGoBack();
   const { leaveScreen, isLeavingRef } = useLeaveScreen();
   const saveDraft = useSaveDraft(ideaId);
+  const findFieldError = useFindFieldError();
   const recorder = useTriggerRecorder();
   const [tab, setTab] = useState(initialTab);
 
@@ -42,12 +44,20 @@ export function KeyMapEditor({ initialTab, ideaId }: KeyMapEditorProps) {
     setTab(nextTab);
   }
 
-  function handleSave() {
-    const { isSaved, error } = saveDraft();
-    if (isSaved) leaveScreen();
-    if (!error) return;
+  function refuseSave(error: SaveError) {
     setRefusal({ draft: draftStore.getState(), message: error.message });
     handleTabChange(error.tab);
+  }
+
+  function handleSave() {
+    const fieldError = findFieldError();
+    if (fieldError) {
+      refuseSave({ tab, message: fieldError });
+      return;
+    }
+    const { isSaved, error } = saveDraft();
+    if (isSaved) leaveScreen();
+    if (error) refuseSave(error);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { DraftProvider } from '../../contexts/DraftContext';
+import { FieldErrorsProvider } from '../../contexts/FieldErrorsContext';
 import { ScreenshotProvider } from '../../contexts/ScreenshotContext';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useAppState } from '../../hooks/useAppState';
@@ -42,7 +43,9 @@ export function KeyMapEditorScreen({ params }: { params: EditorParams }) {
   return (
     <DraftProvider initialDraft={initialDraft}>
       <ScreenshotProvider>
-        <KeyMapEditor initialTab={parseEditorTab(params.tab)} ideaId={params.idea} />
+        <FieldErrorsProvider>
+          <KeyMapEditor initialTab={parseEditorTab(params.tab)} ideaId={params.idea} />
+        </FieldErrorsProvider>
       </ScreenshotProvider>
     </DraftProvider>
   );

@@ -8,10 +8,17 @@ import { Badge, Button, Column, ListRow, Text } from '../ui';
 const MAX_ROW_COUNT = 5;
 
 /** Shows what a button does, or offers to create its key map. */
-export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCreate(): void }) {
+export function ButtonKeyMaps({ buttonId, onCreate }: { buttonId: string; onCreate?(): void }) {
   const keyMaps = useAppData((data) => findKeyMapsUsingButtons(data.keyMaps, [{ id: buttonId }]));
   const openKeyMapEditor = useOpenKeyMapEditor();
 
+  if (!onCreate) {
+    return (
+      <Text variant="caption" color="muted" isCentered>
+        Save, then choose this button for your key map.
+      </Text>
+    );
+  }
   if (keyMaps.length === 0) {
     return (
       <Column $gap="tiny">

@@ -20,7 +20,7 @@ type ButtonPanelProps = {
   button: FloatingButton;
   onChange: UpdateButton;
   onNudge(direction: Direction): void;
-  onCreateKeyMap(): void;
+  onCreateKeyMap?(): void;
   onDelete(): void;
 };
 

@@ -30,7 +30,13 @@ import { LayoutWorkspace } from './LayoutWorkspace';
 import { PreviewToggle } from './PreviewToggle';
 import { RenameLayoutDialog } from './RenameLayoutDialog';
 
-export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout }) {
+type LayoutEditorProps = {
+  initialLayout: FloatingLayout;
+  /** An unsaved key map opened this editor, so it offers to create no other. */
+  isForKeyMap: boolean;
+};
+
+export function LayoutEditor({ initialLayout, isForKeyMap }: LayoutEditorProps) {
   const draft = useLayoutDraft(initialLayout);
   const { layout, selectedButton, panelButton } = draft;
   const { selectButton, addButton, updateButton, deleteButton, saveDraft } = draft;
@@ -78,7 +84,7 @@ export function LayoutEditor({ initialLayout }: { initialLayout: FloatingLayout 
       button={panelButton}
       onChange={updateButton}
       onNudge={(direction) => handleNudge(panelButton, direction)}
-      onCreateKeyMap={() => handleCreateKeyMap(panelButton.id)}
+      onCreateKeyMap={isForKeyMap ? undefined : () => handleCreateKeyMap(panelButton.id)}
       onDelete={() => deleteButton(panelButton)}
     />
   ) : (

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFieldErrorReport } from '../../hooks/useFieldErrors';
 import { Column } from './layout';
 import { Text } from './Text';
 
@@ -22,7 +23,9 @@ export function Field({
   labelId,
   children,
 }: PropsWithChildren<FieldProps & { labelId?: string }>) {
-  useAnnouncement(error && `${label}: ${error}`);
+  const labeledError = error && `${label}: ${error}`;
+  useAnnouncement(labeledError);
+  useFieldErrorReport(labeledError);
   return (
     <Column $gap="tiny">
       {!isLabelHidden && (
