@@ -26,9 +26,9 @@ export function FloatingButtonPickerSheet({ onSelect, onClose }: FloatingButtonP
     onClose();
   }
 
+  // The sheet stays open behind the layout editor, and lists the new buttons on return.
   function handleCreateLayout() {
-    onClose();
-    router.push(`/layout/${NEW_RECORD_ID}`);
+    router.navigate(`/layout/${NEW_RECORD_ID}?from=keymap`);
   }
 
   return (
