@@ -1,38 +1,11 @@
 import { useState } from 'react';
 
 import { useDraft, useUpdateDraft } from '../../hooks/useDraft';
-import { Dialog, IconButton, TextField } from '../ui';
-
-function RenameDialog({ onClose }: { onClose(): void }) {
-  const currentName = useDraft((draft) => draft.name);
-  const updateDraft = useUpdateDraft();
-  const [name, setName] = useState(currentName ?? '');
-
-  function handleSubmit() {
-    updateDraft((draft) => ({ ...draft, name: name.trim() || undefined }));
-    onClose();
-  }
-
-  return (
-    <Dialog
-      title="Name this key map"
-      actions={[{ label: 'Done', onPress: handleSubmit }]}
-      onClose={onClose}
-    >
-      <TextField
-        label="Name"
-        hint="Without a name, it is listed by its first action."
-        value={name}
-        autoFocus
-        enterKeyHint="done"
-        onChangeText={setName}
-        onSubmitEditing={handleSubmit}
-      />
-    </Dialog>
-  );
-}
+import { IconButton, RenameDialog } from '../ui';
 
 export function RenameButton() {
+  const currentName = useDraft((draft) => draft.name ?? '');
+  const updateDraft = useUpdateDraft();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -43,7 +16,16 @@ export function RenameButton() {
         label="Rename"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <RenameDialog onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <RenameDialog
+          title="Name this key map"
+          submitLabel="Done"
+          name={currentName}
+          hint="Without a name, it is listed by its first action."
+          onRename={(name) => updateDraft((draft) => ({ ...draft, name: name || undefined }))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

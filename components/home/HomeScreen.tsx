@@ -2,19 +2,21 @@ import { useDeferredValue, useState } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useKeyMapCommands } from '../../hooks/useKeyMapCommands';
 import { useKeyMapIndex } from '../../hooks/useKeyMapIndex';
 import { useKeyMapSearch } from '../../hooks/useKeyMapSearch';
 import { useSelection } from '../../hooks/useSelection';
 import { formatCount, formatNumber } from '../../services/common/format';
 import { NEW_RECORD_ID } from '../../services/model/factories';
-import { CreateButton, IconButton, Screen, SearchField } from '../ui';
+import { IconButton, Screen, SearchField } from '../ui';
 import { KeyMapList } from './KeyMapList';
 import { SelectionBar } from './SelectionBar';
 
 export function HomeScreen() {
   const keyMapCount = useKeyMapIndex().ids.size;
   const commands = useKeyMapCommands();
+  const createKeyMap = () => commands.openKeyMapEditor({ id: NEW_RECORD_ID });
   const { selectedIds, toggleSelected, selectIds, endSelection } = useSelection();
 
   // Undefined while the search field is closed.
@@ -33,8 +35,18 @@ export function HomeScreen() {
   useAnnouncement(deferredQuery && `${formatCount(matchingIds.length, 'key map')} found`);
   useBackButton(selectedIds !== undefined || isSearching, selectedIds ? endSelection : closeSearch);
 
+  const isShortWindow = useIsShortWindow();
+  const selectionBar = selectedIds && (
+    <SelectionBar
+      ids={targetIds}
+      commands={commands}
+      isCompact={isShortWindow}
+      onDone={endSelection}
+    />
+  );
   const selectionActions = (
     <>
+      {isShortWindow && selectionBar}
       <IconButton
         icon="check-check"
         label={areAllSelected ? 'Select none' : 'Select all'}
@@ -60,6 +72,7 @@ export function HomeScreen() {
       isScrollable={false}
       title={selectedIds ? `${formatNumber(targetIds.size)} selected` : 'Key maps'}
       actions={selectedIds ? selectionActions : hasKeyMaps && listActions}
+      onCreate={hasKeyMaps && !selectedIds ? createKeyMap : undefined}
       header={
         isSearching && (
           <SearchField
@@ -70,9 +83,7 @@ export function HomeScreen() {
           />
         )
       }
-      footer={
-        selectedIds && <SelectionBar ids={targetIds} commands={commands} onDone={endSelection} />
-      }
+      footer={!isShortWindow && selectionBar}
     >
       <KeyMapList
         keyMapIds={matchingIds}
@@ -81,9 +92,6 @@ export function HomeScreen() {
         commands={commands}
         onToggleSelected={toggleSelected}
       />
-      {hasKeyMaps && !selectedIds && (
-        <CreateButton onPress={() => commands.openKeyMapEditor({ id: NEW_RECORD_ID })} />
-      )}
     </Screen>
   );
 }

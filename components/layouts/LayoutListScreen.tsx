@@ -14,7 +14,6 @@ import {
   Button,
   CardList,
   CREATE_BUTTON_CLEARANCE_DP,
-  CreateButton,
   EmptyState,
   Row,
   Screen,
@@ -70,7 +69,12 @@ export function LayoutListScreen() {
   );
 
   return (
-    <Screen isTab isScrollable={false} title="Floating layouts">
+    <Screen
+      isTab
+      isScrollable={false}
+      title="Floating layouts"
+      onCreate={layouts.length > 0 ? handleCreate : undefined}
+    >
       <CardList
         data={layouts}
         renderItem={({ item }) => <LayoutRow layout={item} setModal={setModal} />}
@@ -80,7 +84,6 @@ export function LayoutListScreen() {
         initialNumToRender={6}
         windowSize={3}
       />
-      {layouts.length > 0 && <CreateButton onPress={handleCreate} />}
       {/* Android detaches a row that the keyboard covers, which closes a modal inside it. */}
       {modal && <LayoutModal {...modal} setModal={setModal} />}
     </Screen>

@@ -18,6 +18,8 @@ type DialogProps = PropsWithChildren<{
   /** The buttons after the cancel button. Pressing one does not call `onClose`. */
   actions: readonly { label: string; variant?: ButtonVariant; onPress(): void }[];
   onClose(): void;
+  /** Replaces `onClose` for Back and for a tap outside the dialog. */
+  onDismiss?(): void;
 }>;
 
 export function Dialog({
@@ -27,12 +29,13 @@ export function Dialog({
   cancelLabel = 'Cancel',
   actions,
   onClose,
+  onDismiss,
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
   if (!isOpen) return null;
   return (
-    <ModalWindow label={title} onClose={onClose}>
+    <ModalWindow label={title} onClose={onDismiss ?? onClose}>
       <View
         style={[
           modalStyles.passThrough,

@@ -9,6 +9,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { CreateButton } from './CreateButton';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -24,6 +26,8 @@ type ScreenProps = PropsWithChildren<{
   onBack?(): void;
   /** Controls at the end of the title row. */
   actions?: ReactNode;
+  /** Shows the Create button: over the body, or in the title row of a short window. */
+  onCreate?(): void;
   /** Fixed content between the title row and the body. */
   header?: ReactNode;
   /** Fixed content below the body. */
@@ -46,6 +50,7 @@ export function Screen({
   title,
   onBack,
   actions,
+  onCreate,
   header,
   footer,
   isScrollable = true,
@@ -57,6 +62,8 @@ export function Screen({
   const { size } = useTheme();
   const contentStyle = useContentStyle();
   const titleFontScale = Math.min(useWindowDimensions().fontScale, MAX_TITLE_FONT_SCALE);
+  const isShortWindow = useIsShortWindow();
+  const createButton = onCreate && <CreateButton isFloating={!isShortWindow} onPress={onCreate} />;
   return (
     <Background
       behavior="padding"
@@ -82,7 +89,10 @@ export function Screen({
             >
               {title}
             </Text>
-            <Row $gap="none">{actions}</Row>
+            <Row $gap="none">
+              {actions}
+              {isShortWindow && createButton}
+            </Row>
           </TitleRow>
         )}
         {header ? <FixedHeader>{header}</FixedHeader> : null}
@@ -99,6 +109,7 @@ export function Screen({
             {children}
           </Column>
         )}
+        {!isShortWindow && createButton}
         {footer ? <FixedFooter>{footer}</FixedFooter> : null}
       </Content>
     </Background>

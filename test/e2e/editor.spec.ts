@@ -126,6 +126,55 @@ test('a key map can be given a name', async ({ app, phone }) => {
   expect(await saveKeyMap(app, phone)).toMatchObject([{ name: 'Night light' }]);
 });
 
+test('Back in the Rename dialog keeps a typed name until it is discarded', async ({
+  app,
+  phone,
+}) => {
+  await openEditor(phone, [buildKeyMap()]);
+  await getButton(app, 'Rename').click();
+  await app.getByRole('textbox', { name: 'Name' }).fill('Night light');
+  await phone.pressBack();
+  await getButton(app, 'Keep editing').click();
+
+  await expect(app.getByRole('textbox', { name: 'Name' })).toHaveValue('Night light');
+});
+
+test.describe('Save while a field shows an error', () => {
+  const getDelayField = (app) => app.getByRole('textbox', { name: 'Long-press delay' });
+
+  test.beforeEach(async ({ app, phone }) => {
+    await openEditor(phone, [buildKeyMap()]);
+    await getDelayField(app).fill('6000');
+    await getButton(app, 'Save').click();
+  });
+
+  test('is refused with the name of the field', async ({ app }) => {
+    await expect(app.getByText('Long-press delay: Enter a number from 100 to 5,000')).toBeVisible();
+  });
+
+  test('succeeds once the value is corrected', async ({ app, phone }) => {
+    await getDelayField(app).fill('600');
+    expect(await saveKeyMap(app, phone)).toMatchObject([{ trigger: { longPressMs: 600 } }]);
+  });
+});
+
+test('a button of a layout created from the editor can become the trigger', async ({
+  app,
+  phone,
+}) => {
+  await phone.open();
+  await getButton(app, 'Create').click();
+  await getButton(app, 'Add floating button').click();
+  await getButton(app, 'Create a layout').click();
+  await getButton(app, 'Add button').click();
+  await app.getByRole('textbox', { name: 'Label' }).fill('Jump');
+  await expect(getButton(app, 'Create key map')).toBeHidden();
+  await getButton(app, 'Save').click();
+  await getButton(app, 'Jump, Layout 1').click();
+
+  await expect(getButton(app, /^Remove .*Jump/)).toBeVisible();
+});
+
 test.describe('leaving', () => {
   test.beforeEach(async ({ app, phone }) => {
     await phone.open({ data: { keyMaps: [buildKeyMap({ name: 'Torch' })] } });
