@@ -11,21 +11,39 @@ export type Toast = {
 
 type ToastState = {
   toast: Toast | undefined;
+  /** The toasts with an Undo that other such toasts have replaced in turn, oldest first. */
+  replacedToasts: Toast[];
   /** The open modals, bottom first. Each is its own window, so the top one draws the toast. */
   modalIds: string[];
   showToast(toast: Toast): void;
   /** Does nothing if another toast has replaced `toast`. */
   hideToast(toast: Toast): void;
+  /** Hides the toast and performs its action. The toast that it replaced shows again. */
+  performToastAction(): void;
   /** Returns the function that unregisters the modal. */
   registerModal(modalId: string): () => void;
 };
 
+function hasUndo(toast: Toast): boolean {
+  return toast.action?.label === 'Undo';
+}
+
 function createToastStore() {
-  return createStore<ToastState>((set) => ({
+  return createStore<ToastState>((set, get) => ({
     toast: undefined,
+    replacedToasts: [],
     modalIds: [],
-    showToast: (toast) => set({ toast }),
+    showToast(newToast) {
+      const { toast, replacedToasts } = get();
+      const keepsUndo = toast && hasUndo(toast) && hasUndo(newToast);
+      set({ toast: newToast, replacedToasts: keepsUndo ? [...replacedToasts, toast] : [] });
+    },
     hideToast: (toast) => set((state) => (state.toast === toast ? { toast: undefined } : state)),
+    performToastAction() {
+      const { toast, replacedToasts } = get();
+      set({ toast: replacedToasts.at(-1), replacedToasts: replacedToasts.slice(0, -1) });
+      toast?.action?.onPress();
+    },
     registerModal(modalId) {
       set(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
       return () => set(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));

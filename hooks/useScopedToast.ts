@@ -1,26 +1,21 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useToastState, type Toast } from '../contexts/ToastContext';
 import { useToast } from './useToast';
 
-/** Like `useToast`, but hides the toast on unmount. For an Undo that edits a draft. */
+/** Like `useToast`, but hides its toasts on unmount. For an Undo that edits a draft. */
 export function useScopedToast(): (toast: Toast) => void {
   const showToast = useToast();
   const hideToast = useToastState((state) => state.hideToast);
-  const lastToastRef = useRef<Toast>(undefined);
+  const [shownToasts] = useState(() => new Set<Toast>());
 
-  useEffect(
-    () => () => {
-      if (lastToastRef.current) hideToast(lastToastRef.current);
-    },
-    [hideToast],
-  );
+  useEffect(() => () => shownToasts.forEach(hideToast), [shownToasts, hideToast]);
 
   return useCallback(
     (toast) => {
-      lastToastRef.current = toast;
+      shownToasts.add(toast);
       showToast(toast);
     },
-    [showToast],
+    [shownToasts, showToast],
   );
 }

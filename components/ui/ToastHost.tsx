@@ -25,6 +25,7 @@ const TITLE_ROW_OFFSET_DP = 64;
 export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp: number }) {
   const toast = useToastState((state) => state.toast);
   const hideToast = useToastState((state) => state.hideToast);
+  const performToastAction = useToastState((state) => state.performToastAction);
   const insets = useSafeAreaInsets();
   const sideOffset = Math.max(
     insets.left,
@@ -50,14 +51,7 @@ export function ToastView({ edge, offsetDp }: { edge: 'top' | 'bottom'; offsetDp
         ) : null}
       </Texts>
       {action && (
-        <ActionButton
-          role="button"
-          aria-label={action.label}
-          onPress={() => {
-            hideToast(toast);
-            action.onPress();
-          }}
-        >
+        <ActionButton role="button" aria-label={action.label} onPress={performToastAction}>
           <Text variant="label" color="accentInverse">
             {action.label}
           </Text>

@@ -256,3 +256,22 @@ test('a layout whose imported id contains a percent escape opens', async ({ phon
   await app.getByRole('button', { name: /^Reading/ }).click();
   await expect(getCanvasButton(app, 'Play')).toBeVisible();
 });
+
+test('Save is refused while a field shows an error', async ({ phone, app }) => {
+  await phone.open(EDITOR);
+  await getTextbox(app, 'Size').fill('150');
+  await getButton(app, 'Save').click();
+
+  await expect(app.getByRole('status')).toContainText('Size: Enter a number from 32 to 120');
+});
+
+test('two deletions in a row can both be undone', async ({ phone, app }) => {
+  await phone.open(EDITOR);
+  await getButton(app, 'Delete button').click();
+  await getButton(app, 'Delete button').click();
+  await getButton(app, 'Undo').click();
+  await getButton(app, 'Undo').click();
+
+  const buttons = await saveAndReadButtons(phone, app);
+  expect(buttons.map(({ id }) => id).sort()).toEqual(['play', 'up']);
+});
