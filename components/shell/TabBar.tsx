@@ -1,9 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { isLandscape } from '../../services/common/screen';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Icon, Text, Touchable } from '../ui';
 
 const TABS = [
@@ -16,7 +15,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selectedRouteName = state.routes[state.index]?.name;
   // A label beside its icon leaves more of a short window for the screen.
-  const isCompact = isLandscape(useSafeAreaFrame());
+  const isCompact = useIsShortWindow();
   return (
     <Bar
       role="navigation"

@@ -1,7 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { isLandscape } from '../../services/common/screen';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Button } from './Button';
 import { DiscardDialog } from './Dialog';
 import { Sheet } from './Sheet';
@@ -29,7 +28,7 @@ export function FormSheet({
 }: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   // A footer would leave no room for the fields above the keyboard.
-  const isShortWindow = isLandscape(useSafeAreaFrame());
+  const isShortWindow = useIsShortWindow();
   const submitButton = <Button label={submitLabel} onPress={onSubmit} />;
   const errorText = errorSummary ? (
     <Text variant="captionStrong" color="danger" isCentered>

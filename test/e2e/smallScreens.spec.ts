@@ -42,3 +42,20 @@ test('a tap above a sheet of maximum height closes it', async ({ phone, app, pag
   await page.getByRole('dialog').click({ position: { x: 160, y: 48 } });
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test.describe('in landscape, the list keeps its height', () => {
+  async function expectAboveList(app, buttonName) {
+    const button = await app.getByRole('button', { name: buttonName, exact: true }).boundingBox();
+    const list = await app.getByTestId('key-map-list').boundingBox();
+    expect(button.y + button.height).toBeLessThanOrEqual(list.y);
+  }
+
+  test.beforeEach(({ phone }) => phone.open({ data, state: { rotationDegrees: 90 } }));
+
+  test('because Create is above it', ({ app }) => expectAboveList(app, 'Create'));
+
+  test('because the selection tools are above it', async ({ app }) => {
+    await app.getByRole('button', { name: 'Select key maps' }).click();
+    await expectAboveList(app, 'Delete');
+  });
+});
