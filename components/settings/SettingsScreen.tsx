@@ -45,14 +45,14 @@ export function SettingsScreen() {
           title="Permissions"
           subtitle="What Knurl may do, and why"
           hasChevron
-          onPress={() => router.push('/onboarding')}
+          onPress={() => router.navigate('/onboarding')}
         />
         <ListRow
           icon="gamepad-2"
           title="Input set-up"
           subtitle="Side key, keyboard, headset, mouse"
           hasChevron
-          onPress={() => router.push('/input-setup')}
+          onPress={() => router.navigate('/input-setup')}
         />
       </ListCard>
 
@@ -69,7 +69,7 @@ export function SettingsScreen() {
           title="Restore"
           subtitle="Import a Knurl or Key Mapper file"
           hasChevron
-          onPress={() => router.push('/restore')}
+          onPress={() => router.navigate('/restore')}
         />
       </ListCard>
 
@@ -80,7 +80,7 @@ export function SettingsScreen() {
           title="Screen reader help"
           subtitle="Using Knurl with TalkBack"
           hasChevron
-          onPress={() => router.push('/screen-reader-help')}
+          onPress={() => router.navigate('/screen-reader-help')}
         />
         <ListRow
           icon="message-square-warning"
@@ -93,7 +93,7 @@ export function SettingsScreen() {
           title="About"
           subtitle={`Version ${device.appVersion} and privacy`}
           hasChevron
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </ListCard>
     </Screen>
