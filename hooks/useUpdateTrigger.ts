@@ -5,15 +5,21 @@ import { applyConsumeDefaults } from '../services/triggers/giveBack';
 import { useUpdateDraft } from './useDraft';
 import { useServiceState } from './useServiceState';
 
-/** Edits the draft's trigger, and keeps each key's `consumeEvent` safe for this phone. */
-export function useUpdateTrigger(): (edit: (trigger: Trigger) => Trigger) => void {
+/**
+ * Edits the draft's trigger, and keeps each key's `consumeEvent` safe for this phone. An edit that
+ * takes its keys from an earlier trigger passes that trigger as `baseline`.
+ */
+export function useUpdateTrigger(): (
+  edit: (trigger: Trigger) => Trigger,
+  baseline?: Trigger,
+) => void {
   const updateDraft = useUpdateDraft();
   const keyImitation = useServiceState((state) => state.keyImitation);
   return useCallback(
-    (edit) =>
+    (edit, baseline) =>
       updateDraft((draft) => ({
         ...draft,
-        trigger: applyConsumeDefaults(draft.trigger, edit(draft.trigger), keyImitation),
+        trigger: applyConsumeDefaults(baseline ?? draft.trigger, edit(draft.trigger), keyImitation),
       })),
     [updateDraft, keyImitation],
   );

@@ -11,11 +11,12 @@ import {
   canUseParallelMode,
   moveKey,
   removeKey,
-  restoreKey,
+  restoreKeys,
   setMode,
 } from '../../services/triggers/editTrigger';
 import type { RecordedPress } from '../../services/triggers/recording';
-import { EmptyState, Field, IconButton, KeyCap, Row, SegmentedControl, Text } from '../ui';
+import { Field, IconButton, Row, SegmentedControl, Text } from '../ui';
+import { EmptyTrigger } from './EmptyTrigger';
 import { TriggerKeyCard } from './TriggerKeyCard';
 
 function getModeHint(trigger: Trigger): string {
@@ -37,7 +38,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
   }
 
   function handleRemove(key: TriggerKey) {
-    const undoRemoval = () => updateTrigger((current) => restoreKey(current, trigger, key.id));
+    const undoRemoval = () => updateTrigger((current) => restoreKeys(current, trigger), trigger);
     updateTrigger((current) => removeKey(current, key.id));
     showToast({
       title: `Removed “${getTriggerKeyName(key, problemContext.buttons)}”`,
@@ -45,15 +46,7 @@ export function TriggerKeyList({ pressHistory }: { pressHistory: readonly Record
     });
   }
 
-  if (trigger.keys.length === 0) {
-    return (
-      <EmptyState
-        illustration={<KeyCap label="?" size="large" />}
-        title="Pick a button"
-        message="Tap Record, then press a key on your phone, gamepad, keyboard or headset."
-      />
-    );
-  }
+  if (trigger.keys.length === 0) return <EmptyTrigger />;
   return (
     <>
       {trigger.keys.length > 1 && (

@@ -1,5 +1,5 @@
 import { createId } from '../common/createId';
-import { insertAtIndex } from '../common/list';
+import { omitExistingRecords } from '../common/list';
 import { isModifierKey } from '../keys/modifiers';
 import { createTriggerKey } from '../model/factories';
 import { LIMITS } from '../model/limits';
@@ -65,8 +65,12 @@ export function repairTrigger(trigger: Trigger): Trigger {
 }
 
 /** Counts each press of a press count as one key, as it becomes when another key follows. */
-export function isTriggerFull({ keys, pressCount }: Trigger): boolean {
-  return (keys.length === 1 ? pressCount : keys.length) >= LIMITS.keysPerTrigger;
+export function countKeys({ keys, pressCount }: Trigger): number {
+  return keys.length === 1 ? pressCount : keys.length;
+}
+
+export function isTriggerFull(trigger: Trigger): boolean {
+  return countKeys(trigger) >= LIMITS.keysPerTrigger;
 }
 
 function expandPressCount({ keys, pressCount }: Trigger): TriggerKey[] {
@@ -74,6 +78,15 @@ function expandPressCount({ keys, pressCount }: Trigger): TriggerKey[] {
     key,
     ...Array.from({ length: pressCount - 1 }, () => ({ ...key, id: createId() })),
   ]);
+}
+
+/** Returns `trigger` with `keys` as a press count, if they are Short presses of one key. */
+function collapseToPressCount(trigger: Trigger, keys: readonly TriggerKey[]): Trigger | undefined {
+  const [firstKey] = keys;
+  const isPressCount =
+    firstKey && keys.every((key) => key.clickType === 'SHORT' && canMatchSamePress(key, firstKey));
+  if (!isPressCount) return undefined;
+  return { ...trigger, keys: [firstKey], mode: 'UNDEFINED', pressCount: keys.length };
 }
 
 function chooseCombinedMode(trigger: Trigger, addition: KeyAddition): Trigger['mode'] {
@@ -88,12 +101,10 @@ function chooseCombinedMode(trigger: Trigger, addition: KeyAddition): Trigger['m
 export function appendKeys(trigger: Trigger, addition: KeyAddition): Trigger {
   const base = repairTrigger(trigger);
   const keys = [...expandPressCount(base), ...addition.keys].slice(0, LIMITS.keysPerTrigger);
-  const [firstKey] = keys;
-  if (!firstKey) return base;
-  if (keys.every((key) => key.clickType === 'SHORT' && canMatchSamePress(key, firstKey))) {
-    return { ...base, keys: [firstKey], mode: 'UNDEFINED', pressCount: keys.length };
-  }
-  return repairTrigger({ ...base, keys, mode: chooseCombinedMode(base, addition) });
+  return (
+    collapseToPressCount(base, keys) ??
+    repairTrigger({ ...base, keys, mode: chooseCombinedMode(base, addition) })
+  );
 }
 
 function mapKey(trigger: Trigger, keyId: string, update: (key: TriggerKey) => TriggerKey): Trigger {
@@ -110,17 +121,22 @@ export function replaceKey(trigger: Trigger, keyId: string, identity: KeyIdentit
   return mapKey(trigger, keyId, ({ clickType }) => ({ ...createTriggerKey(identity), clickType }));
 }
 
+/** A sequence that is left with Short presses of one key on one device becomes a press count. */
 export function removeKey(trigger: Trigger, keyId: string): Trigger {
-  return repairTrigger({ ...trigger, keys: trigger.keys.filter((key) => key.id !== keyId) });
+  const keys = trigger.keys.filter((key) => key.id !== keyId);
+  const remainder = repairTrigger({ ...trigger, keys });
+  const hasOneDevice = keys.every(({ deviceId }) => deviceId === keys[0]?.deviceId);
+  if (remainder.mode !== 'SEQUENCE' || !hasOneDevice) return remainder;
+  return collapseToPressCount(remainder, remainder.keys) ?? remainder;
 }
 
-/** Undoes the removal of `keyId` from `previous`, keeping the edits made since. */
-export function restoreKey(trigger: Trigger, previous: Trigger, keyId: string): Trigger {
-  const index = previous.keys.findIndex((key) => key.id === keyId);
-  const removedKey = previous.keys[index];
-  if (!removedKey || isTriggerFull(trigger)) return trigger;
-  const keys = insertAtIndex(trigger.keys, index, removedKey);
-  return repairTrigger({ ...trigger, keys, mode: previous.mode, pressCount: previous.pressCount });
+/** Restores the keys of `previous` as they were. Keys added since, and the options, are kept. */
+export function restoreKeys(trigger: Trigger, previous: Trigger): Trigger {
+  const { keys, mode, pressCount } = previous;
+  const restored = { ...trigger, keys, mode, pressCount };
+  const addedKeys = omitExistingRecords(trigger.keys, keys);
+  if (addedKeys.length === 0) return restored;
+  return appendKeys(restored, { keys: addedKeys, mode: trigger.mode });
 }
 
 /** Moves a key by `offset` positions. An offset that leaves the list changes nothing. */

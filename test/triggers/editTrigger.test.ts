@@ -9,7 +9,7 @@ import {
   removeKey,
   repairTrigger,
   replaceKey,
-  restoreKey,
+  restoreKeys,
   setClickType,
   setMode,
   setPressCount,
@@ -42,10 +42,40 @@ test('removing all but one key clears the mode', () => {
   expect(removeKey(trigger, trigger.keys[0].id).mode).toBe('UNDEFINED');
 });
 
-test.each(['A & B', 'long A, B, C', 'A x3'])('undoing a removal restores %s', (notation) => {
-  const trigger = parseTrigger(notation);
-  const keyId = trigger.keys[0].id;
-  expect(restoreKey(removeKey(trigger, keyId), trigger, keyId)).toEqual(trigger);
+test('removing a key that was appended to a press count restores the count', () => {
+  const trigger = parseTrigger('A x3');
+  const key = buildKey('B');
+  const appended = appendKeys(trigger, { keys: [key], mode: 'UNDEFINED' });
+  expect(removeKey(appended, key.id)).toEqual(trigger);
+});
+
+test.each([
+  ['a Long step', 'A, long A, B', 'A, long A'],
+  ['different devices', 'A, A@pad, B', 'A, A@pad'],
+  ['parallel keys', 'A & A@pad & B', 'A & A@pad'],
+])('a removal that leaves %s gives no press count', (_title, notation, expected) => {
+  expect(editLastKey(notation, removeKey)).toBe(expected);
+});
+
+describe('undoing a removal', () => {
+  const removeLastKey = (trigger) => removeKey(trigger, trigger.keys.at(-1).id);
+
+  test.each(['A & B', 'long A, B, C', 'A x3', 'A, A, A, B'])('restores %s', (notation) => {
+    const trigger = parseTrigger(notation);
+    expect(restoreKeys(removeLastKey(trigger), trigger)).toEqual(trigger);
+  });
+
+  test('keeps a key that was added since', () => {
+    const trigger = parseTrigger('A, B');
+    const edited = appendKeys(removeLastKey(trigger), parseTrigger('C'));
+    expect(formatTrigger(restoreKeys(edited, trigger))).toBe('A, B, C');
+  });
+
+  test('keeps an option that was changed since', () => {
+    const trigger = parseTrigger('A, B');
+    const edited = { ...removeLastKey(trigger), longPressMs: 900 };
+    expect(restoreKeys(edited, trigger)).toEqual({ ...trigger, longPressMs: 900 });
+  });
 });
 
 test('a key moves up by one position', () => {
