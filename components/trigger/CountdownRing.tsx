@@ -7,22 +7,11 @@ import { styled, useTheme } from 'styled-components/native';
 import { formatCount } from '../../services/common/format';
 import { Text } from '../ui';
 
-const SIZE_DP = 72;
 const STROKE_WIDTH_DP = 6;
-const CENTER_DP = SIZE_DP / 2;
-const RADIUS_DP = (SIZE_DP - STROKE_WIDTH_DP) / 2;
-const CIRCUMFERENCE_DP = 2 * Math.PI * RADIUS_DP;
-const CIRCLE_PROPS = {
-  cx: CENTER_DP,
-  cy: CENTER_DP,
-  r: RADIUS_DP,
-  strokeWidth: STROKE_WIDTH_DP,
-  fill: 'none',
-};
 const TICK_MS = 33;
 
 /** Counts down from `durationMs`, starting when it mounts. */
-export function CountdownRing({ durationMs }: { durationMs: number }) {
+export function CountdownRing({ durationMs, sizeDp }: { durationMs: number; sizeDp: number }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [remainingMs, setRemainingMs] = useState(durationMs);
@@ -38,21 +27,32 @@ export function CountdownRing({ durationMs }: { durationMs: number }) {
 
   const remainingSeconds = Math.ceil(remainingMs / 1000);
   const remainingFraction = (isMotionReduced ? remainingSeconds * 1000 : remainingMs) / durationMs;
+  const centerDp = sizeDp / 2;
+  const radiusDp = (sizeDp - STROKE_WIDTH_DP) / 2;
+  const circumferenceDp = 2 * Math.PI * radiusDp;
+  const circleProps = {
+    cx: centerDp,
+    cy: centerDp,
+    r: radiusDp,
+    strokeWidth: STROKE_WIDTH_DP,
+    fill: 'none',
+  };
   return (
     <Container
+      $sizeDp={sizeDp}
       accessible
       role="timer"
       aria-label={`${formatCount(remainingSeconds, 'second')} left`}
     >
-      <Svg width={SIZE_DP} height={SIZE_DP} style={StyleSheet.absoluteFill}>
-        <Circle {...CIRCLE_PROPS} stroke={colors.sunken} />
+      <Svg width={sizeDp} height={sizeDp} style={StyleSheet.absoluteFill}>
+        <Circle {...circleProps} stroke={colors.sunken} />
         <Circle
-          {...CIRCLE_PROPS}
+          {...circleProps}
           stroke={colors.accent}
           strokeLinecap="round"
-          strokeDasharray={CIRCUMFERENCE_DP}
-          strokeDashoffset={CIRCUMFERENCE_DP * (1 - remainingFraction)}
-          transform={`rotate(-90 ${CENTER_DP} ${CENTER_DP})`}
+          strokeDasharray={circumferenceDp}
+          strokeDashoffset={circumferenceDp * (1 - remainingFraction)}
+          transform={`rotate(-90 ${centerDp} ${centerDp})`}
         />
       </Svg>
       <Text variant="monoLarge">{remainingSeconds}</Text>
@@ -60,9 +60,9 @@ export function CountdownRing({ durationMs }: { durationMs: number }) {
   );
 }
 
-const Container = styled(View)`
+const Container = styled(View)<{ $sizeDp: number }>`
   align-items: center;
   justify-content: center;
-  width: ${SIZE_DP}px;
-  height: ${SIZE_DP}px;
+  width: ${({ $sizeDp }) => $sizeDp}px;
+  height: ${({ $sizeDp }) => $sizeDp}px;
 `;

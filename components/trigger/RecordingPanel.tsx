@@ -5,6 +5,7 @@ import { styled } from 'styled-components/native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useButtonIndex } from '../../hooks/useButtonIndex';
 import { useDraft } from '../../hooks/useDraft';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { RECORD_DURATION_MS } from '../../hooks/useTriggerRecorder';
 import { describeTrigger } from '../../services/triggers/describeTrigger';
 import { TriggerCaps } from '../keys/TriggerCaps';
@@ -20,6 +21,7 @@ function DropInView({ children }: PropsWithChildren) {
 export function RecordingPanel({ hasRecordedKey }: { hasRecordedKey: boolean }) {
   const trigger = useDraft((draft) => draft.trigger);
   const buttons = useButtonIndex();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(
     hasRecordedKey
       ? `Recorded ${describeTrigger(trigger, buttons)}`
@@ -27,12 +29,12 @@ export function RecordingPanel({ hasRecordedKey }: { hasRecordedKey: boolean }) 
   );
 
   return (
-    <Panel $gap="large">
-      <CountdownRing durationMs={RECORD_DURATION_MS} />
+    <Panel $gap="large" $isRow={isShortWindow}>
+      <CountdownRing durationMs={RECORD_DURATION_MS} sizeDp={isShortWindow ? 48 : 72} />
       <Text variant="heading" isCentered>
         Press your keys
       </Text>
-      <CapArea $justify="center">
+      <CapArea $justify="center" $fill={isShortWindow}>
         {trigger.keys.length > 0 ? (
           <TriggerCaps trigger={trigger} CapWrapper={DropInView} />
         ) : (
@@ -45,9 +47,11 @@ export function RecordingPanel({ hasRecordedKey }: { hasRecordedKey: boolean }) 
   );
 }
 
-const Panel = styled(Card)`
+const Panel = styled(Card)<{ $isRow: boolean }>`
+  flex-direction: ${({ $isRow }) => ($isRow ? 'row' : 'column')};
   align-items: center;
-  padding-top: ${({ theme }) => theme.space.huge}px;
+  padding-top: ${({ theme, $isRow }) => ($isRow ? theme.space.small : theme.space.huge)}px;
+  padding-bottom: ${({ theme, $isRow }) => ($isRow ? theme.space.small : theme.space.large)}px;
 `;
 
 // Keeps the Stop button still when the first cap replaces the hint.

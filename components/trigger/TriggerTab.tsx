@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useDraft } from '../../hooks/useDraft';
@@ -19,7 +20,14 @@ export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
   const contentStyle = useContentStyle();
   const isFull = useDraft(({ trigger }) => isTriggerFull(trigger));
   const updateTrigger = useUpdateTrigger();
+  const scrollRef = useRef<ScrollView>(null);
   const isRecording = recorder.status === 'CAPTURING';
+
+  function handleRecord() {
+    // The countdown replaces the keys at the top.
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    recorder.startRecording();
+  }
 
   function handleAdd(identity: KeyIdentity) {
     const keys = [createTriggerKey(identity)];
@@ -28,7 +36,11 @@ export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={contentStyle}
+      keyboardShouldPersistTaps="handled"
+    >
       {isRecording ? (
         <RecordingPanel hasRecordedKey={recorder.hasRecordedKey} />
       ) : (
@@ -48,7 +60,7 @@ export function TriggerTab({ recorder }: { recorder: TriggerRecorder }) {
         icon={isRecording ? 'square' : 'circle-dot'}
         label={isRecording ? 'Stop' : 'Record'}
         isDisabled={isFull && !isRecording}
-        onPress={isRecording ? recorder.stopRecording : recorder.startRecording}
+        onPress={isRecording ? recorder.stopRecording : handleRecord}
       />
       <RecordingNotices recorder={recorder} />
       {!isRecording && !isFull && <AddKeyButtons onAdd={handleAdd} />}
