@@ -1,16 +1,13 @@
 import { useRef, useState } from 'react';
 
 import type { InputServiceEvents, RecordedKeyEvent } from '../services/input/InputService';
-import { appendKeys } from '../services/triggers/editTrigger';
-import {
-  EMPTY_RECORDING,
-  interpretRecording,
-  type RecordedPress,
-  recordKeyEdge,
-} from '../services/triggers/recording';
+import { appendRecording } from '../services/triggers/appendRecording';
+import type { TimingNotice } from '../services/triggers/fitTimings';
+import { EMPTY_RECORDING, type RecordedPress, recordKeyEdge } from '../services/triggers/recording';
 import { useDraftStore } from './useDraft';
 import { useInputEvent } from './useInputEvent';
 import { useKeyCapture } from './useKeyCapture';
+import { useToast } from './useToast';
 import { useUpdateTrigger } from './useUpdateTrigger';
 
 export const RECORD_DURATION_MS = 5000;
@@ -23,9 +20,11 @@ export type TriggerRecorder = ReturnType<typeof useTriggerRecorder>;
 export function useTriggerRecorder() {
   const draftStore = useDraftStore();
   const updateTrigger = useUpdateTrigger();
+  const showToast = useToast();
   // Refs, because several key events can arrive between two renders.
   const recording = useRef(EMPTY_RECORDING);
   const triggerAtStart = useRef(draftStore.getState().trigger);
+  const timingNotice = useRef<TimingNotice>(undefined);
   const [hasRecordedKey, setHasRecordedKey] = useState(false);
   const [unsupportedInput, setUnsupportedInput] = useState<UnsupportedInputKind>();
   const [pressHistory, setPressHistory] = useState<readonly RecordedPress[]>([]);
@@ -36,7 +35,9 @@ export function useTriggerRecorder() {
     const newPress = recording.current.presses[previousPressCount];
     if (!newPress) return;
 
-    updateTrigger(() => appendKeys(triggerAtStart.current, interpretRecording(recording.current)));
+    const { trigger, notice } = appendRecording(triggerAtStart.current, recording.current);
+    updateTrigger(() => trigger, triggerAtStart.current);
+    timingNotice.current = notice;
     setHasRecordedKey(true);
     setPressHistory((presses) => [...presses, newPress]);
   }
@@ -50,9 +51,15 @@ export function useTriggerRecorder() {
     if (status === 'CAPTURING') setUnsupportedInput(kind);
   });
 
+  useInputEvent('recordEnded', () => {
+    if (timingNotice.current) showToast(timingNotice.current);
+    timingNotice.current = undefined;
+  });
+
   function startRecording() {
     recording.current = EMPTY_RECORDING;
     triggerAtStart.current = draftStore.getState().trigger;
+    timingNotice.current = undefined;
     setHasRecordedKey(false);
     setUnsupportedInput(undefined);
     void startCapture();

@@ -3,21 +3,16 @@ import { styled } from 'styled-components/native';
 import { useDraft } from '../../hooks/useDraft';
 import { useUpdateTrigger } from '../../hooks/useUpdateTrigger';
 import { RANGES } from '../../services/model/limits';
-import { DEFAULT_PARALLEL_WINDOW_MS, type Trigger } from '../../services/model/trigger';
+import { getTimingMs, TIMING_LABELS, type TimingField } from '../../services/triggers/timings';
 import { isParallelTrigger } from '../../services/triggers/triggerShape';
 import { Card, SectionTitle, Slider, SwitchRow } from '../ui';
 
-type DurationField = Extract<keyof Trigger, `${string}Ms`>;
-
-type DurationSliderProps = { label: string; field: DurationField; step: number };
-
-function DurationSlider({ label, field, step }: DurationSliderProps) {
-  // The parallel window is the only optional duration.
-  const value = useDraft(({ trigger }) => trigger[field] ?? DEFAULT_PARALLEL_WINDOW_MS);
+function DurationSlider({ field, step }: { field: TimingField; step: number }) {
+  const value = useDraft(({ trigger }) => getTimingMs(trigger, field));
   const updateTrigger = useUpdateTrigger();
   return (
     <Slider
-      label={label}
+      label={TIMING_LABELS[field]}
       value={value}
       range={RANGES[field]}
       step={step}
@@ -35,12 +30,10 @@ export function TriggerOptions() {
     <>
       <SectionTitle>Options</SectionTitle>
       <OptionsCard>
-        <DurationSlider label="Long-press delay" field="longPressMs" step={50} />
-        <DurationSlider label="Double-press window" field="doublePressMs" step={25} />
-        <DurationSlider label="Sequence timeout" field="sequenceTimeoutMs" step={100} />
-        {isParallel && (
-          <DurationSlider label="Parallel window" field="parallelWindowMs" step={50} />
-        )}
+        <DurationSlider field="longPressMs" step={50} />
+        <DurationSlider field="doublePressMs" step={25} />
+        <DurationSlider field="sequenceTimeoutMs" step={100} />
+        {isParallel && <DurationSlider field="parallelWindowMs" step={50} />}
         <SwitchRow
           label="Vibrate on trigger"
           value={vibrates}

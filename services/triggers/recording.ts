@@ -8,6 +8,7 @@ type KeyEdge = KeyCodes & {
   deviceId: string;
   deviceName: string;
   edge: 'down' | 'up';
+  timeMs: number;
 };
 
 export type RecordedPress = {
@@ -15,9 +16,14 @@ export type RecordedPress = {
   inputId: string;
   key: TriggerKey;
   device: { deviceId: string; deviceName: string };
+  /** An index into `chordSizes`. */
+  chordIndex: number;
+  downMs: number;
+  /** Undefined while the key is held. */
+  upMs?: number;
 };
 
-type Recording = {
+export type Recording = {
   presses: readonly RecordedPress[];
   heldInputIds: readonly string[];
   /** For each period in which some key was down, the most keys that were down at once. */
@@ -34,25 +40,38 @@ export function getRecordedKeyIdentity(event: KeyCodes): KeyIdentity {
 
 export function recordKeyEdge(recording: Recording, event: KeyEdge): Recording {
   const { presses, heldInputIds, chordSizes } = recording;
-  const { deviceId, deviceName, edge } = event;
+  const { deviceId, deviceName, edge, timeMs } = event;
   const identity = getRecordedKeyIdentity(event);
   const inputId = `${getKeyIdentity(identity)}@${deviceId}`;
 
   if (edge === 'up') {
-    return { ...recording, heldInputIds: heldInputIds.filter((id) => id !== inputId) };
+    return {
+      presses: presses.map((press) =>
+        press.inputId === inputId && press.upMs === undefined ? { ...press, upMs: timeMs } : press,
+      ),
+      heldInputIds: heldInputIds.filter((id) => id !== inputId),
+      chordSizes,
+    };
   }
   const isAutoRepeat = heldInputIds.includes(inputId);
   if (isAutoRepeat) return recording;
 
   const heldCount = heldInputIds.length + 1;
-  const press = { inputId, key: createTriggerKey(identity), device: { deviceId, deviceName } };
+  const nextChordSizes =
+    heldCount === 1
+      ? [...chordSizes, 1]
+      : [...chordSizes.slice(0, -1), Math.max(chordSizes.at(-1) ?? 0, heldCount)];
+  const press = {
+    inputId,
+    key: createTriggerKey(identity),
+    device: { deviceId, deviceName },
+    chordIndex: nextChordSizes.length - 1,
+    downMs: timeMs,
+  };
   return {
     presses: [...presses, press],
     heldInputIds: [...heldInputIds, inputId],
-    chordSizes:
-      heldCount === 1
-        ? [...chordSizes, 1]
-        : [...chordSizes.slice(0, -1), Math.max(chordSizes.at(-1) ?? 0, heldCount)],
+    chordSizes: nextChordSizes,
   };
 }
 

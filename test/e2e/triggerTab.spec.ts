@@ -1,4 +1,5 @@
 import { buildButton, buildKey, buildKeyMap, buildLayout } from '../support/builders';
+import { buildNamedKeyMap } from '../support/triggerNotation';
 import { getButton, getRadio, openEditor, openTab, recordKeys, saveKeyMap } from './support/editor';
 import { expect, test } from './support/fixture';
 
@@ -37,6 +38,16 @@ test.describe('recording', () => {
 
     await expect(getRadio(app, 'Parallel')).toBeChecked();
     await expect(getKeyRows(app)).toHaveText([/Button L1/, /Volume up/]);
+  });
+
+  test('no key of three that the phone cannot give back is consumed', async ({ app, phone }) => {
+    await getButton(app, 'Record').click();
+    for (const keyName of ['BUTTON_L1', 'BUTTON_A', 'BUTTON_B']) await phone.sendKeyDown(keyName);
+    await getButton(app, 'Stop').click();
+
+    await expect(app.getByRole('switch', { name: 'Consume the key', checked: false })).toHaveCount(
+      3,
+    );
   });
 
   test('one key pressed three times gives a press count', async ({ app, phone }) => {
@@ -101,6 +112,52 @@ test.describe('recording', () => {
     await getButton(app, 'Agree and open settings').click();
 
     await expect.poll(async () => (await phone.getState()).settingsPage).toBe('ACCESSIBILITY');
+  });
+});
+
+test.describe('a combination recorded with 400 ms between its keys', () => {
+  async function enterCombination(phone) {
+    await phone.sendKeyDown('BUTTON_L1');
+    await phone.advance(400);
+    await phone.pressKey('BUTTON_A');
+    await phone.sendKeyUp('BUTTON_L1');
+  }
+
+  test.beforeEach(async ({ app, phone }) => {
+    await openEditor(phone, [buildKeyMap()]);
+    await getButton(app, 'Remove Volume down').click();
+    await getButton(app, 'Record').click();
+    await enterCombination(phone);
+    await getButton(app, 'Stop').click();
+  });
+
+  test('says that the window was widened', async ({ app }) => {
+    await expect(app.getByText('Parallel window is now 500 ms.')).toBeVisible();
+  });
+
+  test('fires at the same pace', async ({ app, phone }) => {
+    await saveKeyMap(app, phone);
+    await enterCombination(phone);
+
+    expect((await phone.getState()).isFlashlightOn).toBe(true);
+  });
+});
+
+test.describe('in landscape', () => {
+  const state = { rotationDegrees: 90 };
+
+  test('a new key map shows Record', async ({ app, phone }) => {
+    await phone.open({ path: '/keymap/new', state });
+
+    await expect(getButton(app, 'Record')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a recording shows the countdown and Stop', async ({ app, phone }) => {
+    await openEditor(phone, [buildKeyMap()], { state });
+    await getButton(app, 'Record').click();
+
+    await expect(app.getByRole('timer')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(app, 'Stop')).toBeInViewport({ ratio: 1 });
   });
 });
 
@@ -185,6 +242,16 @@ test('removing the only key can be undone', async ({ app, phone }) => {
   await getButton(app, 'Undo').click();
 
   await expect(getKeyRows(app)).toHaveText([/Volume down/]);
+});
+
+test('undoing a removal keeps consumeEvent on', async ({ app, phone }) => {
+  const keyMap = buildNamedKeyMap('Combination', 'BUTTON_L1 & BUTTON_A');
+  await openEditor(phone, [keyMap]);
+  await getButton(app, 'Remove Button A').click();
+  await getButton(app, 'Undo').click();
+
+  const [{ trigger }] = await saveKeyMap(app, phone);
+  expect(trigger).toEqual(keyMap.trigger);
 });
 
 test('Fix repairs an imported trigger that has no meaning', async ({ app, phone }) => {

@@ -13,7 +13,14 @@ function recordEdges(edges, existing = '') {
   const events = edges.split(' ').map((token) => {
     const [name, deviceId = 'keyboard'] = token.slice(0, -1).split('@');
     const edge = token.endsWith('+') ? 'down' : 'up';
-    return { keyCode: getKeyCodeByName(name), scanCode: 30, deviceId, deviceName: deviceId, edge };
+    return {
+      keyCode: getKeyCodeByName(name),
+      scanCode: 30,
+      deviceId,
+      deviceName: deviceId,
+      edge,
+      timeMs: 0,
+    };
   });
   const recording = events.reduce(recordKeyEdge, EMPTY_RECORDING);
   return formatTrigger(appendKeys(parseTrigger(existing), interpretRecording(recording)));
