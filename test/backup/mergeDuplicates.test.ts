@@ -73,6 +73,13 @@ test('Merge keeps a key map enabled whose floating button shares only its id', (
   expect(getSwitchesAfterMerge(buildButtonData('a'), fileData)).toEqual([true, true]);
 });
 
+test('Merge disables a new key map that would enable a copy', () => {
+  const torch = buildKeyMap();
+  const actions = [buildAction('KEYMAP_ENABLE', { keyMapId: torch.id })];
+  const fileData = buildAppData([torch, buildKeyMap({ keys: ['VOLUME_UP'], actions })]);
+  expect(getSwitchesAfterMerge(buildAppData([torch]), fileData)).toEqual([true, false, false]);
+});
+
 test('a disabled copy has a note under its new id', () => {
   const ownData = buildData();
   const { imported } = mergeBackup(ownData, exportAndRead(ownData));
