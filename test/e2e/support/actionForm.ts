@@ -1,7 +1,7 @@
 import { getDefaultParams } from '../../../services/actions/registry';
 import { getValueAtPath } from '../../../services/common/getValueAtPath';
 import { getVisibleFields } from '../../../services/macros/actionForm';
-import { getItemLabel } from '../../../services/macros/numberList';
+import { getItemLabel } from '../../../services/macros/fieldLabels';
 import { PACKAGES } from '../../stand-in/phone/apps';
 import { SOUNDS, STOCK_KEYBOARD } from '../../stand-in/phone/content';
 import { TEST_CONTEXT } from '../../support/builders';
@@ -109,7 +109,11 @@ async function fillField(form, field, params) {
       return form.getByRole('switch', { name: label }).setChecked(value);
     case 'numberList':
       await getButton(form, /^Add a /).click();
-      return typeValue(form, getItemLabel(field.itemNames, value.length - 1), value.at(-1));
+      return typeValue(
+        form,
+        getItemLabel(field.itemNames, value.length - 1, value.length),
+        value.at(-1),
+      );
     case 'multiChoice':
       for (const option of field.options) {
         const chip = form.getByRole('checkbox', { name: option.label, exact: true });
