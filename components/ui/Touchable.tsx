@@ -16,7 +16,7 @@ type TouchableProps = Omit<PressableProps, 'style' | 'role'> & {
   ref?: Ref<View>;
 };
 
-/** The base of every control. Android's ripple also draws the keyboard and D-pad focus state. */
+/** The base of every control. Android's ripple draws the pressed and focused states with no render. */
 export function Touchable({ style, disabled = false, ...props }: TouchableProps) {
   const theme = useTheme();
   return (
@@ -24,12 +24,7 @@ export function Touchable({ style, disabled = false, ...props }: TouchableProps)
       android_ripple={{ color: theme.colors.ripple, foreground: true }}
       // Android enables a disabled view again only for false, and not for undefined.
       disabled={disabled}
-      style={({ pressed }) => [
-        styles.base,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.base, style, disabled && styles.disabled]}
       {...props}
     />
   );
@@ -37,6 +32,5 @@ export function Touchable({ style, disabled = false, ...props }: TouchableProps)
 
 const styles = StyleSheet.create({
   base: { overflow: 'hidden', outlineOffset: -2 },
-  pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 });

@@ -65,6 +65,11 @@ body > div:not(#root):has([aria-modal]) {
   overflow: clip !important;
 }
 
+/* Stands in for Android's ripple. */
+:is([data-testid='knurl-app'], [aria-modal]) :is(button, [aria-checked], [role='tab']):active {
+  filter: opacity(0.7);
+}
+
 /* Attributes, because a :has() on an ancestor of Knurl searches the page whenever it adds a node. */
 body[data-knurl-visible='false'] {
   --modal-visibility: hidden;
