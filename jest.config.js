@@ -17,7 +17,10 @@ module.exports = {
       preset: 'jest-expo/android',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/components/support/idleCallbacks.ts',
+      ],
       // Jest ignores this package's "react-native" entry, and its "main" has outdated worklets.
       moduleNameMapper: {
         '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
