@@ -8,10 +8,14 @@ export function findUnusableReason(keyMap: KeyMap, buttons: ButtonIndex): string
   return findTriggerDefect(keyMap.trigger);
 }
 
-/** Returns `keyMaps` itself if no enabled key map is unusable. */
-export function disableUnusableKeyMaps(keyMaps: KeyMap[], buttons: ButtonIndex): KeyMap[] {
+/** Returns `keyMaps` itself if none of `uncheckedKeyMaps` is both enabled and unusable. */
+export function disableUnusableKeyMaps(
+  keyMaps: KeyMap[],
+  buttons: ButtonIndex,
+  uncheckedKeyMaps = keyMaps,
+): KeyMap[] {
   const mustDisable = (keyMap: KeyMap) =>
     keyMap.enabled && findUnusableReason(keyMap, buttons) !== undefined;
-  if (!keyMaps.some(mustDisable)) return keyMaps;
+  if (!uncheckedKeyMaps.some(mustDisable)) return keyMaps;
   return keyMaps.map((keyMap) => (mustDisable(keyMap) ? { ...keyMap, enabled: false } : keyMap));
 }

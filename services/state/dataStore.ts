@@ -8,7 +8,7 @@ import { indexButtons, type ButtonIndex } from '../model/missingButtons';
 import { disableUnusableKeyMaps } from '../model/unusableKeyMaps';
 import type { LoadedData } from '../storage/loadStoredData';
 import type { Section } from '../storage/storedFormat';
-import { findInvalidChange, haveSameNestedFields } from './findInvalidChange';
+import { findInvalidChange, haveSameNestedFields, omitIdentical } from './findInvalidChange';
 
 /** Each failed attempt creates a new object. */
 export type SyncFailure = { target: 'STORAGE' | 'SERVICE' };
@@ -84,11 +84,14 @@ export function updateData(store: DataStore, recipe: DataRecipe): UpdateResult {
   // A button that can still be recovered was not deleted, so its key maps keep their switch.
   const recoverableButtons = indexButtons(state.recoverableData.layouts ?? []);
   const knownButtons = new Map([...recoverableButtons, ...buttonIndex]);
-  const usableData = { ...data, keyMaps: disableUnusableKeyMaps(data.keyMaps, knownButtons) };
+  const uncheckedKeyMaps = hasSameLayouts
+    ? omitIdentical(data.keyMaps, state.data.keyMaps)
+    : data.keyMaps;
+  const keyMaps = disableUnusableKeyMaps(data.keyMaps, knownButtons, uncheckedKeyMaps);
   const keyMapIndex = areListsEquivalent(state.data.keyMaps, data.keyMaps, haveSameIndexEntry)
     ? state.keyMapIndex
     : indexKeyMaps(data.keyMaps);
 
-  store.setState({ data: usableData, buttonIndex, keyMapIndex });
+  store.setState({ data: { ...data, keyMaps }, buttonIndex, keyMapIndex });
   return { ok: true };
 }

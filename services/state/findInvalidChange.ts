@@ -10,7 +10,7 @@ export function haveSameNestedFields(keyMap: KeyMap, other: KeyMap | undefined):
 }
 
 /** Omits the key maps that `otherKeyMaps` holds at the same index. */
-function omitIdentical(keyMaps: KeyMap[], otherKeyMaps: KeyMap[]): KeyMap[] {
+export function omitIdentical(keyMaps: KeyMap[], otherKeyMaps: KeyMap[]): KeyMap[] {
   return keyMaps.filter((keyMap, index) => keyMap !== otherKeyMaps[index]);
 }
 
