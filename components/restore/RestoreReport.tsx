@@ -9,7 +9,7 @@ import { groupBackupEntries } from '../../services/backup/backupEntries';
 import { findKeyMapProblems } from '../../services/problems/keyMapProblems';
 import type { Problem } from '../../services/problems/problem';
 import type { RestoreReceipt } from '../../services/state/backupCommands';
-import { Banner, Button, Column, EmptyState, IconTile, Row, Screen } from '../ui';
+import { Banner, Button, EmptyState, IconTile, MAX_TITLE_FONT_SCALE, Screen } from '../ui';
 import { BackupContentsList } from './BackupContentsList';
 import { NoteCounts } from './NoteCounts';
 import { describeCounts } from './restoreTexts';
@@ -50,20 +50,18 @@ export function RestoreReport({ flow, receipt }: { flow: RestoreFlow; receipt: R
       onBack={goBack}
       isScrollable={false}
       header={flow.error && <Banner tone="danger" {...flow.error} />}
-      footer={
-        <Row $gap="small">
-          <Button
-            variant="soft"
-            icon="undo-2"
-            label="Undo"
-            isDisabled={flow.isBusy}
-            onPress={() => flow.revertData(restorePoint)}
-          />
-          <Column $fill>
-            <Button label="Done" onPress={() => router.dismissTo('/')} />
-          </Column>
-        </Row>
+      // Not in the footer, where the second tap of a double tap on Merge would land.
+      actions={
+        <Button
+          variant="soft"
+          icon="undo-2"
+          label="Undo"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          isDisabled={flow.isBusy}
+          onPress={() => flow.revertData(restorePoint)}
+        />
       }
+      footer={<Button label="Done" onPress={() => router.dismissTo('/')} />}
     >
       <BackupContentsList header={listHeader} entries={entries} layouts={imported.layouts} />
     </Screen>

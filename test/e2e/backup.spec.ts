@@ -134,6 +134,17 @@ test.describe('with a key map of their own', () => {
     expect((await phone.readStoredData()).keyMaps).toHaveLength(5);
   });
 
+  test('a second tap on the left end of Merge does not undo it', async ({ phone, app, page }) => {
+    await uploadFile({ page, app }, fixtureText);
+    const { x, y, height } = await app.getByRole('button', { name: 'Merge' }).boundingBox();
+    await restoreWithMode(app, 'Merge');
+
+    await page.mouse.click(x + 24, y + height / 2);
+
+    await expect(app.getByRole('heading', { name: 'Key maps', exact: true })).toBeVisible();
+    expect((await phone.readStoredData()).keyMaps).toHaveLength(1 + fixture.keyMaps.length);
+  });
+
   test('Replace can be undone from the report', async ({ phone, app, page }) => {
     await uploadFile({ page, app }, fixtureText);
     await restoreWithMode(app, 'Replace');
