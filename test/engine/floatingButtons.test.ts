@@ -41,6 +41,15 @@ describe('visibility', () => {
     expect(getVisibleButtonIds(keyMaps, [setFactsAt(0, { isLocked: true })])).toEqual(['two']);
   });
 
+  test.each([true, false])(
+    'Device locked or Device unlocked shows a button when isLocked is %p',
+    (isLocked) => {
+      const constraints = [{ type: 'LOCKED' }, { type: 'UNLOCKED' }];
+      const keyMap = defineMap('button:one', { constraints, constraintMode: 'OR' });
+      expect(getVisibleButtonIds([keyMap], [setFactsAt(0, { isLocked })])).toEqual(['one']);
+    },
+  );
+
   test('a stop button stays visible outside its app', () => {
     const keyMap = { ...inReader, actions: [defineTap(repeatAfterRelease(1000))] };
     const timeline = ['button:one+0 button:one-10', setFactsAt(100, READER_CLOSED)];
