@@ -1,4 +1,6 @@
 import { CONSTRAINT_TYPES } from '../../services/constraints/registry';
+import { compileConstraint } from '../../services/constraints/compileConstraint';
+import { canTimesHoldTogether } from '../../services/constraints/timeRange';
 import { defineMap, IN_READER, READER, READER_OPEN } from './support/keyMaps';
 import { playTimeline } from './support/timeline';
 
@@ -164,6 +166,19 @@ describe('time ranges', () => {
 
   test('the range is in local time', () => {
     expect(doesFire([workHours], getOptionsAt('FRI', '07:30', 2 * 3_600_000))).toBe(true);
+  });
+
+  test.each([
+    ['FRI', '21:59', '22:00'],
+    ['FRI', '22:00', '22:01'],
+    ['SAT', '05:59', '06:00'],
+    ['SAT', '06:00', '06:01'],
+    ['SAT', '22:00', '22:01'],
+  ])('the "Never runs" check agrees with the engine on %s at %s', (day, startTime, endTime) => {
+    const rules = [fridayNight, { type: 'TIME_IN_RANGE', startTime, endTime, weekdays: [day] }];
+    expect(canTimesHoldTogether(rules.map(compileConstraint))).toBe(
+      doesFire(rules, getOptionsAt(day, startTime)),
+    );
   });
 
   test('the opposite holds outside the range', () => {
