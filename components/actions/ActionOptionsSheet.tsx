@@ -10,7 +10,7 @@ import { canHoldDown } from '../../services/macros/describeOptions';
 import {
   clearUndetectableReleases,
   findUndetectableReleaseCause,
-} from '../../services/macros/floatingTouch';
+} from '../../services/macros/undetectableRelease';
 import { adaptLayerMode } from '../../services/macros/unholdableTrigger';
 import type { Action } from '../../services/model/action';
 import type { KeyMap } from '../../services/model/keyMap';

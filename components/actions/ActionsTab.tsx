@@ -4,7 +4,7 @@ import { useActionCommands } from '../../hooks/useActionCommands';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useDraft } from '../../hooks/useDraft';
 import { useDraftLookups } from '../../hooks/useDraftLookups';
-import { clearUndetectableReleases } from '../../services/macros/floatingTouch';
+import { clearUndetectableReleases } from '../../services/macros/undetectableRelease';
 import type { Action } from '../../services/model/action';
 import { ActionFormSheet } from './ActionFormSheet';
 import { ActionList } from './ActionList';

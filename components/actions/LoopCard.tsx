@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useActionContext } from '../../hooks/useActionContext';
 import { useUpdateDraft } from '../../hooks/useDraft';
 import { describeLoop } from '../../services/macros/describeOptions';
-import { findUndetectableReleaseCause } from '../../services/macros/floatingTouch';
+import { findUndetectableReleaseCause } from '../../services/macros/undetectableRelease';
 import type { KeyMap, Loop } from '../../services/model/keyMap';
 import { RANGES } from '../../services/model/limits';
 import { FormSheet, ListCard, ListRow, SwitchRow } from '../ui';

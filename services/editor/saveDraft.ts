@@ -2,7 +2,7 @@ import type { ActionContext } from '../actions/types';
 import { formatList } from '../common/format';
 import { getConstraintDefinition } from '../constraints/registry';
 import { createIdeaCompanions } from '../ideas/createFromIdea';
-import { clearUndetectableReleases } from '../macros/floatingTouch';
+import { clearUndetectableReleases } from '../macros/undetectableRelease';
 import { findFirstActionError } from '../model/action';
 import type { AppData } from '../model/appData';
 import { getNextUid } from '../model/factories';

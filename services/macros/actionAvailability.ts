@@ -1,7 +1,7 @@
 import { isActionSupported, type RegisteredAction } from '../actions/registry';
 import { getAndroidVersion } from '../common/androidVersions';
 import type { Trigger } from '../model/trigger';
-import { FLOATING_TOUCH_EXPLANATION, hasFloatingButton } from './floatingTouch';
+import { FLOATING_TOUCH_EXPLANATION, hasFloatingButton } from './undetectableRelease';
 import { findUnholdableCause, isHeldTouchType } from './unholdableTrigger';
 
 /** `label` is for a badge, and `message` is a sentence. */

@@ -1,6 +1,6 @@
 import type { ActionContext } from '../actions/types';
 import { canHoldDown } from '../macros/describeOptions';
-import { findUndetectableReleaseCause } from '../macros/floatingTouch';
+import { findUndetectableReleaseCause } from '../macros/undetectableRelease';
 import { findHeldField, isHeldTouchType } from '../macros/unholdableTrigger';
 import type { Action } from '../model/action';
 import type { KeyMap } from '../model/keyMap';

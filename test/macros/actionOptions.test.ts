@@ -1,6 +1,6 @@
 import { applyActionOptions } from '../../services/macros/actionOptions';
 import { describeAction } from '../../services/macros/describeOptions';
-import { clearUndetectableReleases } from '../../services/macros/floatingTouch';
+import { clearUndetectableReleases } from '../../services/macros/undetectableRelease';
 import { buildAction, buildKeyMap, TEST_CONTEXT } from '../support/builders';
 
 describe('applyActionOptions', () => {

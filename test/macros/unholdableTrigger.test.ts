@@ -1,6 +1,6 @@
 import { getActionDefinition } from '../../services/actions/registry';
 import { findUnavailability } from '../../services/macros/actionAvailability';
-import { clearUndetectableReleases } from '../../services/macros/floatingTouch';
+import { clearUndetectableReleases } from '../../services/macros/undetectableRelease';
 import { findUnholdableCause } from '../../services/macros/unholdableTrigger';
 import { buildAction, buildKeyMap, TEST_CONTEXT } from '../support/builders';
 
