@@ -12,7 +12,7 @@ export function findUnusableReason(keyMap: KeyMap, buttons: ButtonIndex): string
 export function disableUnusableKeyMaps(
   keyMaps: KeyMap[],
   buttons: ButtonIndex,
-  uncheckedKeyMaps = keyMaps,
+  uncheckedKeyMaps: KeyMap[],
 ): KeyMap[] {
   const mustDisable = (keyMap: KeyMap) =>
     keyMap.enabled && findUnusableReason(keyMap, buttons) !== undefined;
